@@ -65,3 +65,11 @@ export const interviewSchema = z.object({
 });
 
 export type Interview = z.infer<typeof interviewSchema>;
+
+/** What the user enters for a new interview. */
+export type InterviewFields = Omit<
+  Interview,
+  'id' | 'outcome' | 'notificationIds' | 'calendarEventId' | 'createdAt' | 'updatedAt'
+>;
+
+export type InterviewChanges = Partial<InterviewFields & Pick<Interview, 'outcome'>>;
