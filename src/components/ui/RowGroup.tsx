@@ -1,0 +1,19 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card with a divider between each two rows. */
+export function RowGroup({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <Card>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider isInset />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
