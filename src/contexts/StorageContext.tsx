@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useState, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 import { createDefaultSettings } from '../domain/settings';
 import { createRepositories, type Repositories } from '../storage/createRepositories';
 import { createAppStore, type AppState, type AppStore } from '../store/appStore';
 import { useLocalePreferences } from './LocaleContext';
 import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 export const INTERVIEWS_QUERY_KEY = ['interviews'];
 
@@ -34,11 +35,7 @@ export function StorageProvider({ children }: PropsWithChildren) {
 }
 
 export function useStorage(): AppStorage {
-  const storage = useContext(StorageContext);
-  if (storage === null) {
-    throw new Error('useStorage was called outside StorageProvider');
-  }
-  return storage;
+  return useRequiredContext(StorageContext, 'StorageProvider');
 }
 
 export function useAppStore<Selection>(selector: (state: AppState) => Selection): Selection {

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import { z } from 'zod';
 import {
   MAX_COMPANY_LENGTH,
@@ -19,23 +20,48 @@ export const MAX_NOTES_LENGTH = 5_000;
 export const DEFAULT_DURATION_MIN = 60;
 export const REMINDER_OFFSET_CHOICES_MIN = [10, 30, 60, 1_440];
 
+/** The combined limit of an interview's text fields. */
+export const MAX_INTERVIEW_TEXT_LENGTH =
+  MAX_COMPANY_LENGTH +
+  MAX_POSITION_LENGTH +
+  MAX_MEETING_URL_LENGTH +
+  MAX_MEETING_ID_LENGTH +
+  MAX_PASSCODE_LENGTH +
+  MAX_LOCATION_LENGTH +
+  MAX_ROUND_LENGTH +
+  MAX_NOTES_LENGTH;
+
 export const OUTCOMES = ['pending', 'passed', 'rejected', 'cancelled', 'no_result'] as const;
 
 export type Outcome = (typeof OUTCOMES)[number];
 
+const INSTANT_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
 const MAX_REMINDER_OFFSET_COUNT = 10;
 const MAX_REMINDER_OFFSET_MIN = 28 * 24 * 60;
 
-export const timeZoneSchema = z.string().refine(isKnownTimeZone, 'Expected an IANA time zone');
+/** Restores the IANA spelling: moment accepts `asia/shanghai`, but the system calendar does not. */
+export const timeZoneSchema = z
+  .string()
+  .refine(isKnownTimeZone, 'Expected an IANA time zone')
+  .overwrite(timeZone => moment.tz.zone(timeZone)?.name ?? timeZone);
 
 export const reminderOffsetsSchema = z
   .array(z.int().min(0).max(MAX_REMINDER_OFFSET_MIN))
   .max(MAX_REMINDER_OFFSET_COUNT);
 
-/** Accepts any ISO 8601 instant and normalizes it to UTC with milliseconds. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .transform(instant => new Date(instant).toISOString());
+/** Normalizes an ISO 8601 instant to UTC with milliseconds, so that instants sort as strings. */
+export const instantSchema = z
+  .union([
+    z.iso.datetime({ offset: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ])
+  .transform(instant => new Date(instant).toISOString())
+  .refine(instant => instant.length === INSTANT_LENGTH, 'Expected a four-digit year');
+
+/** A backup that was written by hand may omit a field in place of writing null. */
+function createOptionalTextSchema(maxLength: number) {
+  return z.string().max(maxLength).nullable().default(null);
+}
 
 export const interviewSchema = z.object({
   id: z.guid(),
@@ -49,11 +75,12 @@ export const interviewSchema = z.object({
     .string()
     .max(MAX_MEETING_URL_LENGTH)
     .refine(isHttpUrl, 'Expected an http or https URL')
-    .nullable(),
-  meetingId: z.string().max(MAX_MEETING_ID_LENGTH).nullable(),
-  passcode: z.string().max(MAX_PASSCODE_LENGTH).nullable(),
-  location: z.string().max(MAX_LOCATION_LENGTH).nullable(),
-  round: z.string().max(MAX_ROUND_LENGTH).nullable(),
+    .nullable()
+    .default(null),
+  meetingId: createOptionalTextSchema(MAX_MEETING_ID_LENGTH),
+  passcode: createOptionalTextSchema(MAX_PASSCODE_LENGTH),
+  location: createOptionalTextSchema(MAX_LOCATION_LENGTH),
+  round: createOptionalTextSchema(MAX_ROUND_LENGTH),
   notes: z.string().max(MAX_NOTES_LENGTH),
   outcome: z.enum(OUTCOMES),
   reminderOffsetsMin: reminderOffsetsSchema,

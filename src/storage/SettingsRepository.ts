@@ -2,9 +2,6 @@ import { settingsSchema, type Settings, type SettingsChanges } from '../domain/s
 import { parseStoredValue, serializeSettings, SETTINGS_KEY } from './entries';
 import type { Entry, GenerationStore } from './GenerationStore';
 
-/** A function receives the settings as they are once the earlier writes have finished. */
-export type SettingsUpdate = SettingsChanges | ((settings: Settings) => SettingsChanges);
-
 export class SettingsRepository {
   /** `onChange` receives the stored settings after each load and each successful write. */
   constructor(
@@ -21,22 +18,18 @@ export class SettingsRepository {
     });
   }
 
-  updateSettings(update: SettingsUpdate): Promise<void> {
+  updateSettings(changes: SettingsChanges): Promise<void> {
     return this.store.runExclusive(() =>
-      this.writeSettings(update, entry => this.store.writeEntries([entry])),
+      this.writeSettings(changes, entry => this.store.writeEntries([entry])),
     );
   }
 
   /** For a caller inside the write queue, whose `writeEntry` may write other entries as well. */
   async writeSettings(
-    update: SettingsUpdate,
+    changes: SettingsChanges,
     writeEntry: (entry: Entry) => Promise<void>,
   ): Promise<void> {
-    const currentSettings = await this.readSettings();
-    const settings = settingsSchema.parse({
-      ...currentSettings,
-      ...(typeof update === 'function' ? update(currentSettings) : update),
-    });
+    const settings = settingsSchema.parse({ ...(await this.readSettings()), ...changes });
     await writeEntry(serializeSettings(settings));
     this.onChange(settings);
   }
