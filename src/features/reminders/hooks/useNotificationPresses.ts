@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useInterviewsQuery } from '../../../hooks/useInterviews';
+import { useMeetingActions } from '../../../hooks/useMeetingActions';
+import type { NotificationPress } from '../../../services/NotificationScheduler';
+
+/** Opens Detail for a pressed reminder and runs its action. Mount it once navigation is ready. */
+export function useNotificationPresses(): void {
+  const navigation = useNavigation();
+  const { notificationScheduler } = useServices();
+  const { data: snapshot, isPending } = useInterviewsQuery();
+  const { openLink, copyMeetingId } = useMeetingActions();
+
+  const handlePress = useEffectEvent(({ interviewId, action }: NotificationPress) => {
+    // Detail has its own state for an interview that no longer exists.
+    navigation.navigate('Detail', { interviewId });
+    const interview = snapshot?.interviews.find(({ id }) => id === interviewId);
+    if (action === 'open_link' && interview?.meetingUrl) {
+      openLink(interview.meetingUrl);
+    } else if (action === 'copy_id' && interview?.meetingId) {
+      copyMeetingId(interview.meetingId);
+    }
+  });
+
+  // The scheduler queues presses until the subscription, which waits for storage.
+  useEffect(() => {
+    if (!isPending) {
+      return notificationScheduler.subscribeToPresses(press => handlePress(press));
+    }
+  }, [isPending, notificationScheduler]);
+}
