@@ -62,6 +62,10 @@ export class InterviewRepository {
     return this.runWithSnapshot(async snapshot => snapshot);
   }
 
+  async findInterview(id: string): Promise<Interview | undefined> {
+    return (await this.loadSnapshot()).interviews.find(interview => interview.id === id);
+  }
+
   createInterview(fields: InterviewFields): Promise<Interview> {
     return this.runWithSnapshot(async ({ interviews, revision }) => {
       assertWithinLimit(interviews.length + 1);

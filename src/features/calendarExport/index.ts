@@ -1,0 +1,2 @@
+export { useCalendarExport } from './hooks/useCalendarExport';
+export { useCalendarSetting } from './hooks/useCalendarSetting';
