@@ -1,0 +1,2 @@
+export { useBackupExport } from './hooks/useBackupExport';
+export { useBackupImport } from './hooks/useBackupImport';
