@@ -10,26 +10,19 @@ import { nativeClipboard } from './nativeClipboard';
 import { nativeDeviceLocale } from './nativeDeviceLocale';
 import { nativeLinking } from './nativeLinking';
 import { createNativeNetworkMonitor } from './nativeNetworkMonitor';
-import { createNativeNotificationScheduler } from './notifications/nativeNotificationScheduler';
 import { createNativeScreenshotPicker } from './nativeScreenshotPicker';
 import { nativeSystemCalendar } from './nativeSystemCalendar';
+import { createNativeNotificationScheduler } from './notifications/nativeNotificationScheduler';
+import { resolveServerUrl } from './serverUrl';
 
 /** Changing this name orphans the data of every installed app. */
 const DATABASE_NAME = 'nextround';
 
-/** The Android emulator reaches its host at 10.0.2.2; the iOS simulator shares the host's network. */
-function getDevelopmentServerUrl(): string {
-  return Platform.OS === 'android' ? 'http://10.0.2.2:8787' : 'http://localhost:8787';
-}
-
 export function createNativeServices(): AppServices {
-  // metro.config.js fails a release build whose EXTRACTION_SERVER_URL is not an https URL.
-  const serverUrl = EXTRACTION_SERVER_URL ?? getDevelopmentServerUrl();
-
   return {
     // The package's default export is its legacy store, whose batch writes are not atomic on iOS.
     keyValueStore: createAsyncStorage(DATABASE_NAME),
-    extractionClient: createHttpExtractionClient(serverUrl),
+    extractionClient: createHttpExtractionClient(resolveServerUrl(EXTRACTION_SERVER_URL)),
     notificationScheduler: createNativeNotificationScheduler(),
     systemCalendar: nativeSystemCalendar,
     screenshotPicker: createNativeScreenshotPicker(),
