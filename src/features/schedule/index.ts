@@ -1,0 +1,3 @@
+export { CalendarScreen } from './screens/CalendarScreen';
+export { HistoryScreen } from './screens/HistoryScreen';
+export { UpcomingScreen } from './screens/UpcomingScreen';
