@@ -6,14 +6,10 @@ import type { InterviewSnapshot } from '../storage/InterviewRepository';
 const NO_INTERVIEWS: readonly Interview[] = [];
 
 export function useInterviewsQuery(): UseQueryResult<InterviewSnapshot> {
-  const { interviewRepository, settingsRepository } = useStorage();
+  const { interviewRepository } = useStorage();
   return useQuery({
     queryKey: INTERVIEWS_QUERY_KEY,
-    // Settings load first, so that no interview is shown or scheduled in the wrong display zone.
-    queryFn: async () => {
-      await settingsRepository.loadSettings();
-      return interviewRepository.loadSnapshot();
-    },
+    queryFn: () => interviewRepository.loadSnapshot(),
     // Structural sharing pairs records by index, so it would copy every record after an insertion.
     structuralSharing: false,
   });

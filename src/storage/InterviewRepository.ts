@@ -163,6 +163,8 @@ export class InterviewRepository {
   }
 
   private async readSnapshot(): Promise<InterviewSnapshot> {
+    // Settings load first, so that no interview is shown or scheduled in the wrong display zone.
+    await this.settingsRepository.readSettings();
     const interviews: Interview[] = [];
     for (const [key, value] of await this.store.readEntries(INTERVIEW_KEY_PREFIX)) {
       const interview = parseStoredValue(value, interviewSchema);

@@ -3,7 +3,9 @@ import { parseStoredValue, serializeSettings, SETTINGS_KEY } from './entries';
 import type { Entry, GenerationStore } from './GenerationStore';
 
 export class SettingsRepository {
-  /** `onChange` receives the stored settings after each load and each successful write. */
+  private settings: Settings | null = null;
+
+  /** `onChange` receives the settings after the first read and after each successful write. */
   constructor(
     private readonly store: GenerationStore,
     private readonly defaultSettings: Settings,
@@ -11,17 +13,23 @@ export class SettingsRepository {
   ) {}
 
   loadSettings(): Promise<Settings> {
-    return this.store.runExclusive(async () => {
-      const settings = await this.readSettings();
-      this.onChange(settings);
-      return settings;
-    });
+    return this.store.runExclusive(() => this.readSettings());
   }
 
   updateSettings(changes: SettingsChanges): Promise<void> {
     return this.store.runExclusive(() =>
       this.writeSettings(changes, entry => this.store.writeEntries([entry])),
     );
+  }
+
+  /** For a caller inside the write queue. Settings that fail validation read as the defaults. */
+  async readSettings(): Promise<Settings> {
+    if (this.settings !== null) {
+      return this.settings;
+    }
+    const value = await this.store.readValue(SETTINGS_KEY);
+    const storedSettings = value === null ? null : parseStoredValue(value, settingsSchema);
+    return this.setSettings(storedSettings ?? this.defaultSettings);
   }
 
   /** For a caller inside the write queue, whose `writeEntry` may write other entries as well. */
@@ -31,12 +39,12 @@ export class SettingsRepository {
   ): Promise<void> {
     const settings = settingsSchema.parse({ ...(await this.readSettings()), ...changes });
     await writeEntry(serializeSettings(settings));
-    this.onChange(settings);
+    this.setSettings(settings);
   }
 
-  private async readSettings(): Promise<Settings> {
-    const value = await this.store.readValue(SETTINGS_KEY);
-    const settings = value === null ? null : parseStoredValue(value, settingsSchema);
-    return settings ?? this.defaultSettings;
+  private setSettings(settings: Settings): Settings {
+    this.settings = settings;
+    this.onChange(settings);
+    return settings;
   }
 }

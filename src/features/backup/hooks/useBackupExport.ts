@@ -5,16 +5,15 @@ import { useDialog } from '../../../contexts/DialogContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useStorage } from '../../../contexts/StorageContext';
 import { getWallTime } from '../../../domain/wallTime';
-import { useDisplayTimeZone, useSettings } from '../../../hooks/useSettings';
+import { useDisplayTimeZone } from '../../../hooks/useSettings';
 import { serializeBackup } from '../backupFile';
 import { buildPartialExportDialog } from '../dialogs';
 
 export function useBackupExport() {
   const { t } = useTranslation();
   const { backupFileSystem } = useServices();
-  const { interviewRepository } = useStorage();
+  const { interviewRepository, settingsRepository } = useStorage();
   const { showDialog } = useDialog();
-  const settings = useSettings();
   const displayTimeZone = useDisplayTimeZone();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -26,6 +25,7 @@ export function useBackupExport() {
         return;
       }
     }
+    const settings = await settingsRepository.loadSettings();
     const nowMs = Date.now();
     const [date] = getWallTime(nowMs, displayTimeZone).split('T');
     await backupFileSystem.shareFile(

@@ -12,7 +12,7 @@ type SaveEventResult =
 export function useSaveEvent(): (interviewId: string) => Promise<SaveEventResult> {
   const { t } = useTranslation();
   const { systemCalendar } = useServices();
-  const { interviewRepository, appStore } = useStorage();
+  const { interviewRepository, settingsRepository } = useStorage();
 
   return async function saveEvent(interviewId) {
     const interview = await interviewRepository.findInterview(interviewId);
@@ -29,7 +29,8 @@ export function useSaveEvent(): (interviewId: string) => Promise<SaveEventResult
     }
 
     const calendars = await systemCalendar.listWritableCalendars();
-    const calendar = findTargetCalendar(calendars, appStore.getState().settings.calendarId);
+    const { calendarId } = await settingsRepository.loadSettings();
+    const calendar = findTargetCalendar(calendars, calendarId);
     if (calendar === undefined) {
       return { status: 'needs_calendar', calendars };
     }
