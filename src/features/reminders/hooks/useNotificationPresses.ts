@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -8,11 +9,13 @@ import type { NotificationPress } from '../../../services/NotificationScheduler'
 /** Opens Detail for a pressed reminder and runs its action. Mount it once navigation is ready. */
 export function useNotificationPresses(): void {
   const navigation = useNavigation();
+  const { dismissAll: dismissAllSheets } = useBottomSheetModal();
   const { notificationScheduler } = useServices();
   const { data: snapshot, isPending } = useInterviewsQuery();
   const { openLink, copyMeetingId } = useMeetingActions();
 
   const handlePress = useEffectEvent(({ interviewId, action }: NotificationPress) => {
+    dismissAllSheets();
     // Detail has its own state for an interview that no longer exists.
     navigation.navigate('Detail', { interviewId });
     const interview = snapshot?.interviews.find(({ id }) => id === interviewId);
