@@ -2,6 +2,7 @@ import type { Interview } from '../src/domain/interview';
 import type { Settings, SettingsChanges } from '../src/domain/settings';
 import type { KeyValueStore } from '../src/services/KeyValueStore';
 import { createRepositories } from '../src/storage/createRepositories';
+import { FakeKeyValueStore } from './fakes/FakeKeyValueStore';
 
 interface StorageSeed {
   interviews?: readonly Interview[];
@@ -9,7 +10,8 @@ interface StorageSeed {
   settings?: SettingsChanges;
 }
 
-function openRepositories(keyValueStore: KeyValueStore) {
+/** New repositories, as a launch creates them. */
+export function openRepositories(keyValueStore: KeyValueStore) {
   return createRepositories(keyValueStore, { deviceTimeZone: 'UTC' });
 }
 
@@ -23,6 +25,13 @@ export function seedStorage(
     keepsInvalidRecords: false,
     settingsChanges: { followsDeviceTimeZone: settings.displayTimeZone === undefined, ...settings },
   });
+}
+
+/** For tests below the UI: a seeded store, and repositories that have not read it yet. */
+export async function createSeededStorage(seed: StorageSeed) {
+  const keyValueStore = new FakeKeyValueStore();
+  await seedStorage(keyValueStore, seed);
+  return { keyValueStore, ...openRepositories(keyValueStore) };
 }
 
 /** What a relaunch would load, sorted by start. */
