@@ -1,14 +1,13 @@
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-const IGNORED_PUNCTUATION_PATTERN = /[.'’]/g;
+/** Combining accents, full stops and apostrophes. */
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f.'’]/g;
 const WORD_SEPARATOR_PATTERN = /[\s_/,-]+/g;
 
-/** Folds case, accents, full-width forms and punctuation: `St. John’s` becomes `st johns`. */
+/** Folds case, accents and full-width forms: `St. John’s` becomes `st johns`. */
+export function foldText(text: string): string {
+  return text.normalize('NFKD').replace(IGNORED_CHARACTER_PATTERN, '').toLowerCase();
+}
+
+/** Folded words with one space between them: `America/New_York` becomes `america new york`. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replace(IGNORED_PUNCTUATION_PATTERN, '')
-    .replace(WORD_SEPARATOR_PATTERN, ' ')
-    .trim()
-    .toLowerCase();
+  return foldText(text).replace(WORD_SEPARATOR_PATTERN, ' ').trim();
 }

@@ -1,4 +1,5 @@
 import type { Interview } from './interview';
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -6,14 +7,15 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** Epoch milliseconds; `endMs` is exclusive. */
 export interface TimeRange {
-  startMs: number;
-  endMs: number;
+  readonly startMs: number;
+  readonly endMs: number;
 }
 
 export function createTimeRange(startMs: number, durationMin: number): TimeRange {
   return { startMs, endMs: startMs + durationMin * MINUTE_MS };
 }
 
-export function getTimeRange(interview: Interview): TimeRange {
-  return createTimeRange(Date.parse(interview.startUtc), interview.durationMin);
-}
+/** Cached, because every minute tick asks for the range of every record. */
+export const getTimeRange = memoizeByIdentity((interview: Interview) =>
+  createTimeRange(Date.parse(interview.startUtc), interview.durationMin),
+);

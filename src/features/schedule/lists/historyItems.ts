@@ -1,5 +1,6 @@
 import type { Interview, Outcome } from '../../../domain/interview';
-import { normalizeSearchText } from '../../../domain/searchText';
+import { memoizeByIdentity } from '../../../domain/memoizeByIdentity';
+import { foldText, normalizeSearchText } from '../../../domain/searchText';
 import { getInterviewStatus } from '../../../domain/status';
 import { getFirstDayIndex, getMonthIndex } from './dayIndex';
 import type { ScheduleEntry } from './scheduleEntries';
@@ -18,17 +19,9 @@ export type HistoryItem =
 
 export type OutcomeCounts = Record<Outcome, number>;
 
-/** Records are immutable, so each is normalized once instead of on every keystroke. */
-const searchTextCache = new WeakMap<Interview, string>();
-
-function getSearchText(interview: Interview): string {
-  let searchText = searchTextCache.get(interview);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(`${interview.company} ${interview.position}`);
-    searchTextCache.set(interview, searchText);
-  }
-  return searchText;
-}
+const getSearchText = memoizeByIdentity(({ company, position }: Interview) =>
+  foldText(`${company} ${position}`),
+);
 
 /** The interviews that have ended or been cancelled, newest first. */
 export function listPastEntries(entries: readonly ScheduleEntry[], nowMs: number): ScheduleEntry[] {
