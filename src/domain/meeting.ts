@@ -1,3 +1,8 @@
+import { z } from 'zod';
+
+const urlSchema = z.url();
+
+/** Stricter than the URL parser, which repairs `https:acme.com` and encodes spaces. */
 const HTTP_URL_PATTERN = /^https?:\/\/\S+$/i;
 
 /** Matches `zoommtg:` and `tel:`, but not the host and port in `meet.acme.com:8443`. */
@@ -11,7 +16,7 @@ export function normalizeMeetingId(meetingId: string): string {
 }
 
 export function isHttpUrl(url: string): boolean {
-  return HTTP_URL_PATTERN.test(url) && URL.canParse(url);
+  return HTTP_URL_PATTERN.test(url) && urlSchema.safeParse(url).success;
 }
 
 export function addDefaultScheme(url: string): string {

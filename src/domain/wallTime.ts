@@ -26,6 +26,14 @@ export function getUtcOffsetMin(instantMs: number, timeZone: string): number {
   return 0 - zone.utcOffset(instantMs);
 }
 
+export function haveSameUtcOffset(instantMs: number, firstZone: string, secondZone: string) {
+  return getUtcOffsetMin(instantMs, firstZone) === getUtcOffsetMin(instantMs, secondZone);
+}
+
+export function parseWallTimeAsUtc(wallTime: WallTime): number {
+  return Date.parse(`${wallTime}:00.000Z`);
+}
+
 export function getWallTime(instantMs: number, timeZone: string): WallTime {
   const shiftedMs = instantMs + getUtcOffsetMin(instantMs, timeZone) * MINUTE_MS;
   return new Date(shiftedMs).toISOString().slice(0, WALL_TIME_LENGTH);
@@ -36,7 +44,7 @@ export function getWallTime(instantMs: number, timeZone: string): WallTime {
  * moment's own parser moves a skipped time forward, so it cannot be used here.
  */
 export function resolveWallTime(wallTime: WallTime, timeZone: string): ResolvedWallTime {
-  const wallTimeAsUtcMs = Date.parse(`${wallTime}:00.000Z`);
+  const wallTimeAsUtcMs = parseWallTimeAsUtc(wallTime);
   const offsetBeforeMin = getUtcOffsetMin(wallTimeAsUtcMs - DAY_MS, timeZone);
   const offsetAfterMin = getUtcOffsetMin(wallTimeAsUtcMs + DAY_MS, timeZone);
   const candidatesMs = [...new Set([offsetBeforeMin, offsetAfterMin])].map(

@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import 'moment/locale/zh-cn';
 import type { Language } from '../domain/language';
 import { MINUTE_MS, type TimeRange } from '../domain/timeRange';
+import { parseWallTimeAsUtc, type WallTime } from '../domain/wallTime';
 
 const MOMENT_FORMATS = {
   en: {
@@ -56,6 +57,11 @@ export function createFormatter(t: TFunction, language: Language, uses24HourCloc
     return `${formatDate(instantMs, timeZone)} · ${formatTime(instantMs, timeZone)}`;
   }
 
+  /** Like `formatDateTime`, but also for a time that a daylight-saving change skips. */
+  function formatWallTime(wallTime: WallTime): string {
+    return formatDateTime(parseWallTimeAsUtc(wallTime), 'UTC');
+  }
+
   /** "15:00 – 16:00" */
   function formatTimeRange({ startMs, endMs }: TimeRange, timeZone: string): string {
     return `${formatTime(startMs, timeZone)} – ${formatTime(endMs, timeZone)}`;
@@ -93,7 +99,15 @@ export function createFormatter(t: TFunction, language: Language, uses24HourCloc
     return t('common.time.startsIn', { duration: formatDuration(roundedMin) });
   }
 
+  /** "10 min, 1 h and 1 day". Hermes has no Intl.ListFormat. */
+  function formatList(items: string[]): string {
+    const leadingItems = items.slice(0, -1).join(t('common.listSeparator'));
+    return [leadingItems, items.at(-1)].filter(Boolean).join(t('common.lastListSeparator'));
+  }
+
   return {
+    formatList,
+    formatWallTime,
     formatTime,
     formatDate,
     formatDateTime,

@@ -22,6 +22,8 @@ export const common = {
   saveFailed: "Couldn't save. Nothing was changed.",
   conflict: 'Conflict',
   inProgress: 'In progress',
+  listSeparator: ', ',
+  lastListSeparator: ' and ',
   tabs: { upcoming: 'Upcoming', calendar: 'Calendar', history: 'History' },
   platforms: {
     zoom: 'Zoom',

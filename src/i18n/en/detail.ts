@@ -1,1 +1,27 @@
-export const detail = {};
+export const detail = {
+  title: 'Interview',
+  yourTime: '{{city}} · your time',
+  copyField: 'Copy {{field}}',
+  remindersBefore: '{{offsets}} before',
+  noReminders: 'None',
+  conflictTitle: 'Time conflict',
+  addToCalendar: 'Add to calendar',
+  addedToCalendar: 'Added',
+  rounds: 'Other rounds',
+  unnamedRound: 'Interview',
+  upcomingRound: 'Upcoming',
+  addNextRound: 'Add next round',
+  clearOutcome: 'Clear outcome',
+  deletion: {
+    title: 'Delete this interview?',
+    message: "{{company}}, {{dateTime}}. This can't be undone.",
+    removeEvent: 'Also remove it from my calendar',
+    succeeded: 'Interview deleted',
+    failed: "Couldn't delete. Nothing was changed.",
+  },
+  missing: {
+    title: 'This interview is gone',
+    message: 'It was deleted, or replaced by a backup.',
+    action: 'Back to my interviews',
+  },
+};

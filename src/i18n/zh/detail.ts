@@ -1,1 +1,27 @@
-export const detail = {};
+export const detail = {
+  title: '面试详情',
+  yourTime: '{{city}} · 你的时间',
+  copyField: '复制{{field}}',
+  remindersBefore: '提前 {{offsets}}',
+  noReminders: '不提醒',
+  conflictTitle: '时间冲突',
+  addToCalendar: '添加到日历',
+  addedToCalendar: '已添加',
+  rounds: '其他轮次',
+  unnamedRound: '面试',
+  upcomingRound: '待面试',
+  addNextRound: '添加下一轮',
+  clearOutcome: '清除结果',
+  deletion: {
+    title: '删除这场面试？',
+    message: '{{company}}，{{dateTime}}。删除后无法恢复。',
+    removeEvent: '同时从系统日历中移除',
+    succeeded: '面试已删除',
+    failed: '删除失败，数据没有改动。',
+  },
+  missing: {
+    title: '这场面试已不存在',
+    message: '它已被删除，或被备份替换。',
+    action: '返回面试列表',
+  },
+};

@@ -1,0 +1,9 @@
+/** Resolves to null when the user cancels. */
+export function pickBrowserFile(accept: string): Promise<File | null> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}

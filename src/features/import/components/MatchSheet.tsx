@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CompanyAvatar } from '../../../components/CompanyAvatar';
+import { Sheet } from '../../../components/modals/Sheet';
+import { Button } from '../../../components/ui/Button';
+import { OptionRow } from '../../../components/ui/OptionRow';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import type { Interview } from '../../../domain/interview';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { InterviewMatch } from '../matchInterviews';
+import { MatchCard } from './MatchCard';
+
+type MatchAction = 'add' | 'update' | 'open' | 'markCancelled';
+
+/** The first action is the main button. */
+const ACTIONS_BY_KIND: Record<InterviewMatch['kind'], MatchAction[]> = {
+  reschedule: ['update', 'add'],
+  update: ['update', 'add'],
+  related: ['add', 'update'],
+  duplicate: ['open'],
+  cancellation: ['markCancelled', 'add'],
+};
+
+interface MatchSheetProps {
+  isOpen: boolean;
+  matches: InterviewMatch[];
+  displayTimeZone: string;
+  onAdd(): void;
+  onUpdate(interview: Interview): void;
+  onOpen(interview: Interview): void;
+  onMarkCancelled(interview: Interview): void;
+  onClose(): void;
+}
+
+export function MatchSheet({
+  isOpen,
+  matches,
+  displayTimeZone,
+  onAdd,
+  onUpdate,
+  onOpen,
+  onMarkCancelled,
+  onClose,
+}: MatchSheetProps) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const match =
+    matches.length === 1
+      ? matches[0]
+      : matches.find(({ interview }) => interview.id === selectedId);
+  const handlers = { add: onAdd, update: onUpdate, open: onOpen, markCancelled: onMarkCancelled };
+
+  function renderButton(action: MatchAction, isMain: boolean, onPress: () => void) {
+    return (
+      <Button
+        key={action}
+        variant={isMain ? 'primary' : 'neutral'}
+        label={t(`importing.match.${action}`)}
+        onPress={() => {
+          onClose();
+          onPress();
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={t(`importing.match.titles.${match?.kind ?? 'selection'}`)}
+      onClose={onClose}
+    >
+      {matches.length > 1 && (
+        <RowGroup>
+          {matches.map(({ interview: { id, company, position, round, startUtc } }) => (
+            <OptionRow
+              key={id}
+              leading={<CompanyAvatar company={company} />}
+              title={[company, round || position].filter(Boolean).join(' · ')}
+              subtitle={formatDateTime(Date.parse(startUtc), displayTimeZone)}
+              isSelected={id === selectedId}
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {match && <MatchCard match={match} displayTimeZone={displayTimeZone} />}
+      {match
+        ? ACTIONS_BY_KIND[match.kind].map((action, index) =>
+            renderButton(action, index === 0, () => handlers[action](match.interview)),
+          )
+        : renderButton(
+            'add',
+            matches.every(({ kind }) => kind === 'related'),
+            onAdd,
+          )}
+    </Sheet>
+  );
+}
