@@ -1,0 +1,188 @@
+import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { createLabelPattern } from '../../text/labels';
+import {
+  LOCATION_LABELS,
+  PERSON_LABELS,
+  RECIPIENT_LABELS,
+  SENDER_LABELS,
+} from '../../text/labelTerms';
+import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
+import { BOUNDARY_MASK, ROUND_MASK } from '../../text/spans';
+import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
+import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
+import { DEPARTMENT_WORDS } from './englishCompanyTerms';
+
+const MEETING_NOUN = regex`\b(?:interview\w*|call|chat|conversation|meeting|screen|round|stage|onsite|visit|discussion|trial)|${ROUND_MASK}`;
+const THE = '(?:the )?';
+const QUOTE = '[ "\\[\\]]{0,2}';
+
+/** The text says that this is the employer. These rules also apply to a vendor's name. */
+export const EMPLOYER_RULES: ContextRules = {
+  /** `the Data Engineer role at ‹Acme›`, `Line Cook with ‹Acme›` */
+  afterJob: {
+    before: regex`(?:${JOB_NOUN}|${ENGLISH_TITLE_HEAD}(?: [iv\d]{1,3})?)"?(?: \([^()\n]{1,30}\))? (?:here |over |with us |open )?(?:at|@|with|within) ${THE}`,
+    weight: WEIGHT.good,
+  },
+  /** `your interview at ‹Acme›` */
+  afterInterviewAt: {
+    before: regex`${MEETING_NOUN} (?:with us )?(?:here )?(?:at|@) ${THE}`,
+    weight: WEIGHT.good,
+  },
+  /** `Thank you for your interest in ‹Acme›` */
+  afterApplication: {
+    before: regex`
+      \b(?:interest in(?: joining| working (?:at|with|for))?|appl(?:ying|ied|ication) (?:to|with|at)(?: join| work at)?
+      |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|(?:greetings|holidays|hello|news|reminder|update) from|on behalf of) ${THE}`,
+    weight: WEIGHT.good,
+  },
+  /** `our client ‹Acme›`, `The company is ‹Acme›` */
+  afterClient: {
+    before: regex`(?:\b(?:client|company|employer)(?:,| is(?: called)?| called| -)? \(?${THE}|(?:客户|公司|企业|单位|甲方)(?:公司)?[是叫为]|客户${QUOTE})`,
+    weight: WEIGHT.strong,
+  },
+  /** `受‹诺禾康医药›委托` */
+  commissioning: { after: regex`${QUOTE}的?委托`, weight: WEIGHT.strong },
+  /** `‹Acme› would like to meet you`, `‹Acme› have come back to me` */
+  beforeInvitingVerb: {
+    after: regex` (?:would (?:like|love)|(?:is|are) (?:keen|hiring|pleased|excited|interested|impressed|looking)|wants? to|ha(?:s|ve) (?:come back|invited|confirmed|asked|requested|scheduled|re?scheduled|cancel))`,
+    weight: WEIGHT.weak,
+  },
+  /** `‹青梧科技›诚邀您` */
+  beforeInvitingVerbChinese: {
+    after: regex`${QUOTE}(?:[想现特已]|诚挚|希望|这边|那边){0,2}(?:诚?邀|[请约][你您]|[向为给帮][你您]|通知|回话|反馈|还?在招|正在招|对[你您]的)`,
+    weight: WEIGHT.medium,
+  },
+  /** `感谢您应聘‹青梧科技›` */
+  afterApplicationChinese: {
+    before: regex`(?:应聘|应征|投递|申请|报考|报名|关注|加入|内推|欢迎来|来自|感谢[你您]对|[你您]在|[投报][了的过])[了的过]?${QUOTE}`,
+    weight: WEIGHT.weak,
+  },
+  /** `‹青梧科技›的后端工程师` */
+  beforeJobChinese: {
+    after: regex`${QUOTE}(?:的|[-·_]| ?20\d\d[${HAN}]{0,6})?${QUOTE}(?:(?![你您我请约的是在和与])[${HAN}a-z+/]){0,12}(?:${CHINESE_TITLE_HEAD}|岗位|职位)`,
+    weight: WEIGHT.weak,
+  },
+  /** `‹青梧科技›面试通知`, `‹比亚迪›2028届校园招聘` */
+  beforeEventChinese: {
+    after: regex`${QUOTE}的?(?:(?:视频|线上|线下|电话|现场|在线)?面[试谈]|(?<=[${HAN}] ?)${ROUND_MASK}|(?:20)?\d\d ?[届年校春秋实]|[校社秋春]招|公开招聘)`,
+    weight: WEIGHT.weak,
+  },
+};
+
+/** The text names this as the sender's organization, which is the employer unless it is an agency. */
+export const SENDER_RULES: ContextRules = {
+  /** `This is Dana from ‹Acme›` */
+  selfIntroduction: {
+    before: regex`
+      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b[^!?\n]{1,50}|\bhere,?|(?:^|[,.!] )[a-z]+(?: in \w+)?) (?:from|at|with|w\/|@) ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `我是‹青梧科技›的HR` */
+  selfIntroductionChinese: {
+    before: regex`(?:(?:我们?|这[里边]|呢度|我哋)[是系](?:${IN_CLAUSE}{0,6}那个)?|我们|咱们)${QUOTE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `‹Acme› Talent Acquisition`, `‹青梧科技›人力资源部` */
+  beforeDepartment: {
+    after: regex`(?: | [-|] )(?!application)${DEPARTMENT_WORDS}|[ ·|-]{0,3}(?:[的嘅] ?|负责.{0,3})?(?:${CHINESE_DEPARTMENT_WORDS}|recruiter)`,
+    weight: WEIGHT.medium,
+  },
+  /** `Recruiting Coordinator | ‹Acme›` */
+  afterSenderTitle: {
+    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|acquisition|people|culture|operations)(?:,| [|@·-]| at|\n) ?${THE}|[${HAN}] ?@`,
+    after: regex`(?: ?[,|·(.:<]| - |$| [^\w])`,
+    weight: WEIGHT.weak,
+  },
+  /** `【‹南方航空›】`, `‹Acme›: Good news` */
+  smsSignature: {
+    before: regex`\[`,
+    after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:)`,
+    weight: WEIGHT.medium,
+  },
+  /** `‹Pinecrest Hardware›: Good news` */
+  messagePrefix: { before: regex`(?<![^])`, after: regex`: \S+ \S+ \S+`, weight: WEIGHT.weak },
+  /** `From: ‹Bosch Group›` */
+  senderHeader: { before: createLabelPattern(SENDER_LABELS), weight: WEIGHT.slight },
+  /** `© 2027 ‹Acme›` */
+  copyright: { before: regex`(?:©|copyright) ?(?:20\d\d )?`, weight: WEIGHT.weak },
+  /** `‹Acme› is an equal opportunity employer`, `About ‹Acme›` */
+  selfDescription: {
+    after: regex` is (?:an equal|committed|proud|a leading)`,
+    weight: WEIGHT.medium,
+  },
+  /** A line of its own, as in a signature or a letterhead */
+  ownLine: {
+    before: regex`^ ?${THE}`,
+    after: regex`(?:, \w+\.?)?(?:$| [|·])`,
+    weight: WEIGHT.slight,
+  },
+};
+
+/** Positions in which a company name often stands, but so do the names of people and places. */
+export const NAME_POSITION_RULES: ContextRules = {
+  /** `your interview with ‹Acme›` */
+  afterInterviewWith: {
+    before: regex`(?:(?:${MEETING_NOUN}|confirmed|booked|scheduled) (?:with|w\/)|you're meeting|heard back from) ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `the team at ‹Acme›` */
+  afterAt: { before: regex`(?:\bat| @) ${THE}`, weight: WEIGHT.weak },
+  /** `here at ‹Acme›` */
+  afterTeamAt: {
+    before: regex`\b(?:team|here|us|everyone|work|working) at ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `欢迎参加‹骋越汽车›`, `与‹远岫新材料›的面试` */
+  afterVerbChinese: {
+    before: regex`(?:参加|进入|通过|[与和来在])了?${QUOTE}`,
+    weight: WEIGHT.slight,
+  },
+  /** `Your six years at ‹Honeywell›` */
+  formerEmployer: {
+    before: regex`
+      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|things|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
+      |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
+    weight: WEIGHT.improbable,
+  },
+  /** `Venue: ‹Hilton Hotel›` */
+  venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
+  /** `Powered by ‹Acme›` */
+  toolCredit: {
+    before: regex`(?:\b(?:powered by|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
+    weight: WEIGHT.improbable,
+  },
+};
+
+/** Evidence that a name without an organization word belongs to a person. */
+export const PERSON_RULES: ContextRules = {
+  /** `Dear ‹Dana Lee›`, `Dr. ‹Lee›` */
+  afterGreeting: {
+    before: regex`\b(?:hi|hey|hiya|hello|dear|morning|afternoon|mr|mrs|ms|mx|miss|dr|prof|professor|ask for|my name is)[.,]? |(?:尊敬|亲爱)的 ?`,
+    weight: WEIGHT.improbable,
+  },
+  /** `Interviewer: ‹Dana Lee›` */
+  labeled: {
+    before: createLabelPattern([...PERSON_LABELS, ...RECIPIENT_LABELS]),
+    after: regex`(?! ?(?:${DEPARTMENT_WORDS}|${CHINESE_DEPARTMENT_WORDS}))`,
+    weight: WEIGHT.improbable,
+  },
+  /** `with ‹Dana Lee›, our Head of Design` */
+  beforeTitle: {
+    after: regex`, (?:our|the|who|one of)\b| ?(?:同学|先生|女士|小姐|老师)|,? ?[你您]好`,
+    weight: WEIGHT.improbable,
+  },
+  /** `‹Dana Lee› is inviting you`, `‹费晓鸥› 邀请您参加腾讯会议` */
+  meetingHost: {
+    after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})| ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
+    weight: WEIGHT.improbable,
+  },
+  /** `Best regards,⏎‹Dana Lee›` */
+  afterSignOff: {
+    before: regex`(?:regards|best|sincerely|thanks|cheers|wishes|warmly|thank you),?\n{1,2}`,
+    after: regex`(?:$|,| \|)`,
+    weight: WEIGHT.unlikely,
+  },
+};
+
+/** The sender recruits for someone else. */
+export const AGENCY_VOICE = regex`\b(?:my|our|the|end)(?: \w+)? client\b(?! (?:services?|success|team|meeting))|^client(?: name)?:|猎头|客户(?:那边|公司|方|确认)|委托`;

@@ -1,0 +1,72 @@
+import { splitTerms } from '../../text/patterns';
+
+export const LEGAL_SUFFIXES = splitTerms(`
+  inc, incorporated, llc, llp, lp, ltd, limited, plc, corp, corporation, co, company, gmbh, ag, kg, se,
+  sa, s.a, sas, sarl, s.l, s.p.a, srl, bv, b.v, nv, n.v, ab, oy, a/s, aps, asa, pty, pte, pvt, bhd,
+  berhad, pllc, p.c, cic, fze, pjsc, k.k
+`);
+
+/** Words that mark a capitalized phrase as the name of an organization. */
+export const ORGANIZATION_WORDS = splitTerms(`
+  group, holdings, partners, associates, brothers, bros, sons, international, global, enterprises,
+  industries, ventures, capital, bank, bancorp, union, financial, finance, investments, securities,
+  insurance, assurance, mutual, advisors, advisory, consulting, solicitors, accountants, attorneys,
+  lawyers, law, legal, technologies, technology, tech, systems, solutions, software, labs, lab,
+  laboratories, laboratory, networks, digital, analytics, robotics, dynamics, ai, interactive, games,
+  studio, studios, media, press, publishing, communications, telecom, electronics, semiconductor,
+  semiconductors, instruments, aerospace, aviation, airlines, airways, airport, motors, automotive,
+  auto, rail, transit, transport, logistics, freight, trucking, haulage, shipping, cargo, marine,
+  energy, power, solar, renewables, utilities, water, mining, resources, steel, chemicals, plastics,
+  packaging, manufacturing, engineering, construction, constructions, builders, contractors,
+  architects, plumbing, electric, electrical, heating, roofing, mechanical, landscaping, properties,
+  realty, homes, housing, residential, health, healthcare, medical, hospital, hospitals, hospice,
+  clinic, dental, dentistry, pharmacy, pharma, pharmaceuticals, therapeutics, biosciences, biotech,
+  biologics, diagnostics, sciences, veterinary, vets, care, living, university, college, school,
+  schools, academy, institute, elementary, nursery, preschool, isd, district, council, county, city,
+  borough, authority, agency, bureau, ministry, commission, trust, foundation, society, association,
+  alliance, charity, museum, library, theatre, theater, center, centre, club, hotel, hotels, resort,
+  resorts, inn, restaurant, restaurants, cafe, café, coffee, bakery, bistro, grill, kitchen, brewing,
+  brewery, winery, foods, farms, market, markets, stores, retail, supply, brands, fitness, salon, spa,
+  services, service, cooperative, collective
+`);
+
+/** What follows a company name in a sender's line: `Acme ‹Talent Acquisition›`. */
+export const DEPARTMENT_WORDS = splitTerms(`
+  talent, recruiting, recruitment, recruiter, careers, jobs, hiring, human resources, hr, people team,
+  people operations, people ops, people & culture, people and culture, campus recruiting,
+  university recruiting, early careers, graduate recruitment, resourcing, team, application
+`);
+
+export const AGENCY_WORDS = splitTerms(`
+  staffing, recruitment, recruiters, recruit, search, manpower, personnel, locums, placements,
+  resourcing, headhunters, appointments, talent partners, talent solutions, workforce, temps,
+  hr services, hr solutions, labour hire, hays, randstad, adecco, robert half, robert walters,
+  michael page, teksystems, aerotek, insight global, kforce, kelly services, korn ferry, teamlease
+`);
+
+/** Meeting vendors, job boards and applicant tracking systems. They also hire, but rarely. */
+export const VENDORS = splitTerms(`
+  zoom, teams, microsoft, google, meet, webex, cisco webex, skype, lark, feishu, dingtalk, voov,
+  whatsapp, wechat, telegram, slack, discord, outlook, gmail, google calendar, iphone, android, chrome,
+  linkedin, inmail, indeed, glassdoor, ziprecruiter, handshake, monster, dice, seek, naukri, reed,
+  totaljobs, wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday, ashby,
+  icims, taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee, personio,
+  successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue, coderpad,
+  hackerrank, codesignal, codility, karat
+`);
+
+/** A phrase of only these words names a department or a part of the message. */
+export const GENERIC_NAME_WORDS = splitTerms(`
+  the, of, and, &, human, people, talent, acquisition, culture, operations, sales, marketing, product,
+  design, data, platform, security, support, customer, success, research, development, quality,
+  accounts, accounting, nursing, admin, administration, management, department, division, office,
+  head, main, campus, student, graduate, early, senior, technical, panel, committee, board, building,
+  room, floor, reception, inbox, external, important, action, required, information, location,
+  address, contact, organizer, organiser, schedule, agenda, english, status, event, name, new, notes,
+  employer, client, hr, it, us, uk, stop, yes, remote, hybrid, screen, screening, intro, stage, round,
+  steps, availability, change, conversation, discussion, call, chat, phone, video, link, follow-up
+`);
+
+export const PERSONAL_MAIL_DOMAINS = splitTerms(`
+  gmail, outlook, hotmail, yahoo, icloud, proton, protonmail, mail, mailbox, email, example, qq, foxmail
+`);

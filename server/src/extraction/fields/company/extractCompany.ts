@@ -1,0 +1,145 @@
+import { parse as parseHostname } from 'tldts';
+import { MAX_COMPANY_LENGTH, type SourceSpan } from '../../../../../contract';
+import { createTextCandidate, type Invitation } from '../../invitation';
+import { areSameName, normalizeName } from '../../phrases/areSameName';
+import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
+import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
+import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import { getLineAt } from '../../segmentation/lines';
+import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
+import { COMPANY_LABELS } from '../../text/labelTerms';
+import { HAN, regex } from '../../text/patterns';
+import { areOverlapping, sliceSpan, truncateSpan } from '../../text/spans';
+import * as names from './companyNames';
+import * as rules from './companyRules';
+import { LEGAL_SUFFIXES, PERSONAL_MAIL_DOMAINS } from './englishCompanyTerms';
+
+const LABELED_COMPANY = createLabeledValuePattern(COMPANY_LABELS);
+
+/** Where the name in `Client: Acme Ltd (FTSE 250), Leeds` ends. */
+const LABELED_COMPANY_END = regex`[;。|<\ue000-\ue00f]|,(?! ?${LEGAL_SUFFIXES})| - |\((?![${HAN}]{2,4}\).{0,10}公司)|(?<=[a-z]{4})\. `;
+
+const MIN_DOMAIN_MATCH_LENGTH = 4;
+
+interface CompanyEvidence {
+  invitation: Invitation;
+  text: string;
+  /** `acme` from `dana@acme.com` and from `acme.zoom.us` */
+  domainLabels: string[];
+  isFromAgency: boolean;
+  /** The addresses and the job title. */
+  otherFieldSpans: SourceSpan[];
+}
+
+function listDomainLabels({ webLinks, emailLinks }: Invitation): string[] {
+  return [...webLinks, ...emailLinks]
+    .flatMap(({ url }) => {
+      const { domainWithoutSuffix, subdomain } = parseHostname(url);
+      return [domainWithoutSuffix ?? '', ...(subdomain ?? '').split('.')];
+    })
+    .filter(label => !PERSONAL_MAIL_DOMAINS.includes(label) && !names.isVendor(label))
+    .map(normalizeName);
+}
+
+function getDomainWeight(name: string, domainLabels: string[]): number {
+  const key = normalizeName(name);
+  if (domainLabels.includes(key)) {
+    return WEIGHT.good;
+  }
+  const isPartialMatch = domainLabels.some(
+    label =>
+      Math.min(label.length, key.length) >= MIN_DOMAIN_MATCH_LENGTH &&
+      (key.startsWith(label) || label.startsWith(key)),
+  );
+  return isPartialMatch ? WEIGHT.medium : WEIGHT.none;
+}
+
+function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
+  const { invitation, text, domainLabels, isFromAgency, otherFieldSpans } = evidence;
+  const span = names.getCompanySpan(text, phrase);
+  const name = sliceSpan(text, span);
+  if (names.isGenericName(name)) {
+    return [];
+  }
+  const { kind } = getLineAt(invitation.lines, span.startIndex);
+  const employerWeights = getContextWeights(text, span, rules.EMPLOYER_RULES);
+  const positionWeights = getContextWeights(text, span, rules.NAME_POSITION_RULES);
+  if (names.isVendor(name)) {
+    const isAddressed = positionWeights.some(weight => weight >= WEIGHT.weak);
+    return isAddressed
+      ? [createTextCandidate(invitation, span, [...employerWeights, ...positionWeights])]
+      : [];
+  }
+
+  const senderWeights = getContextWeights(text, span, rules.SENDER_RULES);
+  const domainWeight = getDomainWeight(name, domainLabels);
+  const contextWeights = [
+    ...employerWeights,
+    ...senderWeights,
+    ...positionWeights,
+    kind === 'subject' && WEIGHT.weak,
+    kind === 'signature' && WEIGHT.slight,
+  ];
+  const isSender = senderWeights.length > 0 || kind === 'signature';
+  const candidate = createTextCandidate(invitation, span, [
+    ...contextWeights,
+    ...names.getNameWeights(name),
+    domainWeight,
+    combineWeights(contextWeights) === 0 && WEIGHT.doubtful,
+    phrase.isLowercase && WEIGHT.doubtful,
+    phrase.isLowercase && combineWeights(contextWeights) < WEIGHT.medium && WEIGHT.improbable,
+    (names.isAgency(name) || (isFromAgency && isSender)) && WEIGHT.improbable,
+    otherFieldSpans.some(otherSpan => areOverlapping(otherSpan, span)) && WEIGHT.unlikely,
+  ]);
+  return [candidate];
+}
+
+/** A name that is a person's anywhere in the text is a person's everywhere. */
+function findPersonWeights({ text, phrases }: PhraseIndex): Map<string, number[]> {
+  const weightsByName = new Map<string, number[]>();
+  for (const phrase of phrases.filter(({ isLowercase }) => !isLowercase)) {
+    const weights = getContextWeights(text, phrase.span, rules.PERSON_RULES);
+    if (weights.length > 0 && !names.hasOrganizationForm(phrase.text)) {
+      weightsByName.set(getFirstWord(phrase.text), weights);
+    }
+  }
+  return weightsByName;
+}
+
+function getFirstWord(name: string): string {
+  return name.split(' ', 1)[0];
+}
+
+export function extractCompany(
+  invitation: Invitation,
+  phraseIndex: PhraseIndex,
+  otherFieldSpans: SourceSpan[],
+): Candidate | undefined {
+  const { text, phrases } = phraseIndex;
+  const evidence = {
+    invitation,
+    text,
+    domainLabels: listDomainLabels(invitation),
+    isFromAgency: rules.AGENCY_VOICE.test(text),
+    otherFieldSpans,
+  };
+  const labeledCandidates = findLabeledValues(LABELED_COMPANY, text)
+    .map(({ span }) => truncateSpan(text, span, LABELED_COMPANY_END))
+    .filter(span => !names.isGenericName(sliceSpan(text, span)))
+    .map(span => createTextCandidate(invitation, span, [WEIGHT.certain]));
+
+  const personWeights = findPersonWeights(phraseIndex);
+  const phraseCandidates = phrases
+    .flatMap(phrase => scorePhrase(evidence, phrase))
+    .map(candidate => {
+      const name = sliceSpan(text, candidate.span);
+      const weights = names.hasOrganizationForm(name) ? [] : personWeights.get(getFirstWord(name));
+      return { ...candidate, score: combineWeights([candidate.score, ...(weights ?? [])]) };
+    });
+
+  const candidates = [...labeledCandidates, ...phraseCandidates];
+  return rankCandidates(
+    candidates.filter(({ value }) => value.length <= MAX_COMPANY_LENGTH),
+    areSameName,
+  );
+}

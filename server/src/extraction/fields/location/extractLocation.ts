@@ -1,0 +1,110 @@
+import { MAX_LOCATION_LENGTH, type SourceSpan } from '../../../../../contract';
+import { createTextCandidate, type Invitation } from '../../invitation';
+import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { preferRecent } from '../../ranking/preferRecent';
+import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import { getLineAt } from '../../segmentation/lines';
+import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
+import { LOCATION_LABELS } from '../../text/labelTerms';
+import {
+  casedRegex,
+  findMatches,
+  HAN,
+  IN_SENTENCE,
+  LETTER,
+  matchAt,
+  regex,
+  UPPERCASE,
+} from '../../text/patterns';
+import { areOverlapping, CLOCK_MASK, DATE_MASK, sliceSpan, truncateSpan } from '../../text/spans';
+import { MEETING_SERVICES } from '../platform/platforms';
+import * as terms from './addressTerms';
+
+const LABELED_LOCATION = createLabeledValuePattern(LOCATION_LABELS);
+
+/** `Unit 6, `, `3rd Floor, ` */
+const UNIT = regex`(?:${terms.UNIT_TYPES}\.? \w{1,4}|\d\d?(?:st|nd|rd|th) floor),? `;
+const STREET_WORD = regex`(?!(?:the|a|an|to|in|on|at|for|of|and|or|is|with|your|our|min\w*|hours?|miles?) )[${LETTER}\d'.-]{1,20} `;
+
+/** `Level 2, 118 Gertrude Street`, `66 Route 9`, `Lausitzer Straße 58` */
+const LATIN_STREET = regex`
+  ${UNIT}?\b\d{1,5}[a-z]?(?:[-/]\d{1,4})?,? (?:${STREET_WORD}{1,4}${terms.STREET_TYPES}|${terms.LEADING_STREET_TYPES} \w+|broadway)
+  |${UNIT}${STREET_WORD}{1,4}${terms.STREET_TYPES}
+  |(?<![${LETTER}])[${LETTER}-]{3,24} ?(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse|straat|gracht|laan|gatan|vej) \d{1,4}[a-z]?\b`;
+
+/** `, Suite 4, Dayton, OH 45419` */
+const LATIN_ADDRESS_TAIL = casedRegex`(?:(?:\.?,)? (?!I\b)[${UPPERCASE}\d#][${LETTER}\d'/-]{0,20}){0,12}`;
+
+/** Words that come before an address in a sentence, and so are not part of it. */
+const CHINESE_ADDRESS_PREFIX = regex`地址|地点|前往|[到在于是为系来至去的喺]`;
+const CHINESE_NAME_CHARACTER = regex`(?!${CHINESE_ADDRESS_PREFIX}|[址点])[${HAN}]`;
+
+/** `成都市高新区锦晖西二街186号汇锦中心B座9楼` */
+const CHINESE_ADDRESS = regex`
+  (?<!${CHINESE_NAME_CHARACTER})(?:${CHINESE_NAME_CHARACTER}{2,8}[市区县][${HAN}]{1,16}|${CHINESE_NAME_CHARACTER}{2,16})
+  (?:[路街道巷弄里段村] ?\d{1,5}(?:-\d{1,4})? ?号(?!线)|(?:大厦|广场|中心|园区?|大楼)[a-z\d一二三四五六七八九十]{1,4}(?:[座栋幢楼层期]|号楼))
+  (?:(?!面试|参加|进行|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
+
+/** Where a labelled address ends and directions begin. */
+const LOCATION_END = regex`[。;<|]|(?<=[${HAN}\d]) ?[,(](?=[${HAN}])| ?\(|https?:|(?<=\w{4})\. `;
+
+const VIRTUAL_LOCATION = regex`
+  ${terms.VIRTUAL_LOCATION_TERMS}|${MEETING_SERVICES.flatMap(({ names }) => names)}|@|\.com|^电话|^[\d+() -]*$`;
+
+const LOCATION_RULES: ContextRules = {
+  /** `We're at ‹908 Pecan Street›`, `地点在‹…›` */
+  afterPreposition: {
+    before: regex`(?:\b(?:at|to|is|address)|📍|地址|地点|${CHINESE_ADDRESS_PREFIX})[: ]{0,2}|\bat ${IN_SENTENCE}{1,50}[,(] ?`,
+    weight: WEIGHT.good,
+  },
+  /** `Wednesday 9:45. ‹Unit 6 Tollgate Business Park›` */
+  nearTime: {
+    before: regex`[${DATE_MASK}${CLOCK_MASK}][^\n]{0,40}\n?[^\n]{0,30}`,
+    weight: WEIGHT.medium,
+  },
+  /** `Work location: ‹Dallas›`, `注册地址:‹…›` */
+  otherAddress: {
+    before: regex`(?:\b(?:job|work|role|position|registered|mailing|e-?mail|web|your) (?:location|address|office)|(?:工作|上班|注册|邮寄|邮箱|下载|链接)(?:地点|地址))\]?[:\s]{0,4}`,
+    weight: WEIGHT.improbable,
+  },
+  /** `Please don't drive to ‹…›`, `Parking is at ‹…›` */
+  notTheVenue: {
+    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage)\b${IN_SENTENCE}{0,30}`,
+    weight: WEIGHT.unlikely,
+  },
+};
+
+export function findAddressSpans({ maskedText }: Invitation): SourceSpan[] {
+  const latinSpans = findMatches(LATIN_STREET, maskedText).map(({ span }) => {
+    const tail = matchAt(maskedText, span.endIndex, LATIN_ADDRESS_TAIL) ?? '';
+    return { ...span, endIndex: span.endIndex + tail.length };
+  });
+  return [...latinSpans, ...findMatches(CHINESE_ADDRESS, maskedText).map(({ span }) => span)];
+}
+
+export function extractLocation(
+  invitation: Invitation,
+  addressSpans: SourceSpan[],
+): Candidate | undefined {
+  const { foldedText, maskedText, lines } = invitation;
+  const labeledSpans = findLabeledValues(LABELED_LOCATION, foldedText)
+    .map(({ span }) => truncateSpan(foldedText, span, LOCATION_END))
+    .filter(span => !VIRTUAL_LOCATION.test(sliceSpan(foldedText, span)));
+  const unlabeledSpans = addressSpans.filter(
+    span => !labeledSpans.some(labeledSpan => areOverlapping(labeledSpan, span)),
+  );
+
+  const candidates = [...labeledSpans, ...unlabeledSpans].map(span => {
+    const { kind, message } = getLineAt(lines, span.startIndex);
+    return createTextCandidate(invitation, span, [
+      labeledSpans.includes(span) && WEIGHT.good,
+      addressSpans.some(addressSpan => areOverlapping(addressSpan, span)) && WEIGHT.weak,
+      message.recency > 0 && WEIGHT.weak,
+      ...getContextWeights(maskedText, span, LOCATION_RULES),
+      kind === 'signature' && WEIGHT.unlikely,
+      kind === 'footer' && WEIGHT.excluded,
+      span.endIndex - span.startIndex > MAX_LOCATION_LENGTH && WEIGHT.excluded,
+    ]);
+  });
+  return rankCandidates(preferRecent(candidates, lines));
+}

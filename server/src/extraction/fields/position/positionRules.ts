@@ -1,0 +1,86 @@
+import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { createLabelPattern, LINE_START } from '../../text/labels';
+import { PERSON_LABELS } from '../../text/labelTerms';
+import { casedRegex, LETTER, regex, UPPERCASE } from '../../text/patterns';
+import { ROUND_MASK } from '../../text/spans';
+import { JOB_NOUN } from './jobTitles';
+
+const ARTICLE = '(?:(?:the|an?|our|their|your) )?(?:(?:first|next|new|open|experienced) )?"?';
+const QUOTE = '[ "\\[\\]]{0,2}';
+
+/** `, Metrics Storage`, ` (m/f/d)`, `-电商履约` between a title and the word `role` */
+const QUALIFIER = '(?:(?:,| -) [^.,!?\\n]{2,40}| ?\\([^()\\n]{1,30}\\)|-[^\\s,。]{1,10})?';
+
+/** The text says that this is the job, whether or not it has a known head word. */
+export const VACANCY_RULES: ContextRules = {
+  /** `the ‹Data Engineer› role` */
+  beforeJobNoun: {
+    after: regex`${QUALIFIER}"? (?:这个 ?)?${JOB_NOUN}(?! (?:description|id|number|play))`,
+    weight: WEIGHT.strong,
+  },
+  /** `the position of ‹Data Engineer›` */
+  afterJobNoun: {
+    before: regex`${JOB_NOUN} (?:of|as|for) ${ARTICLE}|${JOB_NOUN} "`,
+    weight: WEIGHT.strong,
+  },
+  /** `‹后端开发›岗位` */
+  beforeJobNounChinese: {
+    after: regex`${QUALIFIER}${QUOTE}(?:这个|的|呢个)?(?:岗位|职位|一职|职缺|职务)(?!:)`,
+    weight: WEIGHT.good,
+  },
+  /** `您应聘的‹后端开发›`, `岗位是‹食品检验员›` */
+  afterApplicationChinese: {
+    before: regex`(?:(?:应聘|应征|投递|申请|报考|报名|在招|在找|招聘|增聘|诚聘|[投报招缺])[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那个|一[位名个])?的?|(?:岗位|职位)[是为])${QUOTE}`,
+    weight: WEIGHT.good,
+  },
+};
+
+/** For a phrase with a known head word. */
+export const TITLE_RULES: ContextRules = {
+  /** `your application for ‹Data Engineer›`, `we are hiring a ‹Line Cook›` */
+  afterPreposition: {
+    before: regex`\b(?:for|as|about|regarding|re:?|hiring|seeking|to be|need|interest in|applying to|applied to) ${ARTICLE}`,
+    weight: WEIGHT.good,
+  },
+  /** `‹Data Engineer› interview`, `‹数据分析师›的二面` */
+  beforeInterview: {
+    after: regex`${QUALIFIER}${QUOTE}[的嘅]? ?(?:视频|线上|线下|电话|现场)?(?:interview|application|candidate|面[试谈](?!官)|试讲|${ROUND_MASK})`,
+    weight: WEIGHT.good,
+  },
+  /** `‹Data Engineer› at Acme` */
+  beforeEmployer: { after: regex`${QUALIFIER} (?:here )?(?:at|with|@) `, weight: WEIGHT.slight },
+  /** `邀你面试‹小区保安›`, `我们越岭户外的‹亚马逊运营›` */
+  afterVerbChinese: {
+    before: regex`(?:面试|参加|入围|我[司院校行们]|的)[(:]?${QUOTE}`,
+    weight: WEIGHT.weak,
+  },
+  /** A line of its own, as on a job board's card */
+  ownLine: { before: LINE_START, after: regex`${QUALIFIER}$`, weight: WEIGHT.weak },
+};
+
+const PERSON_NAME = casedRegex`[${UPPERCASE}][${LETTER}'-]{1,20} [${UPPERCASE}][${LETTER}'-]{1,24}`;
+
+/** Evidence that a title is that of an interviewer or of the sender. */
+export const STAFF_TITLE_RULES: ContextRules = {
+  /** `with Dana Lee, ‹Head of Design›` */
+  afterPersonName: {
+    before: casedRegex`(?:\b(?:with|and|by|meet|meeting|is|for|I'm|am)|[-:·;,*.]|^) ?${PERSON_NAME}(?:, (?:our |the |an? )?| \()`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `our ‹nurse manager› would like`, `ask for the ‹manager›` */
+  afterPossessive: {
+    before: regex`\b(?:our|my|their|your|(?:with|meet|ask for|to|by|and|i'm|i am)(?: the| an?)?|(?:^|[.!,] )the) `,
+    after: regex`(?! interview| application| ${ROUND_MASK})`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `Interviewers: Dana Lee (‹Staff Engineer›)` */
+  labeled: {
+    before: regex`${createLabelPattern(PERSON_LABELS)}[^:\n]{0,120}`,
+    weight: WEIGHT.improbable,
+  },
+  /** `‹技术总监›想和您聊聊`, `the ‹manager› will call` */
+  beforeVerb: {
+    after: regex` (?:will|would|wants?|has|can|said|asked)\b|(?:[想会要说将]|希望|临时|亲自|出差|看[了过完]|觉得|有空|那边|这[周两几])|,? ?[你您]好`,
+    weight: WEIGHT.unlikely,
+  },
+};

@@ -1,0 +1,77 @@
+import { MAX_ROUND_LENGTH } from '../../../../../contract';
+import { createTextCandidate, type Invitation } from '../../invitation';
+import { areSameName } from '../../phrases/areSameName';
+import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { preferRecent } from '../../ranking/preferRecent';
+import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import { getLineAt } from '../../segmentation/lines';
+import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
+import { ROUND_LABELS } from '../../text/labelTerms';
+import { findMatches, IN_CLAUSE, IN_SENTENCE, regex, type PatternMatch } from '../../text/patterns';
+import { removeOverlaps, TIME_MASKS, truncateSpan } from '../../text/spans';
+import { CHINESE_ROUND_TOPICS, ROUND_NAMES, ROUND_ORDINALS, ROUND_TOPICS } from './roundTerms';
+
+const LABELED_ROUND = createLabeledValuePattern(ROUND_LABELS);
+const LABELED_ROUND_END = /[,;。(]| - /;
+
+/** `first-round interview`, `Technical Round 1`, `Round 2`, `Superday` */
+const ENGLISH_ROUND = regex`
+  ${ROUND_ORDINALS}[- ](?:(?:round|stage)(?: interview)?|(?:${ROUND_TOPICS} )?(?:interview|round))\b
+  |${ROUND_NAMES}(?: interview\b)?
+  |${ROUND_TOPICS} (?:interview|(?:phone )?screen(?:ing)?|round(?: \d)?|(?<=(?:intro|ory|ing|ery|ter) )(?:call|chat))\b
+  |\b(?:round|stage) (?:\d|one|two|three)\b`;
+
+/** `技术二面`, `第二轮面试`, `HR面`, `复试` */
+const CHINESE_ROUND = regex`
+  (?:第[一二三四五1-5]|[首终二三]|最后一)轮(?:${CHINESE_ROUND_TOPICS}?面[试谈]?)?|第[一二三]阶段面[试谈]|最终面试
+  |${CHINESE_ROUND_TOPICS}?(?:(?<![见周期拜统第])[一二三四初复终群加]面(?![试谈议])|[初复终]试)
+  |${CHINESE_ROUND_TOPICS} ?面(?![试谈])|(?:技术|业务|专业|综合|半?结构化|合伙人|高管|\bhr ?)面试(?!官)|无领导小组(?:讨论|面试)`;
+
+const ROUND_RULES: ContextRules = {
+  /** `Your ‹second interview› is on Monday` */
+  beforeTime: { after: regex`${IN_SENTENCE}{0,80}[${TIME_MASKS}]`, weight: WEIGHT.weak },
+  /** `invite you to a ‹panel interview›`, `进入‹终面›` */
+  invitedTo: {
+    before: regex`(?:\b(?:invit|confirm|schedul|book|next step|reach)\w*|进入|参加|安排|接下来|下一步|约)${IN_CLAUSE}{0,40}`,
+    weight: WEIGHT.medium,
+  },
+  /** `You passed the ‹phone screen›` */
+  afterCompletion: {
+    before: regex`(?:\b(?:passed|passing|cleared|clearing|following|after|completed|completing|enjoyed)(?: \w+){0,2} |(?:通过|经过|完成|过)了?(?:(?!进入)${IN_CLAUSE}){0,14})`,
+    weight: WEIGHT.improbable,
+  },
+  /** `‹一面›过啦` */
+  beforeOutcome: {
+    after: regex` ?的? ?(?:已经?|顺利)?(?:过|通过|评价|反馈|表现|结果|成绩|feedback|went\b)`,
+    weight: WEIGHT.improbable,
+  },
+};
+
+export function findRoundMentions({ maskedText }: Invitation): PatternMatch[] {
+  return [...findMatches(ENGLISH_ROUND, maskedText), ...findMatches(CHINESE_ROUND, maskedText)];
+}
+
+export function extractRound(
+  invitation: Invitation,
+  roundMentions: PatternMatch[],
+): Candidate | undefined {
+  const { maskedText, lines } = invitation;
+  const labeledCandidates = findLabeledValues(LABELED_ROUND, maskedText)
+    .filter(({ span }) => !roundMentions.some(mention => endsLabel(mention, span.startIndex)))
+    .map(({ span }) => truncateSpan(maskedText, span, LABELED_ROUND_END))
+    .map(span => createTextCandidate(invitation, span, [WEIGHT.certain]))
+    .filter(({ value }) => value !== '' && value.length <= MAX_ROUND_LENGTH);
+  const mentionCandidates = roundMentions.map(({ span }) =>
+    createTextCandidate(invitation, span, [
+      getLineAt(lines, span.startIndex).kind === 'subject' ? WEIGHT.strong : WEIGHT.good,
+      ...getContextWeights(maskedText, span, ROUND_RULES),
+    ]),
+  );
+  const candidates = removeOverlaps([...labeledCandidates, ...mentionCandidates]);
+  return rankCandidates(preferRecent(candidates, lines), areSameName);
+}
+
+/** In `Final round: Monday` the word `round` is part of the value, not a label. */
+function endsLabel({ span }: PatternMatch, valueIndex: number): boolean {
+  return span.endIndex < valueIndex && valueIndex - span.endIndex <= ': '.length;
+}

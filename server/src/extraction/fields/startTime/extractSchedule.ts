@@ -1,0 +1,100 @@
+import type { FlagReason } from '../../../../../contract';
+import type { Invitation } from '../../invitation';
+import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
+import { preferRecent } from '../../ranking/preferRecent';
+import {
+  flagCandidate,
+  MIN_CANDIDATE_SCORE,
+  rankCandidates,
+  type Candidate,
+} from '../../ranking/rankCandidates';
+import { formatWallTime } from '../../temporal/epochDays';
+import { SCHEDULING_HORIZON_DAYS } from '../../temporal/resolveDate';
+import { groupSlots, type SlotGroup } from './slotGroups';
+import { findSlots, type Slot } from './slots';
+import { DISTRACTOR_RULES, REVISION_RULES, START_RULES } from './startRules';
+
+export interface Schedule {
+  start: Candidate;
+  alternativeStarts: string[];
+  /** The text presents the start as replacing an earlier time. */
+  isRevision: boolean;
+  /** From the end of a range, or from the last session of an agenda. */
+  duration?: Candidate<number>;
+}
+
+export interface ScoredSlot extends Slot, Candidate {
+  isRevision: boolean;
+  isDistractor: boolean;
+}
+
+const WEIGHT_BY_DATE_SOURCE = {
+  adjacent: WEIGHT.medium,
+  sentence: WEIGHT.weak,
+  context: WEIGHT.weak,
+  none: WEIGHT.none,
+};
+
+/** Without a meridiem, both readings of a time from 6:00 to 7:59 are plausible. */
+const AMBIGUOUS_HOURS = [7, 18];
+
+function scoreSlot({ maskedText }: Invitation, slot: Slot): ScoredSlot {
+  const { span, line, clockTime, epochDay, dateSource } = slot;
+  const { sentDay, recency } = line.message;
+  const revisionWeights = getContextWeights(maskedText, span, REVISION_RULES);
+  const isRevision = revisionWeights.length > 0;
+  const distractorWeights = isRevision ? [] : getContextWeights(maskedText, span, DISTRACTOR_RULES);
+  const hasOwnDate = dateSource === 'adjacent' || dateSource === 'sentence';
+  const isInChat = recency > 1;
+  const score = combineWeights([
+    WEIGHT_BY_DATE_SOURCE[dateSource],
+    ...getContextWeights(maskedText, span, START_RULES),
+    ...revisionWeights,
+    ...distractorWeights,
+    clockTime.durationMin !== undefined && WEIGHT.slight,
+    (isInChat || line.kind === 'subject') && WEIGHT.weak,
+    clockTime.needsDate && !hasOwnDate && !isRevision && WEIGHT.unlikely,
+    dateSource === 'none' && WEIGHT.doubtful,
+    line.kind === 'signature' && WEIGHT.doubtful,
+    line.kind === 'footer' && WEIGHT.improbable,
+    epochDay < sentDay && WEIGHT.unlikely,
+    epochDay > sentDay + SCHEDULING_HORIZON_DAYS && WEIGHT.doubtful,
+  ]);
+  const value = formatWallTime(epochDay, clockTime.minuteOfDay);
+  return { ...slot, value, score, isRevision, isDistractor: distractorWeights.length > 0 };
+}
+
+/** Within one message the last revision holds, and without one the first credible time does. */
+function applyOrder(group: SlotGroup, groups: SlotGroup[]): SlotGroup {
+  const peers = groups.filter(({ line }) => line.message === group.line.message);
+  const revision = peers.findLast(({ isRevision }) => isRevision);
+  const leader = revision ?? peers.find(({ score }) => score >= WEIGHT.good);
+  if (!leader || leader.value === group.value) {
+    return group;
+  }
+  const penalty = revision ? WEIGHT.unlikely : WEIGHT.doubtful;
+  return { ...group, score: combineWeights([group.score, penalty]) };
+}
+
+function getFlagReason({ flagReason, clockTime }: Slot): FlagReason | undefined {
+  const isMeridiemAmbiguous =
+    !clockTime.hasMeridiem && AMBIGUOUS_HOURS.includes(Math.floor(clockTime.minuteOfDay / 60));
+  return flagReason ?? (isMeridiemAmbiguous ? 'ambiguous_meridiem' : undefined);
+}
+
+export function extractSchedule(invitation: Invitation): Schedule | undefined {
+  const slots = findSlots(invitation).map(slot => scoreSlot(invitation, slot));
+  const groups = groupSlots(invitation, slots).filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
+  const orderedGroups = groups.map(group => applyOrder(group, groups));
+  const start = rankCandidates(preferRecent(orderedGroups, invitation.lines));
+  const group = groups.find(({ span }) => span === start?.span);
+  if (!start || !group) {
+    return undefined;
+  }
+  return {
+    start: flagCandidate(start, getFlagReason(group)),
+    alternativeStarts: group.alternativeStarts,
+    isRevision: group.isRevision,
+    duration: groups.find(({ value, duration }) => value === start.value && duration)?.duration,
+  };
+}

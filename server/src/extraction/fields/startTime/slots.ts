@@ -1,0 +1,125 @@
+import type { FlagReason, SourceSpan } from '../../../../../contract';
+import type { Invitation } from '../../invitation';
+import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
+import { sortByScore } from '../../ranking/rankCandidates';
+import { getLineAt, type Line } from '../../segmentation/lines';
+import type { ClockTime } from '../../temporal/clockTimes';
+import type { EpochDay } from '../../temporal/epochDays';
+import { IN_SENTENCE, matchesEntirely, regex } from '../../text/patterns';
+import { CLOCK_MASK, joinSpans, sliceBetween, ZONE_MASK } from '../../text/spans';
+import { resolveContentDates, type ContentDate } from './contentDates';
+import { DISTRACTOR_RULES, START_RULES } from './startRules';
+
+/** A clock time with the date that it belongs to. */
+export interface Slot {
+  /** Includes the date when that is written beside the time. */
+  span: SourceSpan;
+  line: Line;
+  clockTime: ClockTime;
+  epochDay: EpochDay;
+  dateSource: 'adjacent' | 'sentence' | 'context' | 'none';
+  flagReason?: FlagReason;
+}
+
+/** `Monday‹, at ›2pm`, `3月10日‹ 北京时间 ›14:00` */
+const DATE_TO_TIME_GAP = regex`
+  (?:[ \t,.:()\[\]@·|/的于在${ZONE_MASK}-]|\b(?:at|from|between|around|about|say|starting|morning|afternoon|evening|arvo|time)\b|[上下]午){0,40}`;
+
+/** `2pm‹ ET on ›Monday`, `10am‹ or 11am on ›Monday` */
+const TIME_TO_DATE_GAP = regex`
+  (?:(?:,| or| and) ${CLOCK_MASK}+){0,3}(?:[ ,()·|${ZONE_MASK}-]|\b(?:on|the|this|sharp)\b){0,60}`;
+
+const SENTENCE_GAP = regex`${IN_SENTENCE}{0,120}`;
+
+/** The score of a date falls to half at this distance from the time. */
+const HALF_SCORE_DISTANCE = 400;
+
+function findAdjacentDate(
+  maskedText: string,
+  { span }: ClockTime,
+  dates: ContentDate[],
+  previousSlot: Slot | undefined,
+): ContentDate | undefined {
+  const dateBefore = dates.findLast(date => date.span.endIndex <= span.startIndex);
+  const dateAfter = dates.find(date => date.span.startIndex >= span.endIndex);
+  const isBeforeAdjacent =
+    dateBefore &&
+    matchesEntirely(sliceBetween(maskedText, dateBefore.span, span), DATE_TO_TIME_GAP);
+  const isAfterAdjacent =
+    dateAfter && matchesEntirely(sliceBetween(maskedText, span, dateAfter.span), TIME_TO_DATE_GAP);
+  // In "10am Tuesday, 2pm Wednesday" the date before 2pm already ends the previous slot.
+  const isBeforeTaken = dateBefore?.span.endIndex === previousSlot?.span.endIndex;
+  if (isAfterAdjacent && (!isBeforeAdjacent || isBeforeTaken)) {
+    return dateAfter;
+  }
+  return isBeforeAdjacent ? dateBefore : undefined;
+}
+
+/** Ranks the dates elsewhere in the text for a time that has none beside it. */
+function findDistantDate(maskedText: string, span: SourceSpan, line: Line, dates: ScoredDate[]) {
+  const { recency, sentDay } = line.message;
+  const candidates = dates
+    .filter(date => date.line.message.recency <= recency)
+    .map(date => {
+      const isBefore = date.span.startIndex < span.startIndex;
+      const gap = isBefore
+        ? sliceBetween(maskedText, date.span, span)
+        : sliceBetween(maskedText, span, date.span);
+      const isInSentence = date.line === line && matchesEntirely(gap, SENTENCE_GAP);
+      const score = combineWeights([
+        ...date.weights,
+        isInSentence && WEIGHT.certain,
+        !isInSentence && WEIGHT.doubtful,
+        !isBefore && WEIGHT.doubtful,
+        date.line.message !== line.message && WEIGHT.doubtful,
+        date.epochDay < sentDay && WEIGHT.improbable,
+      ]);
+      return { date, isInSentence, score: score / (1 + gap.length / HALF_SCORE_DISTANCE) };
+    });
+  return sortByScore(candidates).at(0);
+}
+
+type ScoredDate = ContentDate & { weights: number[] };
+
+export function findSlots(invitation: Invitation): Slot[] {
+  const { maskedText, lines, clockTimes } = invitation;
+  const dates = resolveContentDates(invitation).map(date => ({
+    ...date,
+    weights: [
+      WEIGHT.good,
+      ...getContextWeights(maskedText, date.span, START_RULES),
+      ...getContextWeights(maskedText, date.span, DISTRACTOR_RULES),
+    ],
+  }));
+
+  const slots: Slot[] = [];
+  for (const clockTime of clockTimes) {
+    const line = getLineAt(lines, clockTime.span.startIndex);
+    if (clockTime.span.startIndex < line.contentIndex) {
+      continue;
+    }
+    const adjacentDate = findAdjacentDate(maskedText, clockTime, dates, slots.at(-1));
+    if (adjacentDate) {
+      const span = joinSpans(adjacentDate.span, clockTime.span);
+      slots.push({ ...adjacentDate, span, line, clockTime, dateSource: 'adjacent' });
+      continue;
+    }
+    const { span } = clockTime;
+    const distantDate = findDistantDate(maskedText, span, line, dates);
+    if (distantDate) {
+      const dateSource = distantDate.isInSentence ? 'sentence' : 'context';
+      slots.push({ ...distantDate.date, span, line, clockTime, dateSource });
+    } else {
+      const epochDay = line.message.sentDay;
+      slots.push({
+        span,
+        line,
+        clockTime,
+        epochDay,
+        dateSource: 'none',
+        flagReason: 'relative_date',
+      });
+    }
+  }
+  return slots;
+}

@@ -1,0 +1,68 @@
+import type { ExtractionResult, SourceSpan } from '../../../contract';
+import { createResult, type FieldWinners } from './createResult';
+import { extractCompany } from './fields/company/extractCompany';
+import { extractDuration } from './fields/duration/extractDuration';
+import { extractLocation, findAddressSpans } from './fields/location/extractLocation';
+import { extractMeetingId } from './fields/meetingId/extractMeetingId';
+import { extractMeetingUrl } from './fields/meetingUrl/extractMeetingUrl';
+import { extractMessageType } from './fields/messageType/extractMessageType';
+import { isAboutInterview } from './fields/messageType/isAboutInterview';
+import { extractPasscode } from './fields/passcode/extractPasscode';
+import { extractPlatform, isOnline } from './fields/platform/extractPlatform';
+import { extractPosition } from './fields/position/extractPosition';
+import { extractRound, findRoundMentions } from './fields/round/extractRound';
+import { extractSchedule } from './fields/startTime/extractSchedule';
+import { extractTimeZone } from './fields/timeZone/extractTimeZone';
+import { parseInvitation, type Invitation } from './invitation';
+import { findPhrases } from './phrases/findPhrases';
+
+function extractJobFields(invitation: Invitation, addressSpans: SourceSpan[]): FieldWinners {
+  const roundMentions = findRoundMentions(invitation);
+  const phraseIndex = findPhrases(invitation.maskedText, roundMentions);
+  const position = extractPosition(invitation, phraseIndex);
+  const otherFieldSpans = position ? [...addressSpans, position.span] : addressSpans;
+  return {
+    company: extractCompany(invitation, phraseIndex, otherFieldSpans),
+    position,
+    round: extractRound(invitation, roundMentions),
+  };
+}
+
+function extractVenueFields(invitation: Invitation, addressSpans: SourceSpan[]): FieldWinners {
+  const meetingUrl = extractMeetingUrl(invitation);
+  const meetingId = extractMeetingId(invitation, meetingUrl);
+  const location = extractLocation(invitation, addressSpans);
+  const platform = extractPlatform(invitation, { meetingUrl, meetingId, location });
+  if (isOnline(platform?.value)) {
+    return { platform, meetingUrl, meetingId, passcode: extractPasscode(invitation, meetingUrl) };
+  }
+  return platform?.value === 'onsite' ? { platform, location } : { platform };
+}
+
+/**
+ * Extracts the interview details of pasted or recognized `text`. `referenceTime` is ISO 8601 with
+ * the user's UTC offset; it anchors relative dates and dates without a year.
+ */
+export function extractInvitation(text: string, referenceTime: string): ExtractionResult {
+  const invitation = parseInvitation(text, referenceTime);
+  const { sourceText } = invitation;
+  const addressSpans = findAddressSpans(invitation);
+  const jobFields = extractJobFields(invitation, addressSpans);
+  const venueFields = extractVenueFields(invitation, addressSpans);
+  const statedSchedule = extractSchedule(invitation);
+  const messageType = extractMessageType(invitation, statedSchedule);
+  if (messageType === 'invitation' && !isAboutInterview(invitation)) {
+    return createResult(jobFields, { sourceText, messageType, alternativeStartsLocal: [] });
+  }
+
+  const schedule = messageType === 'cancellation' ? undefined : statedSchedule;
+  const timeFields = {
+    startLocal: schedule?.start,
+    timeZone: schedule && extractTimeZone(invitation, schedule.start),
+    durationMin: extractDuration(invitation, schedule?.duration),
+  };
+  return createResult(
+    { ...jobFields, ...venueFields, ...timeFields },
+    { sourceText, messageType, alternativeStartsLocal: schedule?.alternativeStarts ?? [] },
+  );
+}

@@ -1,0 +1,72 @@
+import type { SourceSpan } from '../../../../contract';
+
+interface Spanned {
+  span: SourceSpan;
+}
+
+/**
+ * Private-use characters that overwrite recognized text, so that later patterns skip it or refer
+ * to it by kind: `${DATE_MASK}+ at ${CLOCK_MASK}+`.
+ */
+export const LINK_MASK = '\uE000';
+export const DATE_MASK = '\uE001';
+export const CLOCK_MASK = '\uE002';
+export const ZONE_MASK = '\uE003';
+export const ROUND_MASK = '\uE004';
+export const BOUNDARY_MASK = '\uE005';
+export const EMAIL_MASK = '\uE006';
+export const TIME_MASKS = DATE_MASK + CLOCK_MASK + ZONE_MASK;
+
+export function sliceSpan(text: string, span: SourceSpan): string {
+  return text.slice(span.startIndex, span.endIndex);
+}
+
+export function sliceBetween(text: string, first: SourceSpan, second: SourceSpan): string {
+  return text.slice(first.endIndex, second.startIndex);
+}
+
+export function createSpan(startIndex: number, length: number): SourceSpan {
+  return { startIndex, endIndex: startIndex + length };
+}
+
+export function joinSpans(first: SourceSpan, second: SourceSpan): SourceSpan {
+  return {
+    startIndex: Math.min(first.startIndex, second.startIndex),
+    endIndex: Math.max(first.endIndex, second.endIndex),
+  };
+}
+
+export function areOverlapping(first: SourceSpan, second: SourceSpan): boolean {
+  return first.startIndex < second.endIndex && second.startIndex < first.endIndex;
+}
+
+/** Ends `span` before the first match of `terminator` in it, and before trailing spaces. */
+export function truncateSpan(text: string, span: SourceSpan, terminator: RegExp): SourceSpan {
+  const [head] = sliceSpan(text, span).split(terminator, 1);
+  return createSpan(span.startIndex, (head ?? '').trimEnd().length);
+}
+
+export function sortByPosition<Item extends Spanned>(items: Item[]): Item[] {
+  return items.toSorted((first, second) => first.span.startIndex - second.span.startIndex);
+}
+
+/** Of overlapping items, keeps the one that comes first in `items`. Returns them in text order. */
+export function removeOverlaps<Item extends Spanned>(items: Item[]): Item[] {
+  const disjointItems: Item[] = [];
+  for (const item of items) {
+    if (!disjointItems.some(({ span }) => areOverlapping(span, item.span))) {
+      disjointItems.push(item);
+    }
+  }
+  return sortByPosition(disjointItems);
+}
+
+/** Overwrites the span of each item with `mask`. The length of `text` does not change. */
+export function maskSpans(text: string, items: Spanned[], mask: string): string {
+  let maskedText = '';
+  for (const { span } of sortByPosition(items)) {
+    maskedText += text.slice(maskedText.length, span.startIndex);
+    maskedText = maskedText.padEnd(span.endIndex, mask);
+  }
+  return maskedText + text.slice(maskedText.length);
+}
