@@ -1,5 +1,5 @@
 import type { QueryStatus } from '@tanstack/react-query';
-import memoizeOne from 'memoize-one';
+import type { Interview } from '../../../domain/interview';
 import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
 import { useInterviews, useInterviewsQuery } from '../../../hooks/useInterviews';
 import { useDisplayTimeZone } from '../../../hooks/useSettings';
@@ -15,8 +15,21 @@ export interface Schedule {
   retryLoad(): void;
 }
 
-/** Shared by the three tabs, so that opening a tab does not repeat the work. */
-const getScheduleEntries = memoizeOne(buildScheduleEntries);
+let lastBuild:
+  | { interviews: readonly Interview[]; displayTimeZone: string; entries: ScheduleEntry[] }
+  | undefined;
+
+/** Unlike useMemo, shares its result between the tabs, so opening one does not repeat the work. */
+function getScheduleEntries(interviews: readonly Interview[], displayTimeZone: string) {
+  if (lastBuild?.interviews !== interviews || lastBuild.displayTimeZone !== displayTimeZone) {
+    lastBuild = {
+      interviews,
+      displayTimeZone,
+      entries: buildScheduleEntries(interviews, displayTimeZone),
+    };
+  }
+  return lastBuild.entries;
+}
 
 export function useSchedule(): Schedule {
   const { status, data, refetch } = useInterviewsQuery();
