@@ -19,11 +19,10 @@ import { findPhrases } from './phrases/findPhrases';
 function extractJobFields(invitation: Invitation, addressSpans: SourceSpan[]): FieldWinners {
   const roundMentions = findRoundMentions(invitation);
   const phraseIndex = findPhrases(invitation.maskedText, roundMentions);
-  const position = extractPosition(invitation, phraseIndex);
-  const otherFieldSpans = position ? [...addressSpans, position.span] : addressSpans;
+  const company = extractCompany(invitation, phraseIndex, addressSpans);
   return {
-    company: extractCompany(invitation, phraseIndex, otherFieldSpans),
-    position,
+    company,
+    position: extractPosition(invitation, phraseIndex, company),
     round: extractRound(invitation, roundMentions),
   };
 }

@@ -70,7 +70,7 @@ export function parseInvitation(text: string, referenceTime: string): Invitation
     sourceText,
     foldedText,
     maskedText,
-    lines: segmentText({ maskedText, dateMentions, clockTimes, dateContext }),
+    lines: segmentText({ foldedText, maskedText, dateMentions, clockTimes, dateContext }),
     webLinks,
     emailLinks,
     clockTimes,

@@ -1,19 +1,25 @@
-import { Jieba } from '@node-rs/jieba';
-import { dict } from '@node-rs/jieba/dict.js';
+import type { SourceSpan } from '../../../../contract';
 import {
   CHINESE_INDUSTRY_WORDS,
   CHINESE_ORGANIZATION_TYPES,
   WELL_KNOWN_EMPLOYERS,
 } from '../fields/company/chineseCompanyTerms';
-import { findMatches, HAN, HAN_CHARACTER, isFollowedBy, regex } from '../text/patterns';
-import { areOverlapping, BOUNDARY_MASK, createSpan, maskSpans } from '../text/spans';
+import {
+  findMatches,
+  HAN,
+  HAN_CHARACTER,
+  isFollowedBy,
+  isPrecededBy,
+  regex,
+} from '../text/patterns';
+import { areOverlapping, BOUNDARY_MASK, createSpan, maskSpans, sliceSpan } from '../text/spans';
 import * as terms from './chineseTerms';
+import { tagChineseWords } from './dictionaries';
 import type { PhraseSpan } from './findPhrases';
 
-const jieba = Jieba.withDict(dict);
-
 /** `面试`, `2028届`, `2027年度` */
-const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|(?:20)?\d\d ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d|负责(?!人)`;
+const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|(?:20)?\d\d ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
+  |负责(?!人)|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
 const WELL_KNOWN_EMPLOYER = regex`${WELL_KNOWN_EMPLOYERS}`;
 const HAN_RUN = regex`[${HAN}]{1,60}`;
 const MAX_RUN_COUNT = 400;
@@ -25,20 +31,29 @@ const BRAND_REMAINDER = regex`[${HAN}]?${[...CHINESE_INDUSTRY_WORDS, ...CHINESE_
 const PHRASE = regex`
   (?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,40}`;
 
-function findFunctionWords(text: string) {
+/** A word that only ends a name, so that a verb after it starts the predicate: `总监‹临时›出差` */
+const FINAL_WORD = regex`[师员]|经理|主管|总监|助理|顾问|专家|实习生|有限公司`;
+const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
+
+function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
+  const word = sliceSpan(text, span);
+  const startsBrand = isFollowedBy(text, span.endIndex, BRAND_REMAINDER);
+  if (PREDICATE_TAG.test(tag) && isPrecededBy(text, span.startIndex, FINAL_WORD)) {
+    return true;
+  }
+  return word.length === 1
+    ? terms.BOUNDARY_CHARACTERS.includes(word) &&
+        !(startsBrand && terms.BRAND_CHARACTERS.includes(word))
+    : terms.FUNCTION_WORD_TAGS.includes(tag) && !startsBrand;
+}
+
+function findFunctionWords(text: string): { span: SourceSpan }[] {
   return findMatches(HAN_RUN, text, MAX_RUN_COUNT).flatMap(run => {
     let endIndex = run.span.startIndex;
-    return jieba.tag(run.value, false).flatMap(({ word, tag }) => {
+    return tagChineseWords(run.value).flatMap(({ word, tag }) => {
       const span = createSpan(endIndex, word.length);
       endIndex = span.endIndex;
-      const isBrandCharacter =
-        terms.BRAND_CHARACTERS.includes(word) && isFollowedBy(text, endIndex, BRAND_REMAINDER);
-      const isFunctionWord =
-        word.length === 1
-          ? terms.BOUNDARY_CHARACTERS.includes(word) && !isBrandCharacter
-          : terms.FUNCTION_WORD_TAGS.includes(tag) &&
-            !isFollowedBy(text, endIndex, BRAND_REMAINDER);
-      return isFunctionWord ? { span } : [];
+      return isFunctionWord(text, span, tag) ? { span } : [];
     });
   });
 }

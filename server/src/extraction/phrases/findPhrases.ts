@@ -1,5 +1,6 @@
 import type { SourceSpan } from '../../../../contract';
 import { MEETING_SERVICES } from '../fields/platform/platforms';
+import { NEXT_LABEL } from '../text/labels';
 import { findMatches, regex, type PatternMatch } from '../text/patterns';
 import { BOUNDARY_MASK, maskSpans, ROUND_MASK, sliceSpan, sortByPosition } from '../text/spans';
 import { findChinesePhrases } from './chinesePhrases';
@@ -30,12 +31,12 @@ export function findPhrases(maskedText: string, roundMentions: PatternMatch[]): 
   const rounds = roundMentions.filter(({ value }) => !AMBIGUOUS_ROUND.test(value));
   const products = findMatches(MEETING_PRODUCT, maskedText);
   const text = maskSpans(maskSpans(maskedText, rounds, ROUND_MASK), products, BOUNDARY_MASK);
-  const phrases = sortByPosition([...findChinesePhrases(text), ...findLatinPhrases(text)]);
+  const unlabeledText = maskSpans(text, findMatches(NEXT_LABEL, text), BOUNDARY_MASK);
+  const phrases = sortByPosition([...findChinesePhrases(text), ...findLatinPhrases(unlabeledText)]);
   return {
     text,
     phrases: phrases.map(phrase => ({ ...phrase, text: sliceSpan(text, phrase.span) })),
   };
 }
 
-const AMBIGUOUS_ROUND =
-  /^(?:group|design|tech|partner|executive|recruiter) interview|^(?:主管|经理|总监|人事)[一二三初复终]/i;
+const AMBIGUOUS_ROUND = /^(?:group|design|tech|partner|executive|recruiter) interview/i;

@@ -21,7 +21,8 @@ const TOKEN = regex`
 const MAX_TOKEN_COUNT = 1200;
 const MAX_PHRASE_TOKEN_COUNT = 9;
 
-const HAS_UPPERCASE = casedRegex`[${UPPERCASE}]`;
+/** `Acme`, `eBay`, `parcel.dev` */
+const NAME_SPELLING = casedRegex`[${UPPERCASE}]|[a-z]{3}\.(?:com|io|ai|dev|co|app)$`;
 
 /** A word after a lower-case word is capitalized because it is a name. */
 const MID_SENTENCE = /[a-z] /;
@@ -35,7 +36,7 @@ function toWord(token: PatternMatch | undefined): string {
 
 function isNameToken(token: PatternMatch | undefined): boolean {
   return (
-    token !== undefined && HAS_UPPERCASE.test(token.value) && !BOUNDARY_WORDS.has(toWord(token))
+    token !== undefined && NAME_SPELLING.test(token.value) && !BOUNDARY_WORDS.has(toWord(token))
   );
 }
 

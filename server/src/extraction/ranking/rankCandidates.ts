@@ -17,11 +17,12 @@ export const MIN_CANDIDATE_SCORE = 0.33;
 /** The confidence of a value that must be reviewed however strong its evidence is. */
 const FLAGGED_SCORE = 0.6;
 
-/** Mentions of one value are not independent, so a repetition counts for part of its score. */
-const AGREEMENT_SHARE = 0.7;
+/** Mentions of one value are not independent, so each counts this much less than the last. */
+const AGREEMENT_SHARE = 0.6;
 
-/** A runner-up lowers the confidence by the amount that it comes within this margin. */
-const CLEAR_MARGIN = 0.3;
+/** A runner-up lowers the confidence in proportion to how far it comes within this margin. */
+const CLEAR_MARGIN = 0.25;
+const MARGIN_PENALTY = 1.4;
 
 const MAX_RANKED_CANDIDATES = 40;
 
@@ -59,12 +60,19 @@ export function rankCandidates<Value>(
   const [winner, runnerUp] = sortByScore(
     groups.map(([leader, ...others]) => ({
       ...leader,
-      score: combineWeights([leader.score, ...others.map(({ score }) => score * AGREEMENT_SHARE)]),
+      score: combineWeights([
+        leader.score,
+        ...others.map(({ score }, index) => score * AGREEMENT_SHARE ** (index + 1)),
+      ]),
     })),
   ).filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
 
   const marginDeficit = runnerUp ? CLEAR_MARGIN - (winner.score - runnerUp.score) : 0;
   return marginDeficit > 0
-    ? { ...winner, score: winner.score - marginDeficit, flagReason: 'multiple_candidates' }
+    ? {
+        ...winner,
+        score: winner.score * (1 - marginDeficit * MARGIN_PENALTY),
+        flagReason: 'multiple_candidates',
+      }
     : winner;
 }

@@ -43,13 +43,14 @@ export function getTimestampLength(
   if (!previousLine && STATUS_BAR_LINE.test(text)) {
     return text.length;
   }
+  const prefix = INLINE_TIMESTAMP.exec(text) ?? (isInChat ? LEADING_TIMESTAMP.exec(text) : null);
+  const isFuture = line.isFuture && (prefix?.[0] ?? text).includes(DATE_MASK);
   const sender = TIMESTAMP_LINE.exec(text)?.groups?.sender;
   // Chat apps label the last six days by weekday alone, which otherwise reads as a future day.
   const isWeekdayStamp = line.isWeekdayOnly && (isInChat || Boolean(sender) || line.isNearTop);
-  if ((line.isFuture && !isWeekdayStamp) || line.hasTimeRange) {
+  if ((isFuture && !isWeekdayStamp) || !line.hasTimestampFormat) {
     return 0;
   }
-  const prefix = INLINE_TIMESTAMP.exec(text) ?? (isInChat ? LEADING_TIMESTAMP.exec(text) : null);
   if (prefix) {
     return prefix[0].length;
   }

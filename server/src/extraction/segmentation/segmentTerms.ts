@@ -3,10 +3,10 @@ import { splitTerms } from '../text/patterns';
 /** Words that name the interview itself. */
 export const INTERVIEW_TERMS = splitTerms(`
   interview, interviews, interveiw, intervew, interviewing, screen, screening, round, onsite,
-  assessment centre, assessment center, assessment day, selection day, audition, trial shift,
-  trial, superday, oral board, chat, conversation, discussion,
-  面试, 面谈, 面议, 初试, 复试, 终试, 初面, 复面, 终面, 一面, 二面, 三面, 四面, 群面, 加面, 试讲, 试课, 试镜, 试工,
-  见工, 甄试, 口试, 约面, 面聊, 技术面, 业务面, 主管面, hr面, 交叉面, 电面, 面一下
+  assessment centre, assessment center, assessment day, selection day, audition, trial shift, trial,
+  superday, oral board, chat, conversation, discussion, 面试, 面谈, 面议, 初试, 复试, 终试, 初面,
+  复面, 终面, 一面, 二面, 三面, 四面, 群面, 加面, 试讲, 试课, 试镜, 见工, 甄试, 口试, 约面, 面聊,
+  技术面, 业务面, 主管面, hr面, 交叉面, 电面, 面一下
 `);
 
 export const SIGN_OFFS = splitTerms(`

@@ -16,7 +16,7 @@ function isHeader(rawLines: RawLine[], lineIndex: number): boolean {
   const line = rawLines[lineIndex];
   if (linePatterns.DATE_LINE.test(line.text)) {
     const nearbyLines = rawLines.slice(Math.max(0, lineIndex - 2), lineIndex + 2);
-    return !line.isFuture && !line.hasTimeRange && nearbyLines.some(isAddressHeader);
+    return !line.isFuture && line.hasTimestampFormat && nearbyLines.some(isAddressHeader);
   }
   return isAddressHeader(line) || linePatterns.SENT_LINE.test(line.text) || isThreadMarker(line);
 }

@@ -3,9 +3,10 @@ import type { ClockTime } from '../temporal/clockTimes';
 import type { DateMention } from '../temporal/dateMentions';
 import type { EpochDay } from '../temporal/epochDays';
 import { resolveDate, type DateContext } from '../temporal/resolveDate';
-import { areOverlapping, CLOCK_MASK, createSpan, DATE_MASK } from '../text/spans';
+import { areOverlapping, CLOCK_MASK, createSpan, DATE_MASK, sliceSpan } from '../text/spans';
 
 export interface SegmentationInput {
+  foldedText: string;
   maskedText: string;
   dateMentions: DateMention[];
   clockTimes: ClockTime[];
@@ -19,7 +20,8 @@ export interface RawLine {
   span: SourceSpan;
   quoteDepth: number;
   isNearTop: boolean;
-  hasTimeRange: boolean;
+  /** False when a person wrote the first time on the line (`2pm`, `两点`), or it is a range. */
+  hasTimestampFormat: boolean;
   /** These three describe the first date on the line. */
   isFuture: boolean;
   isWeekdayOnly: boolean;
@@ -57,7 +59,10 @@ export function splitLines(input: SegmentationInput): RawLine[] {
         span,
         quoteDepth: prefix.split('>').length - 1,
         isNearTop: lines.length < TOP_LINE_COUNT,
-        hasTimeRange: firstTime?.durationMin !== undefined,
+        hasTimestampFormat:
+          !firstTime ||
+          (firstTime.durationMin === undefined &&
+            sliceSpan(input.foldedText, firstTime.span).includes(':')),
         ...describeDate(firstDate, input.dateContext),
       });
     }

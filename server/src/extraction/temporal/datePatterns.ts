@@ -25,9 +25,9 @@ export const DATE_PATTERNS = {
   /** `04.02.2027`, `6/10/27` */
   yearLast: regex`
     ${NUMBER_START}(?<first>\d\d?)[-/.](?<second>\d\d?)[-/.](?<year>20\d\d|[23]\d)${NUMBER_END}`,
-  /** `12/7`; not `24/7` or the part number of a split SMS, `(1/2)` */
+  /** `12/7`; not `24/7` or `1/2 hour` */
   slashSeparated: regex`
-    ${NUMBER_START}(?!24\/7|(?<=^[(\[]?)[1-3]\/[23][)\]:]|1\/2 (?:an )?h)(?<first>\d\d?)\/(?<second>\d\d?)(?![\d/])[日号]?`,
+    ${NUMBER_START}(?!24\/7|1\/2 (?:an )?h)(?<first>\d\d?)\/(?<second>\d\d?)(?![\d/])[日号]?`,
   /** `3.15下午`, `09-21 11:00`, `3.15号` */
   beforeTime: regex`
     ${NUMBER_START}(?<first>\d\d?)[-.](?<second>\d\d?)(?:[日号]|\.?(?=${TIME_CONTEXT}))`,

@@ -11,7 +11,7 @@ const SLACK_LINK = /<(?<url>https?:[^\s<>|]+)\|(?<title>[^<>\n]+)>/g;
 
 /** `**Acme**`, `_Acme_` */
 const EMPHASIS =
-  /(?<![\w*/=-])(?<marker>\*{1,3}|_{1,2}|`)(?<content>[^\s*_`][^*_`\n]{0,200})\k<marker>(?!\w)/g;
+  /(?<![\w*/=-])(?<marker>\*{1,3}|(?<!\S)_{1,2}|`)(?<content>[^\s*_`][^*_`\n]{0,200})\k<marker>(?!\w)/g;
 
 /** `## Details` */
 const HEADING_MARKER = /^#{1,6} +/gm;

@@ -28,9 +28,9 @@ export const SUBJECT_LABELS = splitTerms(`
 
 export const LOCATION_LABELS = splitTerms(`
   location, where, venue, address, place, interview location, interview venue, interview address,
-  office address, store address, site address, venue address, meeting location, report to,
-  地点, 地址, 位置, 面试地点, 面试地址, 面谈地点, 复试地点, 初试地点, 终面地点, 会议地点, 详细地址, 报到地点,
-  考点, 试讲地点
+  office address, store address, site address, venue address, meeting location, 地点, 地址, 位置,
+  面试地点, 面试地址, 面谈地点, 复试地点, 初试地点, 终面地点, 会议地点, 详细地址, 报到地点, 考点,
+  试讲地点
 `);
 
 export const FORMAT_LABELS = splitTerms(`

@@ -8,11 +8,11 @@ const ANY_LABEL = regex`${Object.values(labelTerms).flat()}`;
 export const LINE_START = regex`^[^${LETTER}${HAN}\n\ue000-\ue00f]{0,8}(?:[一二三四五六七八九十][、.)] ?)?`;
 
 /** The second half of a bilingual or annotated label: ` Position`, ` (IST)` */
-const LABEL_ANNOTATION = regex`[ /]{0,3}${ANY_LABEL}| ?\([^()\n]{1,20}\)`;
+const LABEL_ANNOTATION = regex`(?:(?:(?<=[${HAN}])(?= ?[a-z])|(?<=[a-z])(?= ?[${HAN}])) ?| ?\/ ?)${ANY_LABEL}| ?\([^()\n]{1,20}\)`;
 const ANNOTATED_LABEL = regex`${ANY_LABEL}${LABEL_ANNOTATION}?`;
 
 /** `面试时间:` in the middle of a line whose breaks were lost */
-const NEXT_LABEL = regex`${ANY_LABEL} ?:|\[${ANY_LABEL}\]`;
+export const NEXT_LABEL = regex`${ANY_LABEL} ?:|\[${ANY_LABEL}\]`;
 
 export function isLabel(text: string): boolean {
   return matchesEntirely(text, ANNOTATED_LABEL);
@@ -22,7 +22,7 @@ export function isLabel(text: string): boolean {
 export function createLabelPattern(labels: readonly string[]): RegExp {
   return regex`
     (?:${labels}${LABEL_ANNOTATION}?\]? {0,4}:-?
-    |\[${labels}\]
+    |\[${labels}${LABEL_ANNOTATION}?\](?! ?:)
     |${LINE_START}${labels}${LABEL_ANNOTATION}?(?:\t| - | \| |  |$|(?<=[${HAN}]) ))
     [ \t]{0,6}\n?[ \t]{0,6}`;
 }

@@ -17,6 +17,9 @@ const LETTER_SPACED_CHINESE = new RegExp(
   'g',
 );
 
+/** `(1/2)` before a part of a long SMS */
+const SMS_PART_NUMBER = /^[(（[][1-4]\/[2-4][)）\]] ?/gm;
+
 const EXCESS_SPACES = /(?<=[ \u3000]{4})[ \u3000]+/g;
 const EXCESS_LINE_BREAKS = /\n{3,}/g;
 
@@ -25,6 +28,7 @@ function normalizeWhitespace(text: string): string {
     .replace(INVISIBLE_CHARACTER, '')
     .replace(NON_BREAKING_SPACE, ' ')
     .replace(EXCESS_SPACES, '')
+    .replace(SMS_PART_NUMBER, '')
     .replace(LETTER_SPACED_CHINESE, characters => characters.replace(/\s/g, ''))
     .split('\n')
     .map(line => line.trimEnd())

@@ -1,53 +1,61 @@
 import type { SourceSpan } from '../../../../../contract';
+import { isEnglishWord, startsWithOrdinaryWord } from '../../phrases/dictionaries';
 import type { Phrase } from '../../phrases/findPhrases';
 import { WEIGHT } from '../../ranking/contextRules';
 import { isLabel } from '../../text/labels';
 import { HAN, HAN_CHARACTER, matchAt, matchesEntirely, regex } from '../../text/patterns';
-import { createSpan, truncateSpan } from '../../text/spans';
+import { createSpan, sliceSpan, truncateSpan } from '../../text/spans';
 import { CHINESE_TITLE_PREFIXES } from '../position/chineseTitleTerms';
-import { isJobTitle } from '../position/jobTitles';
-import { getZoneByName } from '../timeZone/zoneNames';
+import { hasInnerTitleHead, isJobTitle } from '../position/jobTitles';
+import { isCityOrCountry } from '../timeZone/zoneNames';
 import * as chinese from './chineseCompanyTerms';
 import * as english from './englishCompanyTerms';
 
+const MAX_CHINESE_BRAND_LENGTH = 6;
+
 const LEGAL_NAME = regex`. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
 const TRADE_NAME = regex`
-  . ${english.ORGANIZATION_WORDS}|^${english.ORGANIZATION_WORDS} (?:of|for) |^department (?:of|for) 
-  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}$|^${chinese.WELL_KNOWN_EMPLOYERS}`;
+  . ${english.ORGANIZATION_WORDS}|^(?:${english.ORGANIZATION_WORDS}|department) (?:of|for)\b
+  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}$|^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 const AGENCY_NAME = regex`${english.AGENCY_WORDS}|${chinese.CHINESE_AGENCY_WORDS}`;
 const VENDOR_NAME = regex`${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}(?:,? ${english.LEGAL_SUFFIXES}\.?)?`;
 const GENERIC_WORD = regex`
   ${[...english.GENERIC_NAME_WORDS, ...english.LEGAL_SUFFIXES]}\.?
   |${[...chinese.CHINESE_GENERIC_NAMES, ...chinese.CHINESE_ORGANIZATION_TYPES, ...chinese.CHINESE_INDUSTRY_WORDS]}`;
+/** `704118BR`, `12位` */
+const QUANTITY_OR_CODE = /\d{4}|\d[位个名份人分]/;
 const ORGANIZATION_WORD = regex`${english.ORGANIZATION_WORDS}`;
 
-const DEPARTMENT = regex`${english.DEPARTMENT_WORDS}|${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
+const DEPARTMENT = regex`${english.DEPARTMENT_WORDS}| team$|${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
 
 /** The company at the start of `青梧科技Java开发工程师`, in order of precedence. */
 const CHINESE_NAME_PREFIXES = [
   regex`.{2,}${chinese.CHINESE_ORGANIZATION_TYPES}`,
-  regex`${chinese.WELL_KNOWN_EMPLOYERS}(?:${chinese.CHINESE_INDUSTRY_WORDS}$|科技|汽车|.?$)?`,
-  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?`,
+  regex`${chinese.WELL_KNOWN_EMPLOYERS}(?:${chinese.CHINESE_INDUSTRY_WORDS}$|科技|汽车)?`,
+  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员])`,
 ];
 
-/** Returns the company name that starts a Chinese phrase, if one does. */
-export function findCompanyPrefix(phraseText: string): string | undefined {
-  return CHINESE_NAME_PREFIXES.map(pattern => matchAt(phraseText, 0, pattern)).find(Boolean);
-}
-
-/** Drops the department or the job title that follows the company in `phrase`. */
-export function getCompanySpan(text: string, phrase: Phrase): SourceSpan {
-  const span = truncateSpan(text, phrase.span, DEPARTMENT);
-  const name = phrase.text.slice(0, span.endIndex - span.startIndex);
-  const prefix = HAN_CHARACTER.test(name) ? findCompanyPrefix(name) : findOwner(name);
-  return prefix ? createSpan(span.startIndex, prefix.length) : span;
-}
-
 /** `Acme` in `Acme's Data Engineer` */
-export function findOwner(phraseText: string): string | undefined {
-  return isJobTitle(phraseText)
-    ? /^(?!children|women|men)(.+)'s /i.exec(phraseText)?.[1]
-    : undefined;
+const OWNER_PREFIX = /(?!children|women|men).+(?='s )/i;
+
+/** `合肥市徽州大道1388号` before the company that is at this address */
+const ADDRESS_PREFIX = /.*[路街道]\d+号/;
+
+/** Returns the company that starts `name`, when other words may follow it. */
+export function findCompanyPrefix(name: string): string | undefined {
+  if (HAN_CHARACTER.test(name)) {
+    return CHINESE_NAME_PREFIXES.map(pattern => matchAt(name, 0, pattern)).find(Boolean);
+  }
+  return isJobTitle(name) ? matchAt(name, 0, OWNER_PREFIX) : undefined;
+}
+
+/** Drops the address before the company in `phrase`, and the department or job title after it. */
+export function getCompanySpan(text: string, phrase: Phrase): SourceSpan {
+  const startIndex =
+    phrase.span.startIndex + (matchAt(phrase.text, 0, ADDRESS_PREFIX)?.length ?? 0);
+  const span = truncateSpan(text, { ...phrase.span, startIndex }, DEPARTMENT);
+  const prefix = findCompanyPrefix(sliceSpan(text, span));
+  return prefix ? createSpan(startIndex, prefix.length) : span;
 }
 
 export function hasOrganizationForm(name: string): boolean {
@@ -65,18 +73,39 @@ export function isAgency(name: string): boolean {
 export function isGenericName(name: string): boolean {
   return (
     name.length < 2 ||
+    QUANTITY_OR_CODE.test(name) ||
     isLabel(name) ||
     matchesEntirely(name, ORGANIZATION_WORD) ||
     name.split(' ').every(word => matchesEntirely(word, GENERIC_WORD))
   );
 }
 
+/** `池一诺`, `Osric Nwachukwu` */
+function isLikePersonName(name: string): boolean {
+  const nameWords = name.split(' ');
+  return HAN_CHARACTER.test(name)
+    ? name.length <= 3 && chinese.CHINESE_SURNAMES.includes(name[0])
+    : nameWords.length === 2 && !nameWords.some(isEnglishWord);
+}
+
 /** Evidence from the name alone. */
 export function getNameWeights(name: string): (number | false)[] {
-  const isLegalName = LEGAL_NAME.test(name);
+  if (LEGAL_NAME.test(name)) {
+    return [WEIGHT.good];
+  }
+  const isChinese = HAN_CHARACTER.test(name);
+  if (TRADE_NAME.test(name)) {
+    return [WEIGHT.medium, !isChinese && isJobTitle(name) && WEIGHT.improbable];
+  }
   return [
-    isLegalName ? WEIGHT.medium : TRADE_NAME.test(name) && WEIGHT.weak,
-    !isLegalName && isJobTitle(name) && !/设计$/.test(name) && WEIGHT.improbable,
-    getZoneByName(name) !== undefined && WEIGHT.unlikely,
+    isJobTitle(name) && WEIGHT.improbable,
+    hasInnerTitleHead(name) && WEIGHT.unlikely,
+    isCityOrCountry(name) && WEIGHT.unlikely,
+    isLikePersonName(name) && WEIGHT.doubtful,
+    isChinese && WEIGHT.doubtful,
+    isChinese &&
+      startsWithOrdinaryWord(name) &&
+      (name.length === 4 ? WEIGHT.doubtful : WEIGHT.unlikely),
+    isChinese && name.length > MAX_CHINESE_BRAND_LENGTH && WEIGHT.unlikely,
   ];
 }

@@ -12,7 +12,7 @@ import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jo
 import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
 import { DEPARTMENT_WORDS } from './englishCompanyTerms';
 
-const MEETING_NOUN = regex`\b(?:interview\w*|call|chat|conversation|meeting|screen|round|stage|onsite|visit|discussion|trial)|${ROUND_MASK}`;
+const MEETING_NOUN = regex`\b(?:interview\w*|call|chat|conversation|meeting|screen|round|stage|onsite|visit|discussion|trial|schedule|application|appointment)|${ROUND_MASK}`;
 const THE = '(?:the )?';
 const QUOTE = '[ "\\[\\]]{0,2}';
 
@@ -95,7 +95,7 @@ export const SENDER_RULES: ContextRules = {
   },
   /** `【‹南方航空›】`, `‹Acme›: Good news` */
   smsSignature: {
-    before: regex`\[`,
+    before: regex`(?:^|[:。.!] ?|(?=.{2,20}\]$))\[`,
     after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:)`,
     weight: WEIGHT.medium,
   },
@@ -127,6 +127,13 @@ export const NAME_POSITION_RULES: ContextRules = {
   },
   /** `the team at ‹Acme›` */
   afterAt: { before: regex`(?:\bat| @) ${THE}`, weight: WEIGHT.weak },
+  /** `a message from ‹Acme›` */
+  afterPreposition: {
+    before: regex`\b(?:from|with|of|for|join|joining) ${THE}`,
+    weight: WEIGHT.slight,
+  },
+  /** `the ‹Acme› team` */
+  beforeTeam: { before: regex`\bthe `, after: regex` (?:team|crew|family)\b`, weight: WEIGHT.weak },
   /** `here at ‹Acme›` */
   afterTeamAt: {
     before: regex`\b(?:team|here|us|everyone|work|working) at ${THE}`,
@@ -140,7 +147,7 @@ export const NAME_POSITION_RULES: ContextRules = {
   /** `Your six years at ‹Honeywell›` */
   formerEmployer: {
     before: regex`
-      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|things|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
+      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
       |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
     weight: WEIGHT.improbable,
   },
@@ -157,7 +164,7 @@ export const NAME_POSITION_RULES: ContextRules = {
 export const PERSON_RULES: ContextRules = {
   /** `Dear ‹Dana Lee›`, `Dr. ‹Lee›` */
   afterGreeting: {
-    before: regex`\b(?:hi|hey|hiya|hello|dear|morning|afternoon|mr|mrs|ms|mx|miss|dr|prof|professor|ask for|my name is)[.,]? |(?:尊敬|亲爱)的 ?`,
+    before: regex`\b(?:hi|hey|hiya|hello|dear|morning|afternoon|mr|mrs|ms|mx|miss|dr|prof|professor|ask for|my name is|your recruiter)[.,]? |(?:尊敬|亲爱)的 ?`,
     weight: WEIGHT.improbable,
   },
   /** `Interviewer: ‹Dana Lee›` */

@@ -32,9 +32,10 @@ export const ORGANIZATION_WORDS = splitTerms(`
 
 /** What follows a company name in a sender's line: `Acme ‹Talent Acquisition›`. */
 export const DEPARTMENT_WORDS = splitTerms(`
-  talent, recruiting, recruitment, recruiter, careers, jobs, hiring, human resources, hr, people team,
-  people operations, people ops, people & culture, people and culture, campus recruiting,
-  university recruiting, early careers, graduate recruitment, resourcing, team, application
+  talent, recruiting, recruitment, recruiter, careers, jobs, hiring, human resources, hr,
+  people team, people operations, people ops, people & culture, people and culture,
+  campus recruiting, university recruiting, early careers, graduate recruitment, resourcing,
+  application
 `);
 
 export const AGENCY_WORDS = splitTerms(`
@@ -47,12 +48,12 @@ export const AGENCY_WORDS = splitTerms(`
 /** Meeting vendors, job boards and applicant tracking systems. They also hire, but rarely. */
 export const VENDORS = splitTerms(`
   zoom, teams, microsoft, google, meet, webex, cisco webex, skype, lark, feishu, dingtalk, voov,
-  whatsapp, wechat, telegram, slack, discord, outlook, gmail, google calendar, iphone, android, chrome,
-  linkedin, inmail, indeed, glassdoor, ziprecruiter, handshake, monster, dice, seek, naukri, reed,
-  totaljobs, wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday, ashby,
-  icims, taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee, personio,
-  successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue, coderpad,
-  hackerrank, codesignal, codility, karat
+  whatsapp, wechat, telegram, slack, discord, outlook, gmail, google calendar, iphone, android,
+  chrome, linkedin, inmail, indeed, glassdoor, ziprecruiter, handshake, monster, dice, seek, naukri,
+  reed, totaljobs, wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday,
+  ashby, icims, taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee,
+  personio, successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue,
+  coderpad, hackerrank, codesignal, codility, karat, showmebug, welink
 `);
 
 /** A phrase of only these words names a department or a part of the message. */
@@ -69,4 +70,23 @@ export const GENERIC_NAME_WORDS = splitTerms(`
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`
   gmail, outlook, hotmail, yahoo, icloud, proton, protonmail, mail, mailbox, email, example, qq, foxmail
+`);
+
+/** Large employers whose usual names have no legal suffix or organization word. */
+export const WELL_KNOWN_EMPLOYERS = splitTerms(`
+  3m, abb, abbott, accenture, adidas, adobe, airbnb, airbus, aldi, alibaba, allianz, amazon, amd,
+  american express, apple, arup, asda, asml, astrazeneca, at&t, atlassian, aviva, aws, axa, bain,
+  barclays, basf, bayer, bbc, bcg, bhp, blackrock, bloomberg, bmw, boeing, bosch, bp, bytedance,
+  canva, capgemini, caterpillar, chevron, chipotle, cisco, citi, cloudflare, coca-cola, cognizant,
+  coinbase, coles, comcast, costco, databricks, datadog, dell, deloitte, dhl, disney, doordash,
+  ebay, ericsson, expedia, ey, fedex, figma, flipkart, goldman sachs, gsk, hilton, home depot,
+  honeywell, hsbc, huawei, hubspot, ibm, ikea, infosys, intel, intuit, johnson & johnson, jpmorgan,
+  kaiser permanente, kpmg, kroger, lenovo, lidl, lockheed martin, l'oréal, lyft, maersk, marriott,
+  mastercard, mcdonald's, mckinsey, medtronic, merck, meta, morgan stanley, natwest, nestlé,
+  netflix, nike, nokia, northrop grumman, novartis, nvidia, openai, oracle, paypal, pepsico, pfizer,
+  philips, pinterest, procter & gamble, pwc, qantas, qualcomm, revolut, rio tinto, roche,
+  rolls-royce, sainsbury's, salesforce, samsung, sanofi, servicenow, shopee, shopify, siemens,
+  snowflake, sony, spacex, spotify, starbucks, stripe, tcs, telstra, tesco, tesla, tiktok, toyota,
+  uber, ubs, unilever, verizon, vodafone, volvo, walgreens, walmart, wells fargo, wipro, woolworths,
+  zalando
 `);

@@ -2,24 +2,30 @@ import { parse as parseHostname } from 'tldts';
 import { MAX_COMPANY_LENGTH, type SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { areSameName, normalizeName } from '../../phrases/areSameName';
+import { startsWithOrdinaryWord } from '../../phrases/dictionaries';
 import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { COMPANY_LABELS } from '../../text/labelTerms';
-import { HAN, regex } from '../../text/patterns';
+import { HAN, isPrecededBy, regex } from '../../text/patterns';
 import { areOverlapping, sliceSpan, truncateSpan } from '../../text/spans';
+import { isJobTitle } from '../position/jobTitles';
 import * as names from './companyNames';
 import * as rules from './companyRules';
 import { LEGAL_SUFFIXES, PERSONAL_MAIL_DOMAINS } from './englishCompanyTerms';
 
-const LABELED_COMPANY = createLabeledValuePattern(COMPANY_LABELS);
+const LABELED_COMPANY = regex`(?<!\b(?:current|previous|former|the|your|about) |目前|[前现原])${createLabeledValuePattern(COMPANY_LABELS)}`;
 
 /** Where the name in `Client: Acme Ltd (FTSE 250), Leeds` ends. */
 const LABELED_COMPANY_END = regex`[;。|<\ue000-\ue00f]|,(?! ?${LEGAL_SUFFIXES})| - |\((?![${HAN}]{2,4}\).{0,10}公司)|(?<=[a-z]{4})\. `;
 
 const MIN_DOMAIN_MATCH_LENGTH = 4;
+const SENTENCE_START = regex`^|[.!?] `;
+
+/** `Forge Recruitment` is more often an agency than a department of Forge. */
+const AGENCY_SUFFIX = / recruitment(?: ltd| limited| group)?$/i;
 
 interface CompanyEvidence {
   invitation: Invitation;
@@ -27,8 +33,7 @@ interface CompanyEvidence {
   /** `acme` from `dana@acme.com` and from `acme.zoom.us` */
   domainLabels: string[];
   isFromAgency: boolean;
-  /** The addresses and the job title. */
-  otherFieldSpans: SourceSpan[];
+  addressSpans: SourceSpan[];
 }
 
 function listDomainLabels({ webLinks, emailLinks }: Invitation): string[] {
@@ -55,7 +60,7 @@ function getDomainWeight(name: string, domainLabels: string[]): number {
 }
 
 function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
-  const { invitation, text, domainLabels, isFromAgency, otherFieldSpans } = evidence;
+  const { invitation, text, domainLabels, isFromAgency, addressSpans } = evidence;
   const span = names.getCompanySpan(text, phrase);
   const name = sliceSpan(text, span);
   if (names.isGenericName(name)) {
@@ -65,7 +70,7 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
   const employerWeights = getContextWeights(text, span, rules.EMPLOYER_RULES);
   const positionWeights = getContextWeights(text, span, rules.NAME_POSITION_RULES);
   if (names.isVendor(name)) {
-    const isAddressed = positionWeights.some(weight => weight >= WEIGHT.weak);
+    const isAddressed = positionWeights.some(weight => weight > 0);
     return isAddressed
       ? [createTextCandidate(invitation, span, [...employerWeights, ...positionWeights])]
       : [];
@@ -80,16 +85,24 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
     kind === 'subject' && WEIGHT.weak,
     kind === 'signature' && WEIGHT.slight,
   ];
+  const contextScore = combineWeights([...contextWeights, domainWeight]);
   const isSender = senderWeights.length > 0 || kind === 'signature';
+  const isNameLike = names.hasOrganizationForm(name) || !startsWithOrdinaryWord(name);
+  const startsSentence = !name.includes(' ') && isPrecededBy(text, span.startIndex, SENTENCE_START);
   const candidate = createTextCandidate(invitation, span, [
     ...contextWeights,
     ...names.getNameWeights(name),
     domainWeight,
-    combineWeights(contextWeights) === 0 && WEIGHT.doubtful,
-    phrase.isLowercase && WEIGHT.doubtful,
-    phrase.isLowercase && combineWeights(contextWeights) < WEIGHT.medium && WEIGHT.improbable,
+    contextScore === 0 && WEIGHT.doubtful,
+    phrase.isLowercase &&
+      (isNameLike && contextScore >= WEIGHT.weak ? WEIGHT.doubtful : WEIGHT.unlikely),
+    phrase.isLowercase && contextScore < WEIGHT.weak && WEIGHT.improbable,
+    startsSentence && !isNameLike && domainWeight === WEIGHT.none && WEIGHT.doubtful,
+    name !== phrase.text && isJobTitle(phrase.text) && WEIGHT.doubtful,
+    name !== phrase.text && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.unlikely,
     (names.isAgency(name) || (isFromAgency && isSender)) && WEIGHT.improbable,
-    otherFieldSpans.some(otherSpan => areOverlapping(otherSpan, span)) && WEIGHT.unlikely,
+    addressSpans.some(addressSpan => areOverlapping(addressSpan, span)) &&
+      (names.hasOrganizationForm(name) ? WEIGHT.doubtful : WEIGHT.improbable),
   ]);
   return [candidate];
 }
@@ -113,7 +126,7 @@ function getFirstWord(name: string): string {
 export function extractCompany(
   invitation: Invitation,
   phraseIndex: PhraseIndex,
-  otherFieldSpans: SourceSpan[],
+  addressSpans: SourceSpan[],
 ): Candidate | undefined {
   const { text, phrases } = phraseIndex;
   const evidence = {
@@ -121,7 +134,7 @@ export function extractCompany(
     text,
     domainLabels: listDomainLabels(invitation),
     isFromAgency: rules.AGENCY_VOICE.test(text),
-    otherFieldSpans,
+    addressSpans,
   };
   const labeledCandidates = findLabeledValues(LABELED_COMPANY, text)
     .map(({ span }) => truncateSpan(text, span, LABELED_COMPANY_END))

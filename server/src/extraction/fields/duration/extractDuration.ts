@@ -10,7 +10,10 @@ import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { CHINESE_NUMBER, ENGLISH_NUMBER, parseNumber } from '../../temporal/numerals';
 import { findMatches, IN_CLAUSE, IN_SENTENCE, regex, type PatternMatch } from '../../text/patterns';
-import { CLOCK_MASK, removeOverlaps } from '../../text/spans';
+import { CLOCK_MASK, removeOverlaps, ZONE_MASK } from '../../text/spans';
+
+/** A shorter length usually belongs to one part of the interview or to a chore before it. */
+const MIN_TYPICAL_DURATION_MIN = 15;
 
 const NUMBER = regex`(?<![\d.])\d{1,3}(?:\.\d\d?)?|${ENGLISH_NUMBER}|${CHINESE_NUMBER}`;
 const MINUTES = regex`(?<minutes>${NUMBER})(?:-?ish)?[- ]?(?:minutes?\b|mins?\b|分钟)`;
@@ -50,7 +53,7 @@ const DURATION_RULES: ContextRules = {
     weight: WEIGHT.weak,
   },
   /** `Friday 10:30 PT, ‹30 mins›` */
-  afterStartTime: { before: regex`${CLOCK_MASK}[^\n]{0,40}`, weight: WEIGHT.medium },
+  afterStartTime: { before: regex`[${CLOCK_MASK}${ZONE_MASK}][^\n]{0,40}`, weight: WEIGHT.medium },
   /** `Join ‹10 minutes› early` */
   beforeOffsetWord: {
     after: regex`'? ?(?:\b(?:early|earlier|before|beforehand|prior|ahead|late|later|after|ago|behind|in advance|notice|away|apart|from|walk|drive|read|break|shifts?|a week|per|a day)\b|[之以]?[前后内]|车程|路程)`,
@@ -99,7 +102,7 @@ export function extractDuration(
     value: parseDurationMin(match),
     span: match.span,
     score: combineWeights([
-      WEIGHT.slight,
+      parseDurationMin(match) >= MIN_TYPICAL_DURATION_MIN ? WEIGHT.weak : WEIGHT.none,
       ...getContextWeights(maskedText, match.span, DURATION_RULES),
     ]),
   }));

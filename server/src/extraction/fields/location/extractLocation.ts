@@ -16,7 +16,14 @@ import {
   regex,
   UPPERCASE,
 } from '../../text/patterns';
-import { areOverlapping, CLOCK_MASK, DATE_MASK, sliceSpan, truncateSpan } from '../../text/spans';
+import {
+  areOverlapping,
+  CLOCK_MASK,
+  DATE_MASK,
+  removeOverlaps,
+  sliceSpan,
+  truncateSpan,
+} from '../../text/spans';
 import { MEETING_SERVICES } from '../platform/platforms';
 import * as terms from './addressTerms';
 
@@ -24,7 +31,7 @@ const LABELED_LOCATION = createLabeledValuePattern(LOCATION_LABELS);
 
 /** `Unit 6, `, `3rd Floor, ` */
 const UNIT = regex`(?:${terms.UNIT_TYPES}\.? \w{1,4}|\d\d?(?:st|nd|rd|th) floor),? `;
-const STREET_WORD = regex`(?!(?:the|a|an|to|in|on|at|for|of|and|or|is|with|your|our|min\w*|hours?|miles?) )[${LETTER}\d'.-]{1,20} `;
+const STREET_WORD = regex`(?!(?:the|a|an|to|in|on|at|for|of|and|or|is|with|your|our|mins?|minutes?|hours?|miles?) )[${LETTER}\d'.-]{1,20} `;
 
 /** `Level 2, 118 Gertrude Street`, `66 Route 9`, `Lausitzer Straße 58` */
 const LATIN_STREET = regex`
@@ -34,6 +41,11 @@ const LATIN_STREET = regex`
 
 /** `, Suite 4, Dayton, OH 45419` */
 const LATIN_ADDRESS_TAIL = casedRegex`(?:(?:\.?,)? (?!I\b)[${UPPERCASE}\d#][${LETTER}\d'/-]{0,20}){0,12}`;
+
+/** `One Snowhill, Birmingham B4 6GH`: an address that only its postcode gives away */
+const POSTCODE =
+  /[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|[A-Z]{2} \d{5}|(?:NSW|VIC|QLD|[SW]A) \d{4}|[A-Z]\d[A-Z] \d[A-Z]\d/;
+const POSTCODE_ADDRESS = casedRegex`\b(?:[${UPPERCASE}\d][${LETTER}\d'-]{0,20},? ){3,10}${POSTCODE}\b`;
 
 /** Words that come before an address in a sentence, and so are not part of it. */
 const CHINESE_ADDRESS_PREFIX = regex`地址|地点|前往|[到在于是为系来至去的喺]`;
@@ -75,11 +87,15 @@ const LOCATION_RULES: ContextRules = {
 };
 
 export function findAddressSpans({ maskedText }: Invitation): SourceSpan[] {
-  const latinSpans = findMatches(LATIN_STREET, maskedText).map(({ span }) => {
+  const streetAddresses = findMatches(LATIN_STREET, maskedText).map(({ span }) => {
     const tail = matchAt(maskedText, span.endIndex, LATIN_ADDRESS_TAIL) ?? '';
-    return { ...span, endIndex: span.endIndex + tail.length };
+    return { span: { ...span, endIndex: span.endIndex + tail.length } };
   });
-  return [...latinSpans, ...findMatches(CHINESE_ADDRESS, maskedText).map(({ span }) => span)];
+  return removeOverlaps([
+    ...streetAddresses,
+    ...findMatches(POSTCODE_ADDRESS, maskedText),
+    ...findMatches(CHINESE_ADDRESS, maskedText),
+  ]).map(({ span }) => span);
 }
 
 export function extractLocation(

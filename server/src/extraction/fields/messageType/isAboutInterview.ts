@@ -2,11 +2,18 @@ import type { Invitation } from '../../invitation';
 import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { IN_SENTENCE, regex } from '../../text/patterns';
 
-/** Rejections, receipts, advertisements and other messages that schedule no interview. */
-const NOT_AN_INVITATION = regex`
+/** A rejection, an offer, or talk about an interview that is over */
+const OUTCOME = regex`
   \b(?:not (?:to |be )?(?:mov(?:e|ing) forward|progress(?:ing)?|proceed(?:ing)?)|regret to inform|unsuccessful|not been successful
-  |(?:other|another) candidates?|pleased to offer|offer letter|job alert|verification code|webinar|masterclass|register now)\b
-  |很遗憾|未能通过|未通过|人才库|验证码|直播课|公开课|训练营|录用通知|入职通知|宣讲会|双选会|招聘会`;
+  |(?:with|to|chosen|selected) (?:other|another) candidates?|pleased to offer|offer letter|how (?:did|was) (?:the|your|ur) interview)\b
+  |很遗憾|未能通过|未通过|人才库|录用通知|入职通知|面[试得](?:咋样|怎么样|如何)`;
+
+/** An advertisement or an automatic notice */
+const ANNOUNCEMENT = regex`
+  \b(?:job alert|verification code|webinar|masterclass|register now)\b|验证码|直播课|公开课|训练营|宣讲会|双选会|招聘会`;
+
+/** `your coding interview`, `interview for` */
+const OWN_INTERVIEW = regex`\b(?:your|ur) (?:[\w-]+ ){0,4}${INTERVIEW_TERMS}|\binterview (?:you|for|with|at|on)\b|[的来]${INTERVIEW_TERMS}`;
 
 /** `invite you to an interview`, `your interview is`, `面试时间` */
 const INVITATION_WORDING = regex`
@@ -15,5 +22,7 @@ const INVITATION_WORDING = regex`
   | (?:date|time|details|invitation|confirmation)|时间|地点|链接|定[于在]|通知|邀请)`;
 
 export function isAboutInterview({ maskedText }: Invitation): boolean {
-  return !NOT_AN_INVITATION.test(maskedText) || INVITATION_WORDING.test(maskedText);
+  const isOtherMessage =
+    OUTCOME.test(maskedText) || (ANNOUNCEMENT.test(maskedText) && !OWN_INTERVIEW.test(maskedText));
+  return !isOtherMessage || INVITATION_WORDING.test(maskedText);
 }

@@ -15,7 +15,7 @@ export const CANCELLATION = regex`
 /** `the role has been filled`, `不用过来了`: a cancellation when no other time is offered. */
 export const IMPLIED_CANCELLATION = regex`
   \b(?:on hold|hiring freeze|frozen|been filled|filled the|no need to (?:come|attend|join)|(?:don'?t|do not) (?:need to )?(?:come|attend))\b
-  |(?:不用|不必|无需|先别|别|唔使)再?(?:过来|来|跑|到场|参加|上嚟|嚟)|暂停|冻结|招满|招到人|不招了|不面了`;
+  |(?:不用|不必|无需|先别|别|唔使)再?(?:过来|来|跑|到场|参加|上嚟|嚟)(?:[了啦]|面试)|暂停|冻结|招满|招到人|不招了|不面了`;
 
 /** `has been rescheduled`, `New time:`, `改到`, `时间变更` */
 export const RESCHEDULING = regex`

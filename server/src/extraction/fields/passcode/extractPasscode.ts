@@ -9,7 +9,7 @@ import { REPLACEMENT_RULES } from '../meetingUrl/extractMeetingUrl';
 const PASSCODE_LABELS = splitTerms('passcode, pass code, password, pwd, pw, pass, kenncode, 密码');
 
 /** `Passcode: r8$Kq2`, `密码1205` */
-const LABELED_PASSCODE = regex`${PASSCODE_LABELS}${LABEL_GAP}(?<value>[\w@$*][\w!@#$%^&*+=?.-]{1,30}[\w!@#$%*+=])`;
+const LABELED_PASSCODE = regex`${PASSCODE_LABELS}${LABEL_GAP}(?=(?<value>[\w@$*][\w!@#$%^&*+=?.-]{1,30}[\w!@#$%*+=]))`;
 
 const PASSCODE_RULES: ContextRules = {
   /** `Passcode: ‹otters›` */

@@ -10,8 +10,9 @@ import { POSITION_LABELS } from '../../text/labelTerms';
 import { HAN, regex } from '../../text/patterns';
 import { areOverlapping, sliceSpan, truncateSpan } from '../../text/spans';
 import { hasOrganizationForm, isGenericName } from '../company/companyNames';
+import { LEGAL_SUFFIXES } from '../company/englishCompanyTerms';
 import { RECRUITING_TITLE_WORDS } from './englishTitleTerms';
-import { isJobTitle } from './jobTitles';
+import { hasInnerTitleHead, isJobTitle } from './jobTitles';
 import { STAFF_TITLE_RULES, TITLE_RULES, VACANCY_RULES } from './positionRules';
 import { getTitleSpan } from './titleSpans';
 
@@ -25,6 +26,7 @@ const LABELED_POSITION_END = regex`
   [;。|<"\]\t\ue000-\ue00f]| ?\([^()]{0,20}\d{3}|[ ,-]{1,3}(?:[a-z#-]{0,5}\d{5}|(?:req|ref|job id)\b|[$£€₹]|[\d.]+k?-[\d.]+[k千万])
   |(?<=[${HAN})]) ?,| (?:at|with|·) |(?<=[a-z)]{4})\.(?: |$)`;
 
+const LEGAL_SUFFIX = regex`${LEGAL_SUFFIXES}`;
 const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 
 /** `王经理`, `李工`, `张老师`, `主管`: a form of address. */
@@ -37,15 +39,24 @@ function findLabeledSpans(text: string): SourceSpan[] {
   });
 }
 
-function scorePhrase(invitation: Invitation, text: string, phrase: Phrase): Candidate[] {
-  const span = getTitleSpan(text, phrase);
+function scorePhrase(
+  invitation: Invitation,
+  text: string,
+  phrase: Phrase,
+  companyName: string,
+): Candidate[] {
+  const span = getTitleSpan(text, phrase, companyName);
   const title = sliceSpan(text, span);
   // The context of "应聘‹青梧科技后端工程师›岗位" lies around the whole phrase.
   const contextSpan = { ...span, startIndex: Math.min(span.startIndex, phrase.span.startIndex) };
   const vacancyWeights = getContextWeights(text, contextSpan, VACANCY_RULES);
   const isVacancy = vacancyWeights.length > 0;
 
-  if (!isJobTitle(phrase.text)) {
+  if (title === companyName) {
+    return [];
+  }
+  const hasInnerHead = !phrase.isLowercase && hasInnerTitleHead(title) && !LEGAL_SUFFIX.test(title);
+  if (!isJobTitle(phrase.text) && !hasInnerHead) {
     const isPlausible = isVacancy && !hasOrganizationForm(title) && !isGenericName(title);
     const weights = [...vacancyWeights, WEIGHT.doubtful, phrase.isLowercase && WEIGHT.doubtful];
     return isPlausible ? [createTextCandidate(invitation, span, weights)] : [];
@@ -64,6 +75,7 @@ function scorePhrase(invitation: Invitation, text: string, phrase: Phrase): Cand
     ...vacancyWeights,
     ...getContextWeights(text, contextSpan, TITLE_RULES),
     ...(isVacancy ? [] : staffWeights),
+    !isJobTitle(phrase.text) && WEIGHT.doubtful,
   ]);
   return [candidate];
 }
@@ -71,13 +83,15 @@ function scorePhrase(invitation: Invitation, text: string, phrase: Phrase): Cand
 export function extractPosition(
   invitation: Invitation,
   { text, phrases }: PhraseIndex,
+  company: Candidate | undefined,
 ): Candidate | undefined {
+  const companyName = company ? sliceSpan(text, company.span) : '';
   const labeledSpans = findLabeledSpans(invitation.maskedText);
   const candidates = [
     ...labeledSpans.map(span => createTextCandidate(invitation, span, [WEIGHT.certain])),
     ...phrases
       .filter(phrase => !labeledSpans.some(span => areOverlapping(span, phrase.span)))
-      .flatMap(phrase => scorePhrase(invitation, text, phrase)),
+      .flatMap(phrase => scorePhrase(invitation, text, phrase, companyName)),
   ];
   return rankCandidates(
     candidates.filter(({ value }) => value !== '' && value.length <= MAX_POSITION_LENGTH),

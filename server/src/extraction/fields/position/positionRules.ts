@@ -1,7 +1,7 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern, LINE_START } from '../../text/labels';
 import { PERSON_LABELS } from '../../text/labelTerms';
-import { casedRegex, LETTER, regex, UPPERCASE } from '../../text/patterns';
+import { casedRegex, IN_SENTENCE, LETTER, regex, UPPERCASE } from '../../text/patterns';
 import { ROUND_MASK } from '../../text/spans';
 import { JOB_NOUN } from './jobTitles';
 
@@ -22,6 +22,11 @@ export const VACANCY_RULES: ContextRules = {
   afterJobNoun: {
     before: regex`${JOB_NOUN} (?:of|as|for) ${ARTICLE}|${JOB_NOUN} "`,
     weight: WEIGHT.strong,
+  },
+  /** `your application for ‹Front of House›` */
+  afterApplication: {
+    before: regex`\b(?:appl(?:y|ied|ying|ication)|interview(?:ing)?(?: you)?|shortlisted|considered|looking?|hiring) for ${ARTICLE}`,
+    weight: WEIGHT.medium,
   },
   /** `‹后端开发›岗位` */
   beforeJobNounChinese: {
@@ -54,6 +59,8 @@ export const TITLE_RULES: ContextRules = {
     before: regex`(?:面试|参加|入围|我[司院校行们]|的)[(:]?${QUOTE}`,
     weight: WEIGHT.weak,
   },
+  /** `the ‹Process Engineer› opening has been filled` */
+  filled: { after: regex`${IN_SENTENCE}{0,60}(?:been filled|招满)`, weight: WEIGHT.doubtful },
   /** A line of its own, as on a job board's card */
   ownLine: { before: LINE_START, after: regex`${QUALIFIER}$`, weight: WEIGHT.weak },
 };

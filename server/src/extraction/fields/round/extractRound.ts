@@ -7,7 +7,14 @@ import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { ROUND_LABELS } from '../../text/labelTerms';
-import { findMatches, IN_CLAUSE, IN_SENTENCE, regex, type PatternMatch } from '../../text/patterns';
+import {
+  findMatches,
+  HAN,
+  IN_CLAUSE,
+  IN_SENTENCE,
+  regex,
+  type PatternMatch,
+} from '../../text/patterns';
 import { removeOverlaps, TIME_MASKS, truncateSpan } from '../../text/spans';
 import { CHINESE_ROUND_TOPICS, ROUND_NAMES, ROUND_ORDINALS, ROUND_TOPICS } from './roundTerms';
 
@@ -18,13 +25,13 @@ const LABELED_ROUND_END = /[,;。(]| - /;
 const ENGLISH_ROUND = regex`
   ${ROUND_ORDINALS}[- ](?:(?:round|stage)(?: interview)?|(?:${ROUND_TOPICS} )?(?:interview|round))\b
   |${ROUND_NAMES}(?: interview\b)?
-  |${ROUND_TOPICS} (?:interview|(?:phone )?screen(?:ing)?|round(?: \d)?|(?<=(?:intro|ory|ing|ery|ter) )(?:call|chat))\b
+  |${ROUND_TOPICS} (?:interview|(?:phone )?screen(?:ing)?(?! shar)|round(?: \d)?|(?<=(?:intro|ory|ing|ery|ter) )(?:call|chat))\b
   |\b(?:round|stage) (?:\d|one|two|three)\b`;
 
 /** `技术二面`, `第二轮面试`, `HR面`, `复试` */
 const CHINESE_ROUND = regex`
   (?:第[一二三四五1-5]|[首终二三]|最后一)轮(?:${CHINESE_ROUND_TOPICS}?面[试谈]?)?|第[一二三]阶段面[试谈]|最终面试
-  |${CHINESE_ROUND_TOPICS}?(?:(?<![见周期拜统第])[一二三四初复终群加]面(?![试谈议])|[初复终]试)
+  |(?:技术|业务|专业)?(?:(?<![见周期拜统第])[一二三四初复终群加]面(?![试谈议])|[初复终]试)
   |${CHINESE_ROUND_TOPICS} ?面(?![试谈])|(?:技术|业务|专业|综合|半?结构化|合伙人|高管|\bhr ?)面试(?!官)|无领导小组(?:讨论|面试)`;
 
 const ROUND_RULES: ContextRules = {
@@ -37,7 +44,7 @@ const ROUND_RULES: ContextRules = {
   },
   /** `You passed the ‹phone screen›` */
   afterCompletion: {
-    before: regex`(?:\b(?:passed|passing|cleared|clearing|following|after|completed|completing|enjoyed)(?: \w+){0,2} |(?:通过|经过|完成|过)了?(?:(?!进入)${IN_CLAUSE}){0,14})`,
+    before: regex`(?:\b(?:passed|passing|cleared|clearing|following|after|completed|completing|enjoyed)(?: \w+){0,2} |(?:通过|经过|完成|过了)(?:(?!进入)[${HAN}]){0,14})`,
     weight: WEIGHT.improbable,
   },
   /** `‹一面›过啦` */

@@ -1,4 +1,4 @@
-import type { FlagReason } from '../../../../../contract';
+import { MAX_DURATION_MIN, type FlagReason } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
@@ -28,12 +28,9 @@ export interface ScoredSlot extends Slot, Candidate {
   isDistractor: boolean;
 }
 
-const WEIGHT_BY_DATE_SOURCE = {
-  adjacent: WEIGHT.medium,
-  sentence: WEIGHT.weak,
-  context: WEIGHT.weak,
-  none: WEIGHT.none,
-};
+/** The first time in a message leads unless a later one is better by more than these ratios. */
+const MAX_ERROR_RATIO = 6;
+const MIN_SCORE_RATIO = 0.75;
 
 /** Without a meridiem, both readings of a time from 6:00 to 7:59 are plausible. */
 const AMBIGUOUS_HOURS = [7, 18];
@@ -47,7 +44,7 @@ function scoreSlot({ maskedText }: Invitation, slot: Slot): ScoredSlot {
   const hasOwnDate = dateSource === 'adjacent' || dateSource === 'sentence';
   const isInChat = recency > 1;
   const score = combineWeights([
-    WEIGHT_BY_DATE_SOURCE[dateSource],
+    dateSource === 'adjacent' ? WEIGHT.medium : WEIGHT.weak,
     ...getContextWeights(maskedText, span, START_RULES),
     ...revisionWeights,
     ...distractorWeights,
@@ -55,6 +52,7 @@ function scoreSlot({ maskedText }: Invitation, slot: Slot): ScoredSlot {
     (isInChat || line.kind === 'subject') && WEIGHT.weak,
     clockTime.needsDate && !hasOwnDate && !isRevision && WEIGHT.unlikely,
     dateSource === 'none' && WEIGHT.doubtful,
+    Number(clockTime.durationMin) >= MAX_DURATION_MIN && WEIGHT.unlikely,
     line.kind === 'signature' && WEIGHT.doubtful,
     line.kind === 'footer' && WEIGHT.improbable,
     epochDay < sentDay && WEIGHT.unlikely,
@@ -68,7 +66,13 @@ function scoreSlot({ maskedText }: Invitation, slot: Slot): ScoredSlot {
 function applyOrder(group: SlotGroup, groups: SlotGroup[]): SlotGroup {
   const peers = groups.filter(({ line }) => line.message === group.line.message);
   const revision = peers.findLast(({ isRevision }) => isRevision);
-  const leader = revision ?? peers.find(({ score }) => score >= WEIGHT.good);
+  const bestScore = Math.max(...peers.map(({ score }) => score));
+  const leader =
+    revision ??
+    peers.find(
+      ({ score }) =>
+        1 - score <= (1 - bestScore) * MAX_ERROR_RATIO && score >= bestScore * MIN_SCORE_RATIO,
+    );
   if (!leader || leader.value === group.value) {
     return group;
   }

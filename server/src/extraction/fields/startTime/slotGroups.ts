@@ -1,7 +1,7 @@
 import type { Invitation } from '../../invitation';
 import { WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
-import { IN_SENTENCE, isPrecededBy, matchesEntirely, regex } from '../../text/patterns';
+import { HAN, IN_SENTENCE, isPrecededBy, matchesEntirely, regex } from '../../text/patterns';
 import { joinSpans, sliceBetween, TIME_MASKS } from '../../text/spans';
 import type { ScoredSlot } from './extractSchedule';
 import { CHOICE_TERMS } from './startTerms';
@@ -23,6 +23,9 @@ const LINE_LIST_GAP = regex`.{0,120}\n(?:.{0,100}\n){0,3}.{0,28}`;
 /** `End: ‹3:30 PM›` */
 const END_LABEL = regex`(?:\b(?:ends?|finish(?:es)?|end time|to|until)|结束(?:时间)?(?:\(.{1,12}\))?|[-~至到])(?: at)?[:\s]{0,4}`;
 
+/** What differs between `Option 1: ` and `or option B) ` */
+const ITEM_NUMBERING = new RegExp(`\\b(?:[a-z]|or)\\b|[一二三四五或]|[^a-z${HAN}]`, 'gi');
+
 const CHOICE = regex`${CHOICE_TERMS}`;
 const MAX_AGENDA_BREAK_MIN = 90;
 
@@ -33,13 +36,31 @@ function getEndMinute({ clockTime }: ScoredSlot): number {
   return clockTime.minuteOfDay + (clockTime.durationMin ?? 0);
 }
 
+function getItemLabel(maskedText: string, { line, span }: ScoredSlot): string {
+  return maskedText.slice(line.span.startIndex, span.startIndex).replace(ITEM_NUMBERING, '');
+}
+
+function isEndTime(maskedText: string, { span }: ScoredSlot): boolean {
+  return isPrecededBy(maskedText, span.startIndex, END_LABEL);
+}
+
+/** The items of a list have the same words before their times, or none. */
+function isNextItem(maskedText: string, previousSlot: ScoredSlot, slot: ScoredSlot): boolean {
+  const label = getItemLabel(maskedText, slot);
+  return (
+    ['', getItemLabel(maskedText, previousSlot)].includes(label) || isEndTime(maskedText, slot)
+  );
+}
+
 function continuesList(maskedText: string, previousSlot: ScoredSlot, slot: ScoredSlot): boolean {
   const gap = sliceBetween(maskedText, previousSlot.span, slot.span);
   return (
     slot.line.message === previousSlot.line.message &&
     slot.line.kind === previousSlot.line.kind &&
     !slot.isRevision &&
-    matchesEntirely(gap, slot.line === previousSlot.line ? INLINE_LIST_GAP : LINE_LIST_GAP)
+    (slot.line === previousSlot.line
+      ? matchesEntirely(gap, INLINE_LIST_GAP)
+      : matchesEntirely(gap, LINE_LIST_GAP) && isNextItem(maskedText, previousSlot, slot))
   );
 }
 
@@ -47,7 +68,7 @@ function isAgenda(maskedText: string, slots: ScoredSlot[], isChoice: boolean): b
   return slots.slice(1).every((slot, previousIndex) => {
     const previousSlot = slots[previousIndex];
     const breakMin = slot.clockTime.minuteOfDay - getEndMinute(previousSlot);
-    const isEnd = isPrecededBy(maskedText, slot.span.startIndex, END_LABEL) && slots.length === 2;
+    const isEnd = isEndTime(maskedText, slot) && slots.length === 2;
     const isNextSession =
       !isChoice && slot.line !== previousSlot.line && breakMin <= MAX_AGENDA_BREAK_MIN;
     return slot.epochDay === previousSlot.epochDay && ((isEnd && !isChoice) || isNextSession);
@@ -82,8 +103,16 @@ export function groupSlots({ maskedText }: Invitation, slots: ScoredSlot[]): Slo
   let openList: ScoredSlot[] = [];
   for (const slot of slots) {
     const previousSlot = openList.at(-1);
+    const lastSlot = lists.at(-1)?.at(-1);
     if (slot.isDistractor || slot.epochDay < slot.line.message.sentDay) {
       lists.push([slot]);
+    } else if (
+      lastSlot?.isDistractor &&
+      lastSlot.line === slot.line &&
+      previousSlot?.line !== slot.line &&
+      continuesList(maskedText, lastSlot, slot)
+    ) {
+      lists.push([{ ...slot, score: lastSlot.score, isDistractor: true }]);
     } else if (previousSlot && continuesList(maskedText, previousSlot, slot)) {
       openList.push(slot);
     } else {

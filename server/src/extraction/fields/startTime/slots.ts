@@ -32,7 +32,7 @@ const TIME_TO_DATE_GAP = regex`
 const SENTENCE_GAP = regex`${IN_SENTENCE}{0,120}`;
 
 /** The score of a date falls to half at this distance from the time. */
-const HALF_SCORE_DISTANCE = 400;
+const HALF_SCORE_DISTANCE = 200;
 
 function findAdjacentDate(
   maskedText: string,
@@ -70,7 +70,7 @@ function findDistantDate(maskedText: string, span: SourceSpan, line: Line, dates
         ...date.weights,
         isInSentence && WEIGHT.certain,
         !isInSentence && WEIGHT.doubtful,
-        !isBefore && WEIGHT.doubtful,
+        !isBefore && (isInSentence ? WEIGHT.doubtful : WEIGHT.unlikely),
         date.line.message !== line.message && WEIGHT.doubtful,
         date.epochDay < sentDay && WEIGHT.improbable,
       ]);
@@ -86,7 +86,7 @@ export function findSlots(invitation: Invitation): Slot[] {
   const dates = resolveContentDates(invitation).map(date => ({
     ...date,
     weights: [
-      WEIGHT.good,
+      WEIGHT.strong,
       ...getContextWeights(maskedText, date.span, START_RULES),
       ...getContextWeights(maskedText, date.span, DISTRACTOR_RULES),
     ],

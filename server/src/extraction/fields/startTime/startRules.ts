@@ -19,7 +19,7 @@ const TIME_HEAD = regex`(?:[ :${DATE_MASK}${ZONE_MASK}]|\b(?:at|on|the|for)\b){0
 export const START_RULES: ContextRules = {
   /** `Interview time: ‹14:00›` */
   labeled: {
-    before: regex`${createLabelPattern(terms.START_LABELS)}[(), ${ZONE_MASK}]{0,30}`,
+    before: regex`(?:${createLabelPattern(terms.START_LABELS)}|时间(?:[为是]|定[在于为]))[(), ${ZONE_MASK}]{0,30}`,
     weight: WEIGHT.strong,
   },
   /** `Your interview is on ‹Monday at 2pm›` */
@@ -107,6 +107,11 @@ export const DISTRACTOR_RULES: ContextRules = {
     before: regex`(?<!trial )${terms.OTHER_EVENT_TERMS}(?:${NEAR_NOT_INTERVIEW}){0,36}`,
     weight: WEIGHT.unlikely,
   },
+  /** `一、资格复审⏎‹6月22日8:30›` */
+  underOtherHeading: {
+    before: regex`^(?!.*${INTERVIEW_TERMS})[^\n${CLOCK_MASK}]{0,20}${terms.OTHER_EVENT_TERMS}[\]:]?\n.{0,8}`,
+    weight: WEIGHT.unlikely,
+  },
   /** `‹20:00›直播课` */
   beforeOtherEvent: {
     after: regex`(?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,6})${terms.OTHER_EVENT_TERMS}`,
@@ -134,7 +139,7 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `‹Tuesday 2pm› doesn't work`, `‹周一›不行` */
   beforeRefusal: {
-    after: regex`${TIME_TAIL}(?:我|slot |is |I )?${terms.UNAVAILABLE_TERMS}(?!的话)`,
+    after: regex`${TIME_TAIL}(?:我|slot |is |I )?${terms.UNAVAILABLE_TERMS}(?!的话)|[, ]?[啊哦]?(?:不对|[说打写]错)`,
     weight: WEIGHT.improbable,
   },
   /** `9am AEDT (which is ‹2pm› PST)`, `9am ET / ‹2pm› UK` */

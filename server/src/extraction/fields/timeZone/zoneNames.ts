@@ -1,7 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import moment from 'moment-timezone';
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
-import { splitTerms } from '../../text/patterns';
+import { HAN_CHARACTER, splitTerms } from '../../text/patterns';
 import { ABBREVIATIONS_BY_ZONE, ALIASES_BY_ZONE } from './zoneTerms';
 
 type NameAndZone = [name: string, zone: string];
@@ -64,6 +64,16 @@ const ZONE_BY_NAME = new Map(
 /** Looks up a city, country or region, in English or Simplified Chinese. */
 export function getZoneByName(name: string): string | undefined {
   return ZONE_BY_NAME.get(normalizeName(name));
+}
+
+const PLACE_NAMES = new Set(
+  rawTimeZones.flatMap(zone => [zone.countryName, ...zone.mainCities]).map(normalizeName),
+);
+
+export function isCityOrCountry(name: string): boolean {
+  return (
+    PLACE_NAMES.has(normalizeName(name)) || (HAN_CHARACTER.test(name) && ZONE_BY_NAME.has(name))
+  );
 }
 
 /** The most common meaning comes first. */
