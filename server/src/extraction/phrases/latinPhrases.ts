@@ -41,7 +41,12 @@ function isNameToken(token: PatternMatch | undefined): boolean {
 }
 
 function isContentWord({ value }: PatternMatch): boolean {
-  return /^[a-z][^A-Z]*$/.test(value) && !BOUNDARY_WORDS.has(value) && !COMMON_WORDS.has(value);
+  return (
+    /^[a-z]/.test(value) &&
+    !NAME_SPELLING.test(value) &&
+    !BOUNDARY_WORDS.has(value) &&
+    !COMMON_WORDS.has(value)
+  );
 }
 
 /** Splits the text into runs of tokens that single spaces separate. */

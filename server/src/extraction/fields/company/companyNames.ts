@@ -23,7 +23,7 @@ const GENERIC_WORD = regex`
   ${[...english.GENERIC_NAME_WORDS, ...english.LEGAL_SUFFIXES]}\.?
   |${[...chinese.CHINESE_GENERIC_NAMES, ...chinese.CHINESE_ORGANIZATION_TYPES, ...chinese.CHINESE_INDUSTRY_WORDS]}`;
 /** `704118BR`, `12位` */
-const QUANTITY_OR_CODE = /\d{4}|\d[位个名份人分]/;
+const QUANTITY_OR_CODE = /\d{4}|\dk$|\d[位个名份人分]/i;
 const ORGANIZATION_WORD = regex`${english.ORGANIZATION_WORDS}`;
 
 const DEPARTMENT = regex`${english.DEPARTMENT_WORDS}| team$|${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
@@ -93,19 +93,25 @@ export function getNameWeights(name: string): (number | false)[] {
   if (LEGAL_NAME.test(name)) {
     return [WEIGHT.good];
   }
-  const isChinese = HAN_CHARACTER.test(name);
   if (TRADE_NAME.test(name)) {
-    return [WEIGHT.medium, !isChinese && isJobTitle(name) && WEIGHT.improbable];
+    return [WEIGHT.medium, !HAN_CHARACTER.test(name) && isJobTitle(name) && WEIGHT.improbable];
   }
   return [
     isJobTitle(name) && WEIGHT.improbable,
     hasInnerTitleHead(name) && WEIGHT.unlikely,
     isCityOrCountry(name) && WEIGHT.unlikely,
+  ];
+}
+
+/** Doubts that a name without an organization word is a company, unless the text says it is one. */
+export function getPlainNameWeights(name: string): (number | false)[] {
+  const isChinese = HAN_CHARACTER.test(name);
+  // Four characters are the usual length of a brand followed by its trade.
+  const ordinaryWordWeight = name.length === 4 ? WEIGHT.doubtful : WEIGHT.unlikely;
+  return [
     isLikePersonName(name) && WEIGHT.doubtful,
     isChinese && WEIGHT.doubtful,
-    isChinese &&
-      startsWithOrdinaryWord(name) &&
-      (name.length === 4 ? WEIGHT.doubtful : WEIGHT.unlikely),
+    isChinese && startsWithOrdinaryWord(name) && ordinaryWordWeight,
     isChinese && name.length > MAX_CHINESE_BRAND_LENGTH && WEIGHT.unlikely,
   ];
 }

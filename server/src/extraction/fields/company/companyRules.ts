@@ -77,10 +77,16 @@ export const SENDER_RULES: ContextRules = {
       (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b[^!?\n]{1,50}|\bhere,?|(?:^|[,.!] )[a-z]+(?: in \w+)?) (?:from|at|with|w\/|@) ${THE}`,
     weight: WEIGHT.medium,
   },
-  /** `我是‹青梧科技›的HR` */
+  /** `这里是‹青梧科技›` */
   selfIntroductionChinese: {
     before: regex`(?:(?:我们?|这[里边]|呢度|我哋)[是系](?:${IN_CLAUSE}{0,6}那个)?|我们|咱们)${QUOTE}`,
     weight: WEIGHT.medium,
+  },
+  /** `我是‹青梧›的小李` */
+  ownOrganizationChinese: {
+    before: regex`(?:我|这[里边])[是系]${QUOTE}`,
+    after: regex`${QUOTE}[的嘅]`,
+    weight: WEIGHT.good,
   },
   /** `‹Acme› Talent Acquisition`, `‹青梧科技›人力资源部` */
   beforeDepartment: {

@@ -87,22 +87,26 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
   ];
   const contextScore = combineWeights([...contextWeights, domainWeight]);
   const isSender = senderWeights.length > 0 || kind === 'signature';
-  const isNameLike = names.hasOrganizationForm(name) || !startsWithOrdinaryWord(name);
+  const isExplicit = contextWeights.some(weight => Number(weight) >= WEIGHT.good);
+  const isOrganization = names.hasOrganizationForm(name);
+  const isNameLike = isOrganization || !startsWithOrdinaryWord(name);
   const startsSentence = !name.includes(' ') && isPrecededBy(text, span.startIndex, SENTENCE_START);
   const candidate = createTextCandidate(invitation, span, [
     ...contextWeights,
     ...names.getNameWeights(name),
+    ...(isOrganization || isExplicit ? [] : names.getPlainNameWeights(name)),
+    kind === 'footer' && WEIGHT.doubtful,
     domainWeight,
     contextScore === 0 && WEIGHT.doubtful,
-    phrase.isLowercase &&
-      (isNameLike && contextScore >= WEIGHT.weak ? WEIGHT.doubtful : WEIGHT.unlikely),
+    phrase.isLowercase && (isNameLike || isExplicit ? WEIGHT.doubtful : WEIGHT.unlikely),
     phrase.isLowercase && contextScore < WEIGHT.weak && WEIGHT.improbable,
     startsSentence && !isNameLike && domainWeight === WEIGHT.none && WEIGHT.doubtful,
     name !== phrase.text && isJobTitle(phrase.text) && WEIGHT.doubtful,
     name !== phrase.text && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.unlikely,
     (names.isAgency(name) || (isFromAgency && isSender)) && WEIGHT.improbable,
     addressSpans.some(addressSpan => areOverlapping(addressSpan, span)) &&
-      (names.hasOrganizationForm(name) ? WEIGHT.doubtful : WEIGHT.improbable),
+      !isOrganization &&
+      WEIGHT.improbable,
   ]);
   return [candidate];
 }

@@ -79,8 +79,8 @@ function scoreLink({ maskedText }: Invitation, { url, span }: Link): number {
   ]);
 }
 
-/** `https://calendly.com/dana/30min`, `https://acme.com/confirm?id=1` */
-const OTHER_PURPOSE_URL = regex`${OTHER_PURPOSE_TERMS}|calendly|aka\.ms|tel\.meet|scheduling|booking`;
+/** `https://calendly.com/dana/30min`, `https://acme.com/confirm?id=1`, and the look-alike `zoom.us.acme.com` */
+const OTHER_PURPOSE_URL = regex`${OTHER_PURPOSE_TERMS}|calendly|aka\.ms|tel\.meet|scheduling|booking|${MEETING_SERVICES.flatMap(({ hosts }) => hosts)}\.`;
 
 function isSameMeeting(firstUrl: string, secondUrl: string): boolean {
   return firstUrl.startsWith(secondUrl) || secondUrl.startsWith(firstUrl);

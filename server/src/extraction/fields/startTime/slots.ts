@@ -6,8 +6,9 @@ import { getLineAt, type Line } from '../../segmentation/lines';
 import type { ClockTime } from '../../temporal/clockTimes';
 import type { EpochDay } from '../../temporal/epochDays';
 import { IN_SENTENCE, matchesEntirely, regex } from '../../text/patterns';
-import { CLOCK_MASK, joinSpans, sliceBetween, ZONE_MASK } from '../../text/spans';
+import { CLOCK_MASK, joinSpans, sliceBetween, sortByPosition, ZONE_MASK } from '../../text/spans';
 import { resolveContentDates, type ContentDate } from './contentDates';
+import { findImpliedSlots } from './impliedSlots';
 import { DISTRACTOR_RULES, START_RULES } from './startRules';
 
 /** A clock time with the date that it belongs to. */
@@ -121,5 +122,5 @@ export function findSlots(invitation: Invitation): Slot[] {
       });
     }
   }
-  return slots;
+  return sortByPosition([...slots, ...findImpliedSlots(maskedText, dates, slots)]);
 }

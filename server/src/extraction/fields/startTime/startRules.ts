@@ -70,10 +70,16 @@ export const REVISION_RULES: ContextRules = {
     after: regex`${TIME_TAIL}(?:work )?(?:instead(?! of)|it is\b|then\b(?! \w))`,
     weight: WEIGHT.strong,
   },
+  /** `‹Thursday› works for me`, `‹周四›可以的` */
+  accepted: {
+    before: regex`^|[.,!:。] ?`,
+    after: regex`${TIME_TAIL}(?:works|is (?:fine|good|great|perfect|better|best)|suits me|吧|可以(?![吗么嘛不])|没问题)(?!${IN_SENTENCE}{0,30}\?)`,
+    weight: WEIGHT.medium,
+  },
   /** `Let's say ‹4:15pm›`, `那就‹周三两点›` */
   agreed: {
     before: regex`
-      (?:\b(?:let'?s (?:say|do|go with|lock in)|make (?:it|that)|actually,?|so that's|settled on)|那就|那定|就定|那改|不对,|咁就?)[定在约]{0,2}${TIME_HEAD}`,
+      (?:\b(?:let'?s (?:say|do|go with|lock in)|make (?:it|that)|actually,?|so that's|settled on)|那就|那定|就定|那改|咁就?)[定在约]{0,2}${TIME_HEAD}`,
     weight: WEIGHT.strong,
   },
 };
@@ -99,7 +105,7 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `‹8:40›开始签到` */
   beforeArrivalTerm: {
-    after: regex`(?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,8})${terms.ARRIVAL_TERMS}`,
+    after: regex`(?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,8})${terms.ARRIVAL_TERMS}(?! (?:early|\d|a few|by|at ${CLOCK_MASK}))`,
     weight: WEIGHT.unlikely,
   },
   /** `Shifts start at ‹4:30am›` */
