@@ -1,0 +1,25 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { PHONE_METRICS } from './phoneMetrics';
+import { flushUpdates } from './userActions';
+
+/** Call it before rendering. React Native's Jest preset starts with a `fontScale` of 2. */
+export function setFontScale(fontScale: number): void {
+  const { width, height } = PHONE_METRICS.frame;
+  Dimensions.set({ window: { width, height, scale: 3, fontScale } });
+}
+
+export function getCard(company: string) {
+  return screen.getByRole('button', { name: company });
+}
+
+/** The visible texts that match `pattern`, in the order of the element tree. */
+export function listTexts(pattern: RegExp): string[] {
+  return screen.queryAllByText(pattern).map(element => element.props.children);
+}
+
+/** Chooses an entry of the screen reader's actions menu on a card. */
+export async function runCardAction(company: string, actionName: string): Promise<void> {
+  fireEvent(getCard(company), 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushUpdates();
+}
