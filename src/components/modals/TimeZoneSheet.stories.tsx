@@ -1,11 +1,19 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
+import { Screen } from '../ui/Screen';
 import { DisplayTimeZoneSheet } from './DisplayTimeZoneSheet';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 const meta = {
   title: 'Time zone sheet',
   component: TimeZoneSheet,
+  decorators: [
+    Story => (
+      <Screen>
+        <Story />
+      </Screen>
+    ),
+  ],
   args: {
     isOpen: true,
     selectedTimeZone: 'Europe/Berlin',

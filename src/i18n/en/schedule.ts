@@ -20,7 +20,6 @@ export const schedule = {
     add: 'Add',
     upNext: 'Up next',
     phoneHint: 'Keep your phone nearby and off silent.',
-    copyAddress: 'Copy address',
     addLocation: 'Add the location',
     addMeetingDetails: 'Add a link or ID',
     emptyTitle: 'No upcoming interviews',

@@ -9,7 +9,7 @@ export const schedule = {
   interviewCount_other: '{{count}} 场面试',
   loadError: {
     title: '无法加载面试记录',
-    message: '记录没有被删除。请重试；如果仍然失败，请重新打开应用。',
+    message: '记录没有被删除。\n请重试，或重新打开应用。',
   },
   unreadable: {
     title_one: '有 {{count}} 条面试记录无法读取',
@@ -20,7 +20,6 @@ export const schedule = {
     add: '添加',
     upNext: '下一场',
     phoneHint: '请保持电话畅通，不要静音。',
-    copyAddress: '复制地址',
     addLocation: '补充面试地点',
     addMeetingDetails: '补充链接或会议号',
     emptyTitle: '暂无待参加的面试',

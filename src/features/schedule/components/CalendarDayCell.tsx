@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, type ColorName } from '../../../theme/tokens';
+import { radius, spacing, type ColorName } from '../../../theme/tokens';
 import { useDayFormatter } from '../hooks/useDayFormatter';
 import type { CalendarDay } from '../lists/calendarMonth';
 import { getDayOfMonth } from '../lists/dayIndex';
@@ -15,7 +15,7 @@ const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 5;
 
 /** Seven columns have to fit across the narrowest phone. */
-export const MAX_GRID_FONT_SCALE = 1.4;
+export const MAX_GRID_FONT_SCALE = 1.3;
 
 interface CalendarDayCellProps extends CalendarDay {
   isToday: boolean;
@@ -90,15 +90,15 @@ export const CalendarDayCell = memo(function CalendarDayCellContent(props: Calen
 }, arePropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center' },
+  cell: { flex: 1, height: 48, alignItems: 'center', gap: spacing.xxs },
   circle: {
-    width: 34,
-    height: 34,
+    width: 31,
+    height: 31,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
-  dots: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dots: { flexDirection: 'row', gap: 3 },
 }));

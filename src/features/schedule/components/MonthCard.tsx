@@ -100,9 +100,11 @@ export function MonthCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 6, paddingTop: spacing.xs, paddingBottom: 6 },
+  card: { paddingHorizontal: 6, paddingVertical: spacing.xs },
   fullWidthCard: {
     marginHorizontal: -spacing.l,
+    marginTop: -spacing.l,
+    borderTopWidth: 0,
     borderLeftWidth: 0,
     borderRightWidth: 0,
     borderRadius: 0,

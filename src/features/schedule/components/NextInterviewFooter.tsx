@@ -5,26 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { WrapRow } from '../../../components/ui/WrapRow';
 import type { Interview } from '../../../domain/interview';
 import { spacing } from '../../../theme/tokens';
 import { getAddress, listJoinActions } from './cardActions';
 import type { CardProps } from './cardProps';
-import { joinLabels } from './joinLabels';
 
 /** What the user needs to know in order to attend, when a link does not take them there. */
-function getJoinInstructions(interview: Interview, t: TFunction): string | null {
-  const { platform, meetingUrl, meetingId, passcode, location } = interview;
+function listJoinInstructions(interview: Interview, t: TFunction): string[] {
+  const { platform, meetingUrl, meetingId, location } = interview;
   const address = getAddress(interview);
-  if (address || meetingUrl) {
-    return address;
+  if (address) {
+    return [address];
+  }
+  if (meetingUrl) {
+    return [];
   }
   if (meetingId) {
-    return joinLabels(
-      `${t('common.fields.meetingId')} ${meetingId}`,
-      passcode && `${t('common.fields.passcode')} ${passcode}`,
-    );
+    return (['meetingId', 'passcode'] as const)
+      .filter(field => interview[field])
+      .map(field => `${t(`common.fields.${field}`)} ${interview[field]}`);
   }
-  return platform === 'phone' ? (location ?? t('schedule.upcoming.phoneHint')) : null;
+  return platform === 'phone' ? [location || t('schedule.upcoming.phoneHint')] : [];
 }
 
 export function NextInterviewFooter({
@@ -32,15 +34,19 @@ export function NextInterviewFooter({
   actions,
 }: Pick<CardProps, 'interview' | 'actions'>) {
   const { t } = useTranslation();
-  const instructions = getJoinInstructions(interview, t);
+  const instructions = listJoinInstructions(interview, t);
   const joinActions = listJoinActions(interview, actions, t);
 
   return (
     <View style={styles.footer}>
-      {instructions !== null && (
-        <AppText color="onPrimary" numberOfLines={3}>
-          {instructions}
-        </AppText>
+      {instructions.length > 0 && (
+        <WrapRow style={styles.instructions}>
+          {instructions.map(instruction => (
+            <AppText key={instruction} color="onPrimary" numberOfLines={3}>
+              {instruction}
+            </AppText>
+          ))}
+        </WrapRow>
       )}
       {joinActions.length > 0 && (
         <ButtonRow>
@@ -56,7 +62,7 @@ export function NextInterviewFooter({
           ))}
         </ButtonRow>
       )}
-      {instructions === null && joinActions.length === 0 && (
+      {instructions.length === 0 && joinActions.length === 0 && (
         <Button
           size="medium"
           variant="onPrimaryTint"
@@ -74,5 +80,6 @@ export function NextInterviewFooter({
 }
 
 const styles = StyleSheet.create({
+  instructions: { columnGap: spacing.m, rowGap: 0 },
   footer: { gap: spacing.m, paddingHorizontal: spacing.l, paddingBottom: spacing.l },
 });

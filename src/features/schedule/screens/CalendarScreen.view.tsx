@@ -68,8 +68,8 @@ export function CalendarView({
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <UnreadableRecordBanner count={schedule.invalidRecordCount} />
             <MonthCard {...monthCardProps} weeks={weeks} />
+            <UnreadableRecordBanner count={schedule.invalidRecordCount} />
             <DayHeading
               title={formatDay(selectedDayIndex)}
               subtitle={
