@@ -11,7 +11,7 @@ export function useNotificationPresses(): void {
   const navigation = useNavigation();
   const { dismissAll: dismissAllSheets } = useBottomSheetModal();
   const { notificationScheduler } = useServices();
-  const { data: snapshot, isPending } = useInterviewsQuery();
+  const { data: snapshot, isSuccess: isLoaded } = useInterviewsQuery();
   const { openLink, copyMeetingId } = useMeetingActions();
 
   const handlePress = useEffectEvent(({ interviewId, action }: NotificationPress) => {
@@ -28,8 +28,8 @@ export function useNotificationPresses(): void {
 
   // The scheduler queues presses until the subscription, which waits for storage.
   useEffect(() => {
-    if (!isPending) {
+    if (isLoaded) {
       return notificationScheduler.subscribeToPresses(press => handlePress(press));
     }
-  }, [isPending, notificationScheduler]);
+  }, [isLoaded, notificationScheduler]);
 }
