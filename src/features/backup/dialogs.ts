@@ -4,7 +4,7 @@ import { MAX_INTERVIEW_COUNT } from '../../domain/interview';
 import type { BackupError } from './backupFile';
 import type { ImportPlan } from './importBackup';
 
-export function buildInvalidBackupDialog(error: BackupError, t: TFunction): DialogOptions {
+export function buildInvalidBackupDialog(t: TFunction, error: BackupError): DialogOptions {
   const cause = t(`backup.errors.${error.code}`, { ...error, maxCount: MAX_INTERVIEW_COUNT });
   return {
     title: t('backup.invalid.title'),
@@ -13,7 +13,7 @@ export function buildInvalidBackupDialog(error: BackupError, t: TFunction): Dial
   };
 }
 
-export function buildReplaceDialog({ removedInterviews }: ImportPlan, t: TFunction): DialogOptions {
+export function buildReplaceDialog(t: TFunction, { removedInterviews }: ImportPlan): DialogOptions {
   const hasCalendarEvents = removedInterviews.some(interview => interview.calendarEventId !== null);
   return {
     title: t('backup.replaceDialog.title'),
@@ -36,7 +36,7 @@ export function buildMergeLimitDialog(t: TFunction): DialogOptions {
   };
 }
 
-export function buildPartialExportDialog(invalidRecordCount: number, t: TFunction): DialogOptions {
+export function buildPartialExportDialog(t: TFunction, invalidRecordCount: number): DialogOptions {
   return {
     title: t('backup.partialExport.title', { count: invalidRecordCount }),
     message: t('backup.partialExport.message'),

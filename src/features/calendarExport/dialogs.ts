@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { DialogOptions } from '../../components/modals/Dialog';
 
-type CalendarDialogName = 'denied' | 'alreadyAdded' | 'updateAfterEdit' | 'remove';
+export type CalendarDialogName = 'denied' | 'alreadyAdded' | 'updateAfterEdit' | 'remove';
 
-export function buildCalendarDialog(name: CalendarDialogName, t: TFunction): DialogOptions {
+export function buildCalendarDialog(t: TFunction, name: CalendarDialogName): DialogOptions {
   return {
     title: t(`calendarExport.dialogs.${name}.title`),
     message: t(`calendarExport.dialogs.${name}.message`),

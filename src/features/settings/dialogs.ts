@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import type { DialogOptions } from '../../components/modals/Dialog';
 
 export function buildDeleteAllDialog(
-  { recordCount, hasCalendarEvents }: { recordCount: number; hasCalendarEvents: boolean },
   t: TFunction,
+  { recordCount, hasCalendarEvents }: { recordCount: number; hasCalendarEvents: boolean },
 ): DialogOptions {
   return {
     title: t('settings.deleteAllDialog.title'),

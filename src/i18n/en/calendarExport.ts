@@ -22,7 +22,7 @@ export const calendarExport = {
     },
     updateAfterEdit: {
       title: 'Update the calendar event?',
-      message: 'Your calendar still shows the earlier details of this interview.',
+      message: 'This interview is in your calendar. Your changes can go there too.',
       confirm: 'Update event',
     },
     remove: {

@@ -22,7 +22,7 @@ export const calendarExport = {
     },
     updateAfterEdit: {
       title: '更新日历中的日程？',
-      message: '日历中仍是这场面试修改前的信息。',
+      message: '这场面试已在你的日历中，可以同步这次修改。',
       confirm: '更新日程',
     },
     remove: {

@@ -1,7 +1,4 @@
 import Merge from 'lucide-react-native/icons/merge';
-import Minus from 'lucide-react-native/icons/minus';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,9 +27,9 @@ interface ImportModeCardProps {
 export function ImportModeCard({ mode, plan, onPress }: ImportModeCardProps) {
   const { t } = useTranslation();
   const changes = [
-    { name: 'added', count: plan.addedCount, icon: Plus, tone: 'success' },
-    { name: 'updated', count: plan.updatedCount, icon: Pencil, tone: 'primary' },
-    { name: 'removed', count: plan.removedInterviews.length, icon: Minus, tone: 'danger' },
+    { name: 'added', count: plan.addedCount, tone: 'success' },
+    { name: 'updated', count: plan.updatedCount, tone: 'primary' },
+    { name: 'removed', count: plan.removedInterviews.length, tone: 'danger' },
   ] as const;
 
   return (
@@ -49,10 +46,9 @@ export function ImportModeCard({ mode, plan, onPress }: ImportModeCardProps) {
           <Chevron />
         </View>
         <WrapRow style={styles.changes}>
-          {changes.map(({ name, count, icon, tone }) => (
+          {changes.map(({ name, count, tone }) => (
             <Badge
               key={name}
-              icon={icon}
               tone={count > 0 ? tone : 'neutral'}
               label={t(`backup.changes.${name}`, { count })}
             />

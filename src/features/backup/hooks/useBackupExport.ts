@@ -20,7 +20,7 @@ export function useBackupExport() {
   async function shareBackup() {
     const { interviews, invalidRecordCount } = await interviewRepository.loadSnapshot();
     if (invalidRecordCount > 0) {
-      const { isConfirmed } = await showDialog(buildPartialExportDialog(invalidRecordCount, t));
+      const { isConfirmed } = await showDialog(buildPartialExportDialog(t, invalidRecordCount));
       if (!isConfirmed) {
         return;
       }

@@ -43,12 +43,12 @@ export function useBackupImport() {
       return;
     }
     if (file.status !== 'selected') {
-      showDialog(buildInvalidBackupDialog({ code: file.status }, t));
+      showDialog(buildInvalidBackupDialog(t, { code: file.status }));
       return;
     }
     const result = parseBackup(file.text);
     if (result.status === 'invalid') {
-      showDialog(buildInvalidBackupDialog(result.error, t));
+      showDialog(buildInvalidBackupDialog(t, result.error));
       return;
     }
     const { interviews } = await interviewRepository.loadSnapshot();
@@ -69,7 +69,7 @@ export function useBackupImport() {
       await runImportStep(() => commitBackup(backup, 'merge'));
       return;
     }
-    const { isConfirmed, isChecked } = await showDialog(buildReplaceDialog(plans.replace, t));
+    const { isConfirmed, isChecked } = await showDialog(buildReplaceDialog(t, plans.replace));
     if (isConfirmed) {
       await runImportStep(async () => {
         await commitBackup(backup, 'replace');

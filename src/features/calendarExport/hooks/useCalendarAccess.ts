@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/modals/ToastHost';
 import { useDialog } from '../../../contexts/DialogContext';
@@ -10,15 +11,18 @@ export function useCalendarAccess(): (operation: () => Promise<void>) => Promise
   const { systemCalendar, linking } = useServices();
   const { showDialog } = useDialog();
 
-  return async function runWithCalendarAccess(operation) {
-    try {
-      if (await systemCalendar.requestPermission()) {
-        await operation();
-      } else if ((await showDialog(buildCalendarDialog('denied', t))).isConfirmed) {
-        await linking.openAppSettings();
+  return useCallback(
+    async operation => {
+      try {
+        if (await systemCalendar.requestPermission()) {
+          await operation();
+        } else if ((await showDialog(buildCalendarDialog(t, 'denied'))).isConfirmed) {
+          await linking.openAppSettings();
+        }
+      } catch {
+        showToast(t('calendarExport.failed'), 'error');
       }
-    } catch {
-      showToast(t('calendarExport.failed'), 'error');
-    }
-  };
+    },
+    [t, systemCalendar, linking, showDialog],
+  );
 }

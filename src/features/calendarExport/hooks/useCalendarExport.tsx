@@ -12,6 +12,7 @@ import { findOwnEventId, removeOwnEvent } from '../calendarEvents';
 import { CalendarSheet } from '../components/CalendarSheet';
 import { buildCalendarDialog } from '../dialogs';
 import { useCalendarAccess } from './useCalendarAccess';
+import { useRemoveEvents } from './useRemoveEvents';
 import { useSaveEvent } from './useSaveEvent';
 
 interface PendingExport {
@@ -31,6 +32,7 @@ export function useCalendarExport() {
   const updateSettings = useUpdateSettings();
   const runWithCalendarAccess = useCalendarAccess();
   const saveEvent = useSaveEvent();
+  const removeEvents = useRemoveEvents();
   const [exportMutex] = useState(() => new Mutex());
   const [pendingExport, setPendingExport] = useState<PendingExport | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -53,7 +55,7 @@ export function useCalendarExport() {
   function exportInterview(interview: Interview) {
     return runExport(async () => {
       const hasEvent = (await findOwnEventId(systemCalendar, interview)) !== null;
-      if (!hasEvent || (await showDialog(buildCalendarDialog('alreadyAdded', t))).isConfirmed) {
+      if (!hasEvent || (await showDialog(buildCalendarDialog(t, 'alreadyAdded'))).isConfirmed) {
         await saveEventOrOpenSheet(interview.id);
       }
     });
@@ -70,7 +72,7 @@ export function useCalendarExport() {
   async function confirmEventChange(interview: Interview, name: 'updateAfterEdit' | 'remove') {
     return (
       interview.calendarEventId !== null &&
-      (await showDialog(buildCalendarDialog(name, t))).isConfirmed
+      (await showDialog(buildCalendarDialog(t, name))).isConfirmed
     );
   }
 
@@ -91,20 +93,6 @@ export function useCalendarExport() {
         await removeOwnEvent(systemCalendar, interview);
         await interviewRepository.setCalendarEventId(interview.id, null);
         showToast(t('calendarExport.removed'));
-      });
-    }
-  }
-
-  /** For interviews that are being deleted, so it does not write to their records. */
-  async function removeEvents(interviews: readonly Interview[]) {
-    const exportedInterviews = interviews.filter(interview => interview.calendarEventId !== null);
-    if (exportedInterviews.length > 0) {
-      await runWithCalendarAccess(async () => {
-        for (const interview of exportedInterviews) {
-          await removeOwnEvent(systemCalendar, interview).catch(() =>
-            showToast(t('calendarExport.removeFailed'), 'error'),
-          );
-        }
       });
     }
   }

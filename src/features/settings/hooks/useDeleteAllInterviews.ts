@@ -17,7 +17,7 @@ export function useDeleteAllInterviews() {
   async function confirmDeleteAll() {
     const hasCalendarEvents = interviews.some(interview => interview.calendarEventId !== null);
     const { isConfirmed, isChecked } = await showDialog(
-      buildDeleteAllDialog({ recordCount, hasCalendarEvents }, t),
+      buildDeleteAllDialog(t, { recordCount, hasCalendarEvents }),
     );
     if (!isConfirmed) {
       return;

@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DisplayTimeZoneSheet } from '../../../components/modals/DisplayTimeZoneSheet';
 import { showToast } from '../../../components/modals/ToastHost';
-import { useLocalePreferences } from '../../../contexts/LocaleContext';
 import { useAppStore } from '../../../contexts/StorageContext';
-import { getTimeZoneCity } from '../../../domain/timeZones';
 import { useInterviewsQuery } from '../../../hooks/useInterviews';
 import { useDisplayTimeZone, useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import type { RootStackScreenProps } from '../../../navigation/types';
@@ -16,7 +14,6 @@ import { SettingsScreenView } from './SettingsScreen.view';
 
 export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { language } = useLocalePreferences();
   const { defaultReminderOffsetsMin } = useSettings();
   const updateSettings = useUpdateSettings();
   const displayTimeZone = useDisplayTimeZone();
@@ -37,7 +34,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
   return (
     <>
       <SettingsScreenView
-        displayCity={getTimeZoneCity(displayTimeZone, language)}
+        displayTimeZone={displayTimeZone}
         calendarTitle={calendarTitle}
         defaultReminderOffsetsMin={defaultReminderOffsetsMin}
         reminderStatus={reminderStatus}

@@ -18,12 +18,14 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenContent } from '../../../components/ui/ScreenContent';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { useLocalePreferences } from '../../../contexts/LocaleContext';
+import { getTimeZoneCity } from '../../../domain/timeZones';
 import { useTheme } from '../../../theme/useTheme';
 import { ReminderStatusBadge, type ReminderStatus } from '../../reminders';
 import { styles } from './SettingsScreen.styles';
 
 interface SettingsScreenViewProps {
-  displayCity: string;
+  displayTimeZone: string;
   /** Null until a calendar has been chosen. */
   calendarTitle: string | null;
   defaultReminderOffsetsMin: number[];
@@ -45,6 +47,7 @@ interface SettingsScreenViewProps {
 
 export function SettingsScreenView(props: SettingsScreenViewProps) {
   const { t } = useTranslation();
+  const { language } = useLocalePreferences();
   const { colors } = useTheme();
   const { interviewCount, isExporting, isImporting } = props;
   const spinner = <ActivityIndicator aria-label={t('settings.working')} color={colors.text} />;
@@ -57,7 +60,7 @@ export function SettingsScreenView(props: SettingsScreenViewProps) {
           <ActionRow
             icon={Globe}
             title={t('settings.displayTimeZone')}
-            value={props.displayCity}
+            value={getTimeZoneCity(props.displayTimeZone, language)}
             onPress={props.onOpenTimeZones}
           />
           <ActionRow
