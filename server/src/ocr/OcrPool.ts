@@ -1,0 +1,74 @@
+import { Piscina } from 'piscina';
+import { RequestError } from '../RequestError';
+import { decodeImage } from './image/decodeImage';
+import type { GrayImage } from './image/geometry';
+
+/** One running job and three waiting ones, so that the last one starts well before its deadline. */
+const MAX_JOBS_PER_WORKER = 4;
+
+const BLANK_IMAGE: GrayImage = { pixels: new Uint8Array(1), width: 1, height: 1 };
+
+export interface RecognizedMessage {
+  text: string;
+  uncertainWords: string[];
+}
+
+export interface Recognition extends RecognizedMessage {
+  originalWidth: number;
+}
+
+interface OcrPoolOptions {
+  workerFilePath: string;
+  workerCount: number;
+  /** Includes the time in the queue. */
+  jobTimeoutMs: number;
+}
+
+/** Tesseract cannot cancel a job, so the worker of an aborted job is terminated and replaced. */
+export class OcrPool {
+  private readonly threads: Piscina<GrayImage, RecognizedMessage>;
+
+  /** Piscina's `maxQueue` does not count jobs that have an abort signal. */
+  private jobCount = 0;
+
+  constructor(private readonly options: OcrPoolOptions) {
+    this.threads = new Piscina({
+      filename: options.workerFilePath,
+      minThreads: options.workerCount,
+      maxThreads: options.workerCount,
+
+      stricterFIFO: true,
+    });
+  }
+
+  /** Resolves when every worker has loaded its models, and rejects when one cannot. */
+  async waitUntilReady(): Promise<void> {
+    await Promise.all(this.threads.threads.map(() => this.threads.run(BLANK_IMAGE)));
+  }
+
+  async recognizeText(jpeg: Buffer, clientSignal: AbortSignal): Promise<Recognition> {
+    const { workerCount, jobTimeoutMs } = this.options;
+    if (this.jobCount >= workerCount * MAX_JOBS_PER_WORKER) {
+      throw new RequestError('server_busy', 'The recognition queue is full');
+    }
+    const timeoutController = new AbortController();
+    const timer = setTimeout(() => timeoutController.abort(), jobTimeoutMs);
+    const signal = AbortSignal.any([clientSignal, timeoutController.signal]);
+    this.jobCount++;
+    try {
+      const { image, originalWidth } = await decodeImage(jpeg);
+      return { ...(await this.threads.run(image, { signal })), originalWidth };
+    } catch (error) {
+      throw signal.aborted
+        ? new RequestError('server_busy', `Recognition did not finish in ${jobTimeoutMs} ms`)
+        : error;
+    } finally {
+      clearTimeout(timer);
+      this.jobCount--;
+    }
+  }
+
+  terminateWorkers(): Promise<void> {
+    return this.threads.destroy();
+  }
+}

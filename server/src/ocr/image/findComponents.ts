@@ -1,0 +1,63 @@
+import { BACKGROUND_TOLERANCE, findBackground, FOREGROUND, visitNeighbors } from './findBackground';
+import type { Box, GrayImage } from './geometry';
+
+const VISITED = -2;
+
+/** JPEG ringing, shadows and wallpaper patterns stay below this contrast. */
+export const MIN_CONTRAST = 45;
+
+/** A connected region of foreground pixels: a glyph, a few touching glyphs or a graphic. */
+export interface Component extends Box {
+  pixelCount: number;
+}
+
+/** Marks the component in `levels` as visited. Returns `null` when it cannot be text. */
+function traceComponent(
+  image: GrayImage,
+  levels: Int16Array,
+  startIndex: number,
+): Component | null {
+  const indexes = [startIndex];
+  const box = { left: image.width, top: image.height, right: 0, bottom: 0 };
+  let minLevel = 255;
+  let maxLevel = 0;
+
+  function visitPixel(index: number): void {
+    if (levels[index] === FOREGROUND) {
+      levels[index] = VISITED;
+      indexes.push(index);
+    } else if (levels[index] !== VISITED) {
+      minLevel = Math.min(minLevel, levels[index]);
+      maxLevel = Math.max(maxLevel, levels[index]);
+    }
+  }
+
+  levels[startIndex] = VISITED;
+  for (const index of indexes) {
+    const x = index % image.width;
+    const y = (index - x) / image.width;
+    box.left = Math.min(box.left, x);
+    box.top = Math.min(box.top, y);
+    box.right = Math.max(box.right, x + 1);
+    box.bottom = Math.max(box.bottom, y + 1);
+    visitNeighbors(image, index, visitPixel);
+  }
+
+  const isEdgeBetweenBackgrounds = maxLevel - minLevel > BACKGROUND_TOLERANCE;
+  const isFaint = indexes.every(index => Math.abs(image.pixels[index] - minLevel) < MIN_CONTRAST);
+  return isEdgeBetweenBackgrounds || isFaint ? null : { ...box, pixelCount: indexes.length };
+}
+
+export function findComponents(image: GrayImage): Component[] {
+  const levels = findBackground(image);
+  const components: Component[] = [];
+  let index = levels.indexOf(FOREGROUND);
+  while (index !== -1) {
+    const component = traceComponent(image, levels, index);
+    if (component) {
+      components.push(component);
+    }
+    index = levels.indexOf(FOREGROUND, index);
+  }
+  return components;
+}

@@ -1,0 +1,82 @@
+import { getQuantiles } from '../getQuantiles';
+import { findComponents, type Component } from './findComponents';
+import { getHeight, getWidth, mergeBoxes, type Box, type GrayImage } from './geometry';
+
+const MIN_TEXT_HEIGHT_PX = 7;
+const MAX_TEXT_HEIGHT_PX = 160;
+
+/** The quantile of component heights that capitals and Chinese characters reach. */
+const GLYPH_HEIGHT_QUANTILE = 0.85;
+
+// In glyph heights.
+const MIN_GRAPHIC_HEIGHT = 2;
+const MAX_HEADING_HEIGHT = 4;
+const MIN_COLUMN_GAP = 1.5;
+const MIN_LINE_HEIGHT = 0.55;
+
+const MAX_OUTLINE_DENSITY = 0.2;
+const SQUARE_TOLERANCE = 0.2;
+
+/** Whether the component is an avatar, a picture or the outline of a card. */
+function isGraphic(component: Component, glyphHeight: number): boolean {
+  const width = getWidth(component);
+  const height = getHeight(component);
+  const isSquare = Math.abs(width / height - 1) < SQUARE_TOLERANCE;
+  const isOutline = component.pixelCount < width * height * MAX_OUTLINE_DENSITY;
+  return height > glyphHeight * (isSquare || isOutline ? MIN_GRAPHIC_HEIGHT : MAX_HEADING_HEIGHT);
+}
+
+function splitAtGaps(boxes: Box[], start: keyof Box, end: keyof Box, minGap: number): Box[][] {
+  const groups: Box[][] = [];
+  let groupEnd = -Infinity;
+  for (const box of boxes.toSorted((first, second) => first[start] - second[start])) {
+    if (box[start] - groupEnd >= minGap) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(box);
+    groupEnd = Math.max(groupEnd, box[end]);
+  }
+  return groups;
+}
+
+function splitIntoRows(boxes: Box[]): Box[][] {
+  return splitAtGaps(boxes, 'top', 'bottom', 0);
+}
+
+/** An icon beside two lines leaves no empty row between them. */
+function detachLeadingIcon(boxes: Box[], glyphHeight: number): Box[][] {
+  const [icon, ...otherColumns] = splitAtGaps(boxes, 'left', 'right', 0);
+  const text = otherColumns.flat();
+  const lines = splitIntoRows(text).filter(row => hasLineHeight(mergeBoxes(row), glyphHeight));
+  return lines.length > 1 ? [icon, text] : [boxes];
+}
+
+function hasLineHeight(box: Box, glyphHeight: number): boolean {
+  return getHeight(box) >= glyphHeight * MIN_LINE_HEIGHT && hasTextHeight(box);
+}
+
+function hasTextHeight(box: Box): boolean {
+  return getHeight(box) >= MIN_TEXT_HEIGHT_PX && getHeight(box) <= MAX_TEXT_HEIGHT_PX;
+}
+
+/** Recursive XY-cut: splits at empty rows and wide empty columns until neither remains. */
+function groupIntoLines(boxes: Box[], glyphHeight: number): Box[] {
+  const groups = splitIntoRows(boxes)
+    .flatMap(row => splitAtGaps(row, 'left', 'right', glyphHeight * MIN_COLUMN_GAP))
+    .flatMap(column => detachLeadingIcon(column, glyphHeight));
+  return groups.length === 1
+    ? [mergeBoxes(boxes)]
+    : groups.flatMap(group => groupIntoLines(group, glyphHeight));
+}
+
+/** Returns a box around each run of text on one line, in reading order. */
+export function findTextBoxes(image: GrayImage): Box[] {
+  const components = findComponents(image);
+  const heights = components.filter(hasTextHeight).map(getHeight);
+  if (heights.length === 0) {
+    return [];
+  }
+  const [glyphHeight] = getQuantiles(heights, [GLYPH_HEIGHT_QUANTILE]);
+  const glyphs = components.filter(component => !isGraphic(component, glyphHeight));
+  return groupIntoLines(glyphs, glyphHeight).filter(box => hasLineHeight(box, glyphHeight));
+}

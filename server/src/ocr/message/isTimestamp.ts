@@ -1,0 +1,52 @@
+import { getHeight } from '../image/geometry';
+import type { RecognizedLine } from '../recognition/recognizeLines';
+import { isLeftAligned, type PageMetrics } from './layout';
+
+/** Apps draw time stamps with less than this share of the message's contrast. */
+const MAX_MUTED_CONTRAST_RATIO = 0.8;
+
+/** `4:18 PM`, `下午4:18` */
+const CLOCK = String.raw`(?:凌晨|早上|[上中下]午|晚上)? ?\d{1,2}[:.]\d\d ?(?:[AP]M)?`;
+
+/** `Yesterday`, `Mon`, `周一`. A time stamp is never in the future. */
+const RECENT_DAY = String.raw`Today|Yesterday|(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*|[今昨前]天|(?:周|星期).`;
+
+/** `3月5日`, `2027/3/5`, `Mar 5, 2027`, `5 Mar` */
+const DATE = [
+  String.raw`(?:\d{4}年)?\d+月\d+日`,
+  String.raw`\d+[/-]\d+(?:[/-]\d+)?`,
+  String.raw`(?:[a-z]{3,9} \d\d?|\d\d? [a-z]{3,9})(?:,? \d{4})?`,
+].join('|');
+
+/** `Today 08:02`, `Yesterday`, `10:42 AM` */
+const RECENT_TIMESTAMP = new RegExp(`^(?:${RECENT_DAY})?[, ]*(?:${CLOCK})?$`, 'i');
+
+/** `Fri, Mar 5 at 4:18 PM`, `3月5日 下午4:18` */
+const DATED_TIMESTAMP = new RegExp(
+  `^(?:(?:${RECENT_DAY}|${DATE})[, ]*){1,2}(?:at )?${CLOCK}$`,
+  'i',
+);
+
+/** `Starts`, `面试时间:` */
+const TIME_LABEL =
+  /^(?:(?:\w+ )?(?:time|date|when|starts?|ends?)|.{0,2}(?:时间|日期)|开始|结束):?$/i;
+
+/** Whether the app drew `line` to say when a message was sent. */
+export function isTimestamp(
+  line: RecognizedLine,
+  previousLine: RecognizedLine | undefined,
+  page: PageMetrics,
+): boolean {
+  const isMuted = ({ contrast }: RecognizedLine) =>
+    contrast < page.textContrast * MAX_MUTED_CONTRAST_RATIO;
+  const continuesContent =
+    previousLine !== undefined &&
+    (TIME_LABEL.test(previousLine.text) ||
+      (isMuted(previousLine) && isLeftAligned(previousLine, line)));
+  if (!isMuted(line) || continuesContent) {
+    return false;
+  }
+  const isCentered = Math.abs(line.left + line.right - page.width) < 2 * getHeight(line);
+  const isOffLeftMargin = isCentered || line.left > page.width / 2;
+  return RECENT_TIMESTAMP.test(line.text) || (isOffLeftMargin && DATED_TIMESTAMP.test(line.text));
+}

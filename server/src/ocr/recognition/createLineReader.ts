@@ -1,0 +1,74 @@
+import { dirname } from 'node:path';
+import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { WHITE } from '../image/cropText';
+import type { GrayImage } from '../image/geometry';
+
+/** chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names. */
+const DATA_FILE_BY_LANGUAGE = {
+  eng: '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  chi_sim: '@tesseract.js-data/chi_sim/4.0.0/chi_sim.traineddata.gz',
+};
+
+const MARGIN_PX = 8;
+
+export type Language = keyof typeof DATA_FILE_BY_LANGUAGE;
+
+export interface Word {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+  left: number;
+}
+
+export interface Reading {
+  text: string;
+  words: Word[];
+}
+
+export type LineReader = (lineImage: GrayImage) => Promise<Reading>;
+
+function encodePgmWithMargin({ pixels, width, height }: GrayImage): Buffer {
+  const outputWidth = width + 2 * MARGIN_PX;
+  const outputHeight = height + 2 * MARGIN_PX;
+  const output = Buffer.alloc(outputWidth * outputHeight, WHITE);
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(y * width, (y + 1) * width);
+    output.set(row, (y + MARGIN_PX) * outputWidth + MARGIN_PX);
+  }
+  return Buffer.concat([Buffer.from(`P5\n${outputWidth} ${outputHeight}\n${WHITE}\n`), output]);
+}
+
+function startTesseract(language: Language): Promise<Worker> {
+  return new Promise((resolve, reject) => {
+    createWorker(language, OEM.LSTM_ONLY, {
+      langPath: dirname(require.resolve(DATA_FILE_BY_LANGUAGE[language])),
+      cacheMethod: 'none',
+      // Without a handler, a failed job is an uncaught exception and a failed start never settles.
+      errorHandler: reject,
+    }).then(resolve, reject);
+  });
+}
+
+export async function createLineReader(language: Language): Promise<LineReader> {
+  const tesseract = await startTesseract(language);
+  await tesseract.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
+    tessedit_do_invert: '0',
+    // Otherwise a space follows every Chinese character.
+    preserve_interword_spaces: '1',
+  });
+
+  return async lineImage => {
+    const { data } = await tesseract.recognize(
+      encodePgmWithMargin(lineImage),
+      {},
+      { blocks: true },
+    );
+    const words = (data.blocks ?? [])
+      .flatMap(block => block.paragraphs)
+      .flatMap(paragraph => paragraph.lines)
+      .flatMap(line => line.words)
+      .map(({ text, confidence, bbox }) => ({ text, confidence, left: bbox.x0 - MARGIN_PX }));
+    return { text: data.text.replace(/\s+/g, ' ').trim(), words };
+  };
+}

@@ -1,0 +1,39 @@
+import { cropText } from '../image/cropText';
+import { eraseUnderline } from '../image/eraseUnderline';
+import { MIN_CONTRAST } from '../image/findComponents';
+import { findTextBoxes } from '../image/findTextBoxes';
+import type { Box, GrayImage } from '../image/geometry';
+import type { Reading } from './createLineReader';
+import { HAN_CHARACTER, readLine, type LineReaders } from './readLine';
+
+/** An image with more boxes is a texture, or too long to read before the deadline. */
+const MAX_LINE_COUNT = 250;
+
+/** A line is expected to be Chinese when one of this many lines before it is. */
+const SCRIPT_CONTEXT_LINE_COUNT = 3;
+
+export interface RecognizedLine extends Box, Reading {
+  contrast: number;
+}
+
+export async function recognizeLines(
+  readers: LineReaders,
+  image: GrayImage,
+): Promise<RecognizedLine[]> {
+  const boxes = findTextBoxes(image);
+  if (boxes.length > MAX_LINE_COUNT) {
+    return [];
+  }
+  const lines: RecognizedLine[] = [];
+  for (const box of boxes) {
+    const { lineImage, contrast } = cropText(image, box);
+    if (contrast >= MIN_CONTRAST) {
+      const isChineseExpected = lines
+        .slice(-SCRIPT_CONTEXT_LINE_COUNT)
+        .some(line => HAN_CHARACTER.test(line.text));
+      const reading = await readLine(readers, eraseUnderline(lineImage), isChineseExpected);
+      lines.push({ ...box, ...reading, contrast });
+    }
+  }
+  return lines;
+}
