@@ -5,13 +5,13 @@ import { extractDuration } from './fields/duration/extractDuration';
 import { extractLocation, findAddressSpans } from './fields/location/extractLocation';
 import { extractMeetingId } from './fields/meetingId/extractMeetingId';
 import { extractMeetingUrl } from './fields/meetingUrl/extractMeetingUrl';
-import { extractMessageType } from './fields/messageType/extractMessageType';
+import { classifyMessage } from './fields/messageType/classifyMessage';
 import { isAboutInterview } from './fields/messageType/isAboutInterview';
 import { extractPasscode } from './fields/passcode/extractPasscode';
 import { extractPlatform, isOnline } from './fields/platform/extractPlatform';
 import { extractPosition } from './fields/position/extractPosition';
 import { extractRound, findRoundMentions } from './fields/round/extractRound';
-import { extractSchedule } from './fields/startTime/extractSchedule';
+import { extractCancelledSchedule, extractSchedule } from './fields/startTime/extractSchedule';
 import { extractTimeZone } from './fields/timeZone/extractTimeZone';
 import { parseInvitation, type Invitation } from './invitation';
 import { findPhrases } from './phrases/findPhrases';
@@ -49,12 +49,14 @@ export function extractInvitation(text: string, referenceTime: string): Extracti
   const jobFields = extractJobFields(invitation, addressSpans);
   const venueFields = extractVenueFields(invitation, addressSpans);
   const statedSchedule = extractSchedule(invitation);
-  const messageType = extractMessageType(invitation, statedSchedule);
+  const { messageType, isTimePending } = classifyMessage(invitation, statedSchedule);
   if (messageType === 'invitation' && !isAboutInterview(invitation)) {
     return createResult(jobFields, { sourceText, messageType, alternativeStartsLocal: [] });
   }
 
-  const schedule = messageType === 'cancellation' ? undefined : statedSchedule;
+  const currentSchedule = isTimePending ? undefined : statedSchedule;
+  const schedule =
+    messageType === 'cancellation' ? extractCancelledSchedule(invitation) : currentSchedule;
   const timeFields = {
     startLocal: schedule?.start,
     timeZone: schedule && extractTimeZone(invitation, schedule.start),

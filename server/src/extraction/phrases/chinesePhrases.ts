@@ -27,6 +27,9 @@ const MAX_RUN_COUNT = 400;
 /** What follows the first or second character of a two-character brand: `‹和›润医药` */
 const BRAND_REMAINDER = regex`[${HAN}]?${[...CHINESE_INDUSTRY_WORDS, ...CHINESE_ORGANIZATION_TYPES]}(?<!公司)`;
 
+/** What a name directly follows: `我是‹和›颐体检` */
+const NAME_OPENER = /[我里边]是|[["@]/;
+
 /** `Java开发工程师`, `星槎智航(深圳)科技有限公司` */
 const PHRASE = regex`
   (?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,40}`;
@@ -37,7 +40,9 @@ const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
 
 function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
   const word = sliceSpan(text, span);
-  const startsBrand = isFollowedBy(text, span.endIndex, BRAND_REMAINDER);
+  const startsBrand =
+    isFollowedBy(text, span.endIndex, BRAND_REMAINDER) ||
+    isPrecededBy(text, span.startIndex, NAME_OPENER);
   if (PREDICATE_TAG.test(tag) && isPrecededBy(text, span.startIndex, FINAL_WORD)) {
     return true;
   }

@@ -21,7 +21,7 @@ export const BOUNDARY_TERMS = splitTerms(`
 
 /** Boundaries when they are words of their own, as opposed to the 和 in 仁和 or the 想 in 理想. */
 export const BOUNDARY_CHARACTERS =
-  '的了是我他她请想已将在就也都还给把被让跟与和及或向对为于到来去约邀帮找投招缺等因由受经拟很系嘅喺吗呢吧啊哈呀啦哦嘛喔唷';
+  '的了是我他她请想已将在就也都还给把被让跟与和及或向对为于到来去约邀帮找投招缺等因由受经拟很该此系嘅喺吗呢吧啊哈呀啦哦嘛喔唷';
 
 /** These also occur in invented brand names: 和润医药, 嘉禾为民, 悦来酒店. */
 export const BRAND_CHARACTERS = '和为来向与于经招';

@@ -1,5 +1,6 @@
 import { isLabel } from '../text/labels';
 import { CLOCK_MASK } from '../text/spans';
+import { findSpeakers, getSpeaker } from './chatSpeakers';
 import { getTimestampLength } from './chatTimestamps';
 import * as linePatterns from './linePatterns';
 import type { Line, LineKind, Message } from './lines';
@@ -53,6 +54,7 @@ function getSectionKind(text: string, currentKind: LineKind, bodyLineCount: numb
 /** Classifies each line, and assigns it to a message of the thread or chat. */
 export function segmentText(input: SegmentationInput): Line[] {
   const rawLines = splitLines(input);
+  const speakers = findSpeakers(rawLines);
   let message: Message = { recency: 0, sentDay: input.dateContext.anchorDay };
   let sectionKind: LineKind = 'body';
   let bodyLineCount = 0;
@@ -90,6 +92,9 @@ export function segmentText(input: SegmentationInput): Line[] {
       return { span, kind, contentIndex, message };
     }
 
+    if (speakers.has(getSpeaker(text))) {
+      startMessage(1);
+    }
     sectionKind = getSectionKind(text, sectionKind, bodyLineCount);
     if (sectionKind === 'body' && isSubject(line, previousLine, bodyLineCount)) {
       return { span, kind: 'subject', contentIndex, message };

@@ -39,9 +39,11 @@ const WORDS_BEFORE_BARE_HOUR = splitTerms(`
   tmrw, tmr
 `);
 const WORDS_AFTER_BARE_HOUR = splitTerms(`
-  on, this, next, today, tomorrow, tmrw, tmr, tonight, then, if, or, and, so, works, work, sharp,
-  instead, ok, okay, is, at, with, for, please, pls, suit, suits, in, via, over, to, till, until,
-  eastern, central, mountain, pacific, et, ct, mt, pt, est, cst, mst, pst, edt, cdt, mdt, pdt
+  on, this, that, next, today, tomorrow, tmrw, tmr, tonight, then, if, or, and, but, so, it, works,
+  work, sharp, instead, ok, okay, is, at, with, for, please, pls, suit, suits, in, via, over, to,
+  till, until, would, will, should, can, i, we, you, u, good, fine, sounds, alright, yeah, ask,
+  bring, eastern, central, mountain, pacific, et, ct, mt, pt, est, cst, mst, pst, edt, cdt, mdt,
+  pdt
 `);
 
 interface ClockPattern {
@@ -101,7 +103,7 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
       [ ]?(?<minute>半|[一三]刻|\d\d(?![\d点:月号])|\d(?=分)|[二三四五]?十[一二三四五六七八九]?(?!点)|零[一二三四五六七八九])分?)?`,
   },
   /** `三点` */
-  chineseAmbiguous: { pattern: regex`(?<![早晚])(?<hour>[一两二三])[点时]`, needsDate: true },
+  chineseAmbiguous: { pattern: regex`(?<![早晚])(?<hour>[一两二三])点(?!点)`, needsDate: true },
   /** `noon` */
   noon: { pattern: regex`\b(?<period>noon|midday)\b` },
   /** The first number of `2-3pm`, `10 or 11am` and `下午2-4点` */

@@ -16,7 +16,8 @@ const MAX_CHINESE_BRAND_LENGTH = 6;
 const LEGAL_NAME = regex`. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
 const TRADE_NAME = regex`
   . ${english.ORGANIZATION_WORDS}|^(?:${english.ORGANIZATION_WORDS}|department) (?:of|for)\b
-  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}$|^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
+  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}$|.{3}(?:[所院馆厂局社]|中心)$
+  |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 const AGENCY_NAME = regex`${english.AGENCY_WORDS}|${chinese.CHINESE_AGENCY_WORDS}`;
 const VENDOR_NAME = regex`${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}(?:,? ${english.LEGAL_SUFFIXES}\.?)?`;
 const GENERIC_WORD = regex`
@@ -58,8 +59,16 @@ export function getCompanySpan(text: string, phrase: Phrase): SourceSpan {
   return prefix ? createSpan(startIndex, prefix.length) : span;
 }
 
+export function isLegalName(name: string): boolean {
+  return LEGAL_NAME.test(name);
+}
+
 export function hasOrganizationForm(name: string): boolean {
   return LEGAL_NAME.test(name) || TRADE_NAME.test(name);
+}
+
+export function hasDepartment(name: string): boolean {
+  return DEPARTMENT.test(name);
 }
 
 export function isVendor(name: string): boolean {

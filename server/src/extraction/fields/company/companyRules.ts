@@ -74,7 +74,7 @@ export const SENDER_RULES: ContextRules = {
   /** `This is Dana from ‹Acme›` */
   selfIntroduction: {
     before: regex`
-      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b[^!?\n]{1,50}|\bhere,?|(?:^|[,.!] )[a-z]+(?: in \w+)?) (?:from|at|with|w\/|@) ${THE}`,
+      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b[^!?\n]{1,50}|\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?) (?:from|at|with|w\/|@) ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `这里是‹青梧科技›` */
@@ -108,7 +108,13 @@ export const SENDER_RULES: ContextRules = {
   /** `‹Pinecrest Hardware›: Good news` */
   messagePrefix: { before: regex`(?<![^])`, after: regex`: \S+ \S+ \S+`, weight: WEIGHT.weak },
   /** `From: ‹Bosch Group›` */
-  senderHeader: { before: createLabelPattern(SENDER_LABELS), weight: WEIGHT.slight },
+  senderHeader: { before: regex`${createLabelPattern(SENDER_LABELS)}"?`, weight: WEIGHT.slight },
+  /** `Forklift Operator - Nights⏎‹Acme›`, as on a job board's card */
+  underJobTitle: {
+    before: regex`${ENGLISH_TITLE_HEAD}(?:(?:,| -| \().{1,30})?\n`,
+    after: regex`$| [-·|] `,
+    weight: WEIGHT.slight,
+  },
   /** `© 2027 ‹Acme›` */
   copyright: { before: regex`(?:©|copyright) ?(?:20\d\d )?`, weight: WEIGHT.weak },
   /** `‹Acme› is an equal opportunity employer`, `About ‹Acme›` */
@@ -161,7 +167,7 @@ export const NAME_POSITION_RULES: ContextRules = {
   venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
   /** `Powered by ‹Acme›` */
   toolCredit: {
-    before: regex`(?:\b(?:powered by|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
+    before: regex`(?:\b(?:(?:powered|sent) by|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
     weight: WEIGHT.improbable,
   },
 };

@@ -12,22 +12,29 @@ export const ORGANIZATION_WORDS = splitTerms(`
   industries, ventures, capital, bank, bancorp, union, financial, finance, investments, securities,
   insurance, assurance, mutual, advisors, advisory, consulting, solicitors, accountants, attorneys,
   lawyers, law, legal, technologies, technology, tech, systems, solutions, software, labs, lab,
-  laboratories, laboratory, networks, digital, analytics, robotics, dynamics, ai, interactive, games,
-  studio, studios, media, press, publishing, communications, telecom, electronics, semiconductor,
-  semiconductors, instruments, aerospace, aviation, airlines, airways, airport, motors, automotive,
-  auto, rail, transit, transport, logistics, freight, trucking, haulage, shipping, cargo, marine,
-  energy, power, solar, renewables, utilities, water, mining, resources, steel, chemicals, plastics,
-  packaging, manufacturing, engineering, construction, constructions, builders, contractors,
-  architects, plumbing, electric, electrical, heating, roofing, mechanical, landscaping, properties,
-  realty, homes, housing, residential, health, healthcare, medical, hospital, hospitals, hospice,
-  clinic, dental, dentistry, pharmacy, pharma, pharmaceuticals, therapeutics, biosciences, biotech,
-  biologics, diagnostics, sciences, veterinary, vets, care, living, university, college, school,
-  schools, academy, institute, elementary, nursery, preschool, isd, district, council, county, city,
-  borough, authority, agency, bureau, ministry, commission, trust, foundation, society, association,
-  alliance, charity, museum, library, theatre, theater, center, centre, club, hotel, hotels, resort,
-  resorts, inn, restaurant, restaurants, cafe, café, coffee, bakery, bistro, grill, kitchen, brewing,
-  brewery, winery, foods, farms, market, markets, stores, retail, supply, brands, fitness, salon, spa,
-  services, service, cooperative, collective
+  laboratories, laboratory, networks, digital, analytics, robotics, dynamics, ai, interactive,
+  games, studio, studios, media, press, publishing, communications, telecom, electronics,
+  semiconductor, semiconductors, instruments, aerospace, aviation, airlines, airways, airport,
+  motors, automotive, auto, rail, transit, transport, logistics, freight, trucking, haulage,
+  shipping, cargo, marine, energy, power, solar, renewables, utilities, water, mining, resources,
+  steel, chemicals, plastics, packaging, manufacturing, engineering, construction, constructions,
+  builders, contractors, architects, plumbing, electric, electrical, heating, roofing, mechanical,
+  landscaping, properties, realty, homes, housing, residential, health, healthcare, medical,
+  hospital, hospitals, hospice, clinic, dental, dentistry, pharmacy, pharma, pharmaceuticals,
+  therapeutics, biosciences, biotech, biologics, diagnostics, sciences, veterinary, vets, care,
+  living, university, college, school, schools, academy, institute, elementary, nursery, preschool,
+  isd, district, council, county, city, borough, authority, agency, bureau, ministry, commission,
+  trust, foundation, society, association, alliance, charity, museum, library, theatre, theater,
+  center, centre, club, hotel, hotels, resort, resorts, inn, restaurant, restaurants, cafe, café,
+  coffee, bakery, bistro, grill, kitchen, brewing, brewery, winery, foods, farms, market, markets,
+  stores, retail, supply, brands, fitness, salon, spa, services, service, cooperative, collective,
+  storage, distribution, warehousing, express, lines, fabrication, machining, materials, minerals,
+  petroleum, gas, oil, wind, hvac, cleaning, security, interiors, estates, mortgage, wealth,
+  lending, payments, cloud, devices, wellness, physiotherapy, rehabilitation, pediatrics, surgery,
+  practice, infirmary, montessori, education, learning, hospitality, catering, lodge, suites,
+  tavern, pizzeria, diner, deli, roasters, grocers, grocery, outfitters, apparel, boutique,
+  furniture, hardware, dairy, farm, orchards, vineyards, productions, pictures, entertainment,
+  gallery, orchestra, zoo, conservancy, works
 `);
 
 /** What follows a company name in a sender's line: `Acme ‹Talent Acquisition›`. */
@@ -53,7 +60,7 @@ export const VENDORS = splitTerms(`
   reed, totaljobs, wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday,
   ashby, icims, taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee,
   personio, successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue,
-  coderpad, hackerrank, codesignal, codility, karat, showmebug, welink
+  coderpad, hackerrank, codesignal, codility, karat, showmebug, welink, trac
 `);
 
 /** A phrase of only these words names a department or a part of the message. */

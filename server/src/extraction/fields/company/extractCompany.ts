@@ -97,7 +97,10 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
     ...(isOrganization || isExplicit ? [] : names.getPlainNameWeights(name)),
     kind === 'footer' && WEIGHT.doubtful,
     domainWeight,
-    contextScore === 0 && WEIGHT.doubtful,
+    contextScore === 0 &&
+      (startsWithOrdinaryWord(name) && !names.isLegalName(name)
+        ? WEIGHT.unlikely
+        : WEIGHT.doubtful),
     phrase.isLowercase && (isNameLike || isExplicit ? WEIGHT.doubtful : WEIGHT.unlikely),
     phrase.isLowercase && contextScore < WEIGHT.weak && WEIGHT.improbable,
     startsSentence && !isNameLike && domainWeight === WEIGHT.none && WEIGHT.doubtful,
@@ -116,7 +119,11 @@ function findPersonWeights({ text, phrases }: PhraseIndex): Map<string, number[]
   const weightsByName = new Map<string, number[]>();
   for (const phrase of phrases.filter(({ isLowercase }) => !isLowercase)) {
     const weights = getContextWeights(text, phrase.span, rules.PERSON_RULES);
-    if (weights.length > 0 && !names.hasOrganizationForm(phrase.text)) {
+    if (
+      weights.length > 0 &&
+      !names.hasOrganizationForm(phrase.text) &&
+      !names.hasDepartment(phrase.text)
+    ) {
       weightsByName.set(getFirstWord(phrase.text), weights);
     }
   }

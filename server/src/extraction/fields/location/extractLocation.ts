@@ -81,7 +81,7 @@ const LOCATION_RULES: ContextRules = {
   },
   /** `Please don't drive to ‹…›`, `Parking is at ‹…›` */
   notTheVenue: {
-    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage)\b${IN_SENTENCE}{0,30}`,
+    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage|hotel(?=:| is)|staying|dinner)\b${IN_SENTENCE}{0,30}`,
     weight: WEIGHT.unlikely,
   },
 };

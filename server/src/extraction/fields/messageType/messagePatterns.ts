@@ -10,12 +10,12 @@ export const CANCELLATION = regex`
   \bcancel(?:l?ed|l?ing|l?ation)?\b|\bcall(?:ed|ing)? (?:it |this |that )?off\b
   |(?:\bnot|n't|\bwont|no longer)(?: be)? (?:go(?:ing)? ahead|tak(?:e|ing) place|happening|proceed(?:ing)? with (?:the|your) ${INTERVIEW_TERMS})
   |${INTERVIEW_TERMS}${IN_CLAUSE}{0,50}\b(?:is off|withdrawn|no longer (?:needed|required))\b|\bwithdraw(?:ing)? (?:the|our|your) (?:invitation|interview)
-  |取消|撤销|不再(?:进行|安排|举行)|终止|中止`;
+  |取消|撤销|不再(?:进行|安排|举行)|不(?:进行|安排|举行|面)了|终止|中止`;
 
 /** `the role has been filled`, `不用过来了`: a cancellation when no other time is offered. */
 export const IMPLIED_CANCELLATION = regex`
   \b(?:on hold|hiring freeze|frozen|been filled|filled the|no need to (?:come|attend|join)|(?:don'?t|do not) (?:need to )?(?:come|attend))\b
-  |(?:不用|不必|无需|先别|别|唔使)再?(?:过来|来|跑|到场|参加|上嚟|嚟)(?:[了啦]|面试)|暂停|冻结|招满|招到人|不招了|不面了`;
+  |(?:不用|不必|无需|先别|别|唔使)再?(?:过来|来|跑|到场|参加|上嚟|嚟)(?:[了啦]|面试)|暂停|冻结|招满|招到人|不招了`;
 
 /** `has been rescheduled`, `New time:`, `改到`, `时间变更` */
 export const RESCHEDULING = regex`
@@ -34,6 +34,12 @@ export const RESCHEDULING = regex`
 /** `I'll call you Thursday instead`: a reschedule when the sender apologizes for it. */
 export const IMPLIED_RESCHEDULING = regex`
   \b(?:sorry|apolog\w+|unfortunately|afraid)\b[^\n]{0,200}[${TIME_MASKS}]${IN_CLAUSE}{0,20} instead\b`;
+
+/** `I'll write with new dates`, `具体时间另行通知` */
+export const NEW_TIME_PENDING = regex`
+  (?:\bwill|'ll|\bplease|\bonce)\b${IN_SENTENCE}{0,60}\b(?:(?:new|another|alternative|fresh|revised|updated) (?:dates?|times?|slots?|day|availability)\b(?!:| is)|re-?(?:schedule|arrange|book)\b)
+  |\bnew (?:date|time)(?: and time)? (?:will|to follow|(?:is )?(?:tb[acd]|to be))|until further notice
+  |(?:时间|日期)${IN_SENTENCE}{0,10}(?:另行|待定|未定|再定|再通知|再告|再约|再联系)|择期|另约|改天再|再另?约`;
 
 /** Wording that offers a change instead of announcing one. */
 export const HYPOTHETICAL_RULES: ContextRules = {
@@ -61,7 +67,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   /** A button or a suggested reply: `Accept | ‹Reschedule›` */
   button: {
     before: regex`(?:^|[|/·\[]|  | or ) ?(?:can we )?`,
-    after: regex`(?<!ed|ion|time|date|[消更整新间定])(?: interview| event| meeting)?\??(?: ?[|/·\]]|  |$)`,
+    after: regex`(?:(?<=cancel|schedule)(?: interview| event| meeting)?\??|(?<=取消|改期|改约)(?:面试|预约)?(?!\]))(?: ?[|/·\]]|  | [${HAN}]|$)`,
     weight: WEIGHT.excluded,
   },
 };

@@ -25,7 +25,7 @@ export const VACANCY_RULES: ContextRules = {
   },
   /** `your application for ‹Front of House›` */
   afterApplication: {
-    before: regex`\b(?:appl(?:y|ied|ying|ication)|interview(?:ing)?(?: you)?|shortlisted|considered|looking?|hiring) for ${ARTICLE}`,
+    before: regex`\b(?:appl(?:y|ied|ying|ication)|interview(?:ing)?(?: you)?|shortlisted|considered|looking?|hiring) for ${ARTICLE}|\b(?:hiring|recruiting|seeking) an? `,
     weight: WEIGHT.medium,
   },
   /** `‹后端开发›岗位` */

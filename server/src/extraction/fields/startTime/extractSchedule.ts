@@ -1,6 +1,11 @@
 import { MAX_DURATION_MIN, type FlagReason } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
-import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
+import {
+  combineWeights,
+  getContextWeights,
+  WEIGHT,
+  type ContextRules,
+} from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
 import {
   flagCandidate,
@@ -10,9 +15,12 @@ import {
 } from '../../ranking/rankCandidates';
 import { formatWallTime } from '../../temporal/epochDays';
 import { SCHEDULING_HORIZON_DAYS } from '../../temporal/resolveDate';
+import { regex } from '../../text/patterns';
+import { sliceBetween } from '../../text/spans';
 import { groupSlots, type SlotGroup } from './slotGroups';
 import { findSlots, type Slot } from './slots';
-import { DISTRACTOR_RULES, REVISION_RULES, START_RULES } from './startRules';
+import { DISTRACTOR_RULES, REVISION_RULES, START_RULES, WITHDRAWAL_RULES } from './startRules';
+import { UNAVAILABLE_TERMS } from './startTerms';
 
 export interface Schedule {
   start: Candidate;
@@ -35,12 +43,16 @@ const MIN_SCORE_RATIO = 0.75;
 /** Without a meridiem, both readings of a time from 6:00 to 7:59 are plausible. */
 const AMBIGUOUS_HOURS = [7, 18];
 
-function scoreSlot({ maskedText }: Invitation, slot: Slot): ScoredSlot {
+function scoreSlot(
+  { maskedText }: Invitation,
+  slot: Slot,
+  distractorRules: ContextRules,
+): ScoredSlot {
   const { span, line, clockTime, epochDay, dateSource } = slot;
   const { sentDay, recency } = line.message;
   const revisionWeights = getContextWeights(maskedText, span, REVISION_RULES);
   const isRevision = revisionWeights.length > 0;
-  const distractorWeights = isRevision ? [] : getContextWeights(maskedText, span, DISTRACTOR_RULES);
+  const distractorWeights = isRevision ? [] : getContextWeights(maskedText, span, distractorRules);
   const hasOwnDate = dateSource === 'adjacent' || dateSource === 'sentence';
   const isInChat = recency > 1;
   const score = combineWeights([
@@ -60,6 +72,22 @@ function scoreSlot({ maskedText }: Invitation, slot: Slot): ScoredSlot {
   ]);
   const value = formatWallTime(epochDay, clockTime.minuteOfDay);
   return { ...slot, value, score, isRevision, isDistractor: distractorWeights.length > 0 };
+}
+
+/** `⏎sorry I'm working then`, `⏎能不能晚一点`: a reply that turns a proposal down */
+const DECLINING_REPLY = regex`
+  \n(?!.*(?:\b(?:if|should|we)\b|[如若请]))(?=.{0,100}$).{0,60}
+  (?:${UNAVAILABLE_TERMS}|\b(?:sorry|later|earlier|how about|what about|any chance|at work|working)\b|能不能|能否|换|[早晚]一?点|上班|不好意思)`;
+
+/** A chat that was copied without timestamps reads as one message, so its replies mark the revisions. */
+function markCounterProposals({ maskedText }: Invitation, groups: SlotGroup[]): SlotGroup[] {
+  return groups.map((group, groupIndex) => {
+    const previousGroup: SlotGroup | undefined = groups[groupIndex - 1];
+    const gap = previousGroup ? sliceBetween(maskedText, previousGroup.span, group.span) : '';
+    return !group.isDistractor && DECLINING_REPLY.test(gap)
+      ? { ...group, isRevision: true }
+      : group;
+  });
 }
 
 /** Within one message the last revision holds, and without one the first credible time does. */
@@ -86,10 +114,11 @@ function getFlagReason({ flagReason, clockTime }: Slot): FlagReason | undefined 
   return flagReason ?? (isMeridiemAmbiguous ? 'ambiguous_meridiem' : undefined);
 }
 
-export function extractSchedule(invitation: Invitation): Schedule | undefined {
-  const slots = findSlots(invitation).map(slot => scoreSlot(invitation, slot));
+function rankSlots(invitation: Invitation, distractorRules: ContextRules): Schedule | undefined {
+  const slots = findSlots(invitation).map(slot => scoreSlot(invitation, slot, distractorRules));
   const groups = groupSlots(invitation, slots).filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
-  const orderedGroups = groups.map(group => applyOrder(group, groups));
+  const markedGroups = markCounterProposals(invitation, groups);
+  const orderedGroups = markedGroups.map(group => applyOrder(group, markedGroups));
   const start = rankCandidates(preferRecent(orderedGroups, invitation.lines));
   const group = groups.find(({ span }) => span === start?.span);
   if (!start || !group) {
@@ -101,4 +130,13 @@ export function extractSchedule(invitation: Invitation): Schedule | undefined {
     isRevision: group.isRevision,
     duration: groups.find(({ value, duration }) => value === start.value && duration)?.duration,
   };
+}
+
+export function extractSchedule(invitation: Invitation): Schedule | undefined {
+  return rankSlots(invitation, { ...DISTRACTOR_RULES, ...WITHDRAWAL_RULES });
+}
+
+/** The time that a cancellation withdraws tells the user which interview it means. */
+export function extractCancelledSchedule(invitation: Invitation): Schedule | undefined {
+  return rankSlots(invitation, DISTRACTOR_RULES);
 }

@@ -9,7 +9,7 @@ import { IN_SENTENCE, matchesEntirely, regex } from '../../text/patterns';
 import { CLOCK_MASK, joinSpans, sliceBetween, sortByPosition, ZONE_MASK } from '../../text/spans';
 import { resolveContentDates, type ContentDate } from './contentDates';
 import { findImpliedSlots } from './impliedSlots';
-import { DISTRACTOR_RULES, START_RULES } from './startRules';
+import { DISTRACTOR_RULES, START_RULES, WITHDRAWAL_RULES } from './startRules';
 
 /** A clock time with the date that it belongs to. */
 export interface Slot {
@@ -90,6 +90,7 @@ export function findSlots(invitation: Invitation): Slot[] {
       WEIGHT.strong,
       ...getContextWeights(maskedText, date.span, START_RULES),
       ...getContextWeights(maskedText, date.span, DISTRACTOR_RULES),
+      ...getContextWeights(maskedText, date.span, WITHDRAWAL_RULES),
     ],
   }));
 

@@ -15,6 +15,9 @@ const NEAR_NOT_INTERVIEW = regex`(?!${INTERVIEW_TERMS})${NEAR}`;
 const TIME_TAIL = regex`(?:[ ${TIME_MASKS}]|\(${ZONE_MASK}+\)?|[上下]午| at | on ){0,60}`;
 const TIME_HEAD = regex`(?:[ :${DATE_MASK}${ZONE_MASK}]|\b(?:at|on|the|for)\b){0,50}`;
 
+/** From the keyword of a heading to the value on the next line: `时间:⏎`, ` time⏎Date: ` */
+const HEADING_END = regex`(?:时间| time)?[\]:]?\n.{0,8}`;
+
 /** Evidence that a date or time is the start of the interview. */
 export const START_RULES: ContextRules = {
   /** `Interview time: ‹14:00›` */
@@ -79,7 +82,7 @@ export const REVISION_RULES: ContextRules = {
   /** `Let's say ‹4:15pm›`, `那就‹周三两点›` */
   agreed: {
     before: regex`
-      (?:\b(?:let'?s (?:say|do|go with|lock in)|make (?:it|that)|actually,?|so that's|settled on)|那就|那定|就定|那改|咁就?)[定在约]{0,2}${TIME_HEAD}`,
+      (?:\b(?:let'?s (?:say|do|go with|lock in)|make (?:it|that)|actually,?|so that's|settled on)|那就|定了,|那定|就定|那改|咁就?)[定在约]{0,2}${TIME_HEAD}`,
     weight: WEIGHT.strong,
   },
 };
@@ -115,7 +118,7 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `一、资格复审⏎‹6月22日8:30›` */
   underOtherHeading: {
-    before: regex`^(?!.*${INTERVIEW_TERMS})[^\n${CLOCK_MASK}]{0,20}${terms.OTHER_EVENT_TERMS}[\]:]?\n.{0,8}`,
+    before: regex`^(?!.*${INTERVIEW_TERMS})[^\n${CLOCK_MASK}]{0,20}(?:${terms.OTHER_EVENT_TERMS}|${terms.ARRIVAL_TERMS}|deadline|截止)${HEADING_END}`,
     weight: WEIGHT.unlikely,
   },
   /** `‹20:00›直播课` */
@@ -128,9 +131,18 @@ export const DISTRACTOR_RULES: ContextRules = {
     before: regex`(?<!from ${DATE_MASK}*)${DATE_MASK} ?(?:[-~至到]|to|through|thru) ?`,
     weight: WEIGHT.improbable,
   },
+  /** `9am AEDT (which is ‹2pm› PST)`, `9am ET / ‹2pm› UK` */
+  conversion: {
+    before: regex`[${TIME_MASKS}]\)?(?:\s?\(|(?<=${ZONE_MASK}\)?) ?[/=|]|[,\s(]{1,3}(?:which is|that's|that is|i\.e\.|so|也就是|即|对应))${TIME_HEAD}(?<=${CLOCK_MASK}[^${CLOCK_MASK}]{1,90})`,
+    weight: WEIGHT.improbable,
+  },
+};
+
+/** Evidence that a time was the start, or was proposed as the start, and no longer holds. */
+export const WITHDRAWAL_RULES: ContextRules = {
   /** `原定‹5月19日›`, `Previous time: ‹10:00›` */
   superseded: {
-    before: regex`${terms.SUPERSEDED_TERMS}(?:(?![改现]|调整|\bto\b|\bnow\b)${NEAR}){0,28}|(?:~|\bnot )${TIME_HEAD}`,
+    before: regex`${terms.SUPERSEDED_TERMS}(?:(?![改现]|调整|\bto\b|\bnow\b)${NEAR}){0,28}|^.{0,4}${terms.SUPERSEDED_TERMS}[^\n${TIME_MASKS}]{0,20}${HEADING_END}|(?:~|\bnot )${TIME_HEAD}`,
     weight: WEIGHT.improbable,
   },
   /** `moved from ‹Tuesday 2pm› to`, `由‹周二14:00›改为` */
@@ -146,11 +158,6 @@ export const DISTRACTOR_RULES: ContextRules = {
   /** `‹Tuesday 2pm› doesn't work`, `‹周一›不行` */
   beforeRefusal: {
     after: regex`${TIME_TAIL}(?:我|slot |is |I )?${terms.UNAVAILABLE_TERMS}(?!的话)|[, ]?[啊哦]?(?:不对|[说打写]错)`,
-    weight: WEIGHT.improbable,
-  },
-  /** `9am AEDT (which is ‹2pm› PST)`, `9am ET / ‹2pm› UK` */
-  conversion: {
-    before: regex`[${TIME_MASKS}]\)?(?:\s?\(|(?<=${ZONE_MASK}\)?) ?[/=|]|[,\s(]{1,3}(?:which is|that's|that is|i\.e\.|so|也就是|即|对应))${TIME_HEAD}(?<=${CLOCK_MASK}[^${CLOCK_MASK}]{1,90})`,
     weight: WEIGHT.improbable,
   },
 };

@@ -43,7 +43,7 @@ const CHINESE_OFFSET = /东[八8]区/;
 
 /** Where a zone is expected: after a time, an offset, `Time zone:` or `All times are`. */
 const ZONE_POSITION = regex`
-  (?:${CLOCK_MASK}|(?:gmt|utc) ?[-+][\d:]{1,5}[),]?|time ?zone(?: is)?:?\s?|时区:?\s?|\btimes(?: are| shown| listed| below){0,3}(?: in)?)
+  (?:${CLOCK_MASK}|(?:gmt|utc) ?[-+][\d:]{1,5}[),]?|time ?zone(?: is)?:?\s?|时区:?\s?|\btimes(?: are| shown| listed| below){0,3}(?: in)?(?! (?:are|shown|listed|below|in)\b)|[,(] ?(?:all|both)(?: in)?(?! in\b| times))
   [ \t]{0,2}[(\[]?`;
 
 /** `2pm est`, `Time (IST)` */

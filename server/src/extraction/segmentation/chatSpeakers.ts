@@ -1,0 +1,22 @@
+import { isLabel } from '../text/labels';
+import type { RawLine } from './splitLines';
+
+/** `Cindy: `, `王经理:` */
+const SPEAKER_PREFIX = /^[^:,.\d\ue000-\ue00f]{1,24}(?=:.)/;
+const MIN_TURN_COUNT = 3;
+
+export function getSpeaker(lineText: string): string {
+  const prefix = SPEAKER_PREFIX.exec(lineText)?.[0] ?? '';
+  return isLabel(prefix) ? '' : prefix;
+}
+
+/** Finds the names in a `Name: message` transcript. Unlike labels, speakers take turns. */
+export function findSpeakers(lines: RawLine[]): Set<string> {
+  const turns = lines.map(line => getSpeaker(line.text)).filter(Boolean);
+  const speakers = new Set(turns);
+  const isTranscript =
+    turns.length >= Math.max(MIN_TURN_COUNT, lines.length / 2) &&
+    speakers.size < turns.length &&
+    speakers.size <= MIN_TURN_COUNT;
+  return isTranscript ? speakers : new Set();
+}
