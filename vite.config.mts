@@ -7,11 +7,12 @@ const SERVER_PORT = process.env.PORT ?? 8787;
 const workletsPlugin = {
   name: 'worklets',
   transform: {
-    filter: { id: /\.[jt]sx?$/, code: /worklet|react-native-reanimated|Gesture\./ },
+    filter: { id: /\.[jt]sx?$/, code: /worklet|react-native-reanimated/ },
     async handler(code, id) {
       const result = await transformAsync(code, {
         filename: id,
         configFile: false,
+        compact: false,
         sourceMaps: true,
         parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],

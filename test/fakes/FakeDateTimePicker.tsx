@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { Button, TextInput } from 'react-native';
 import type { DateTimePickerProps } from '../../src/services/DateTimePicker';
 
-/** Takes the wall time as typed text. */
-export function FakeDateTimePicker({ value, renderSheet }: DateTimePickerProps) {
+/** Takes the wall time as typed text. Like Android's dialogs, it has its own confirm button. */
+export function FakeDateTimePicker({ value, onConfirm }: DateTimePickerProps) {
   const [draftValue, setDraftValue] = useState(value);
 
-  return renderSheet(
-    <TextInput aria-label="Wall time" value={draftValue} onChangeText={setDraftValue} />,
-    draftValue,
+  return (
+    <>
+      <TextInput aria-label="Wall time" value={draftValue} onChangeText={setDraftValue} />
+      <Button title="Done" onPress={() => onConfirm(draftValue)} />
+    </>
   );
 }

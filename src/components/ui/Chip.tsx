@@ -1,23 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, sizes, spacing, type ColorName } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  icon?: LucideIcon;
-  iconColor?: ColorName;
+  /** Shows the chip in red. Its label must say why. */
+  hasConflict?: boolean;
   /** `radio` in a single-select group, `checkbox` in a multi-select group. */
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon: Icon, iconColor, role, isSelected, onPress }: ChipProps) {
+export function Chip({ label, hasConflict, role, isSelected, onPress }: ChipProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const labelColor = isSelected ? 'primaryText' : 'secondaryText';
 
   return (
@@ -25,11 +22,14 @@ export function Chip({ label, icon: Icon, iconColor, role, isSelected, onPress }
       role={role}
       aria-checked={isSelected}
       hitSlop={spacing.xs}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && (hasConflict ? styles.selectedConflict : styles.selected)]}
       onPress={onPress}
     >
-      {Icon && <Icon size={14} color={colors[iconColor ?? labelColor]} />}
-      <AppText variant="secondaryStrong" color={labelColor} style={styles.label}>
+      <AppText
+        variant="secondaryStrong"
+        color={hasConflict ? 'danger' : labelColor}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -52,5 +52,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primaryText, backgroundColor: colors.primaryTint },
+  selectedConflict: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
   label: { flexShrink: 1 },
 }));

@@ -66,6 +66,15 @@ function compareInterview(interview: Interview, result: ExtractionResult): Inter
   };
 }
 
+function isAboutInterview(result: ExtractionResult, { changedFields }: InterviewMatch): boolean {
+  const identifyingFields = IDENTIFYING_FIELDS.filter(field => result[field]);
+  // A chat message such as "Can we move it to Friday?" could be about any saved interview.
+  if (identifyingFields.length === 0) {
+    return result.messageType !== 'invitation';
+  }
+  return identifyingFields.some(field => !changedFields.includes(field));
+}
+
 /** The upcoming interviews that `result` could be about. An exact repeat is the only match. */
 export function matchInterviews(
   result: ExtractionResult,
@@ -75,9 +84,7 @@ export function matchInterviews(
   const matches = interviews
     .filter(interview => getInterviewStatus(interview, nowMs) !== 'past')
     .map(interview => compareInterview(interview, result))
-    .filter(({ changedFields }) =>
-      IDENTIFYING_FIELDS.some(field => result[field] && !changedFields.includes(field)),
-    );
+    .filter(match => isAboutInterview(result, match));
   const duplicate = matches.find(match => match.kind === 'duplicate');
   return duplicate ? [duplicate] : matches;
 }

@@ -19,7 +19,7 @@ export const edit = {
   },
   pickStart: 'Pick a date and time',
   pickTimeOnDate: '{{date}} · Pick a time',
-  inDisplayZone: '{{dateTime}} in {{city}}, your time',
+  inDisplayZone: '{{dateTime}} in {{city}}',
   until: 'until {{time}}',
   freeSlot: '{{slot}} · free',
   conflictingSlot: '{{slot}} · conflict',

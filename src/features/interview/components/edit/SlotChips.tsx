@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/ui/Chip';
 import { WrapRow } from '../../../../components/ui/WrapRow';
@@ -36,8 +35,7 @@ export function SlotChips({ form, otherInterviews }: SlotChipsProps) {
         key={wallTime}
         role="radio"
         label={t(hasConflict ? 'edit.conflictingSlot' : 'edit.freeSlot', { slot })}
-        icon={hasConflict ? TriangleAlert : undefined}
-        iconColor="danger"
+        hasConflict={hasConflict}
         isSelected={wallTime === startLocal}
         onPress={() => form.selectSlot(wallTime)}
       />
