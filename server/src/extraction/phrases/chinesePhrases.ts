@@ -4,6 +4,7 @@ import {
   CHINESE_ORGANIZATION_TYPES,
   WELL_KNOWN_EMPLOYERS,
 } from '../fields/company/chineseCompanyTerms';
+import { CHINESE_TITLE_PREFIXES } from '../fields/position/chineseTitleTerms';
 import {
   findMatches,
   HAN,
@@ -18,9 +19,11 @@ import { tagChineseWords } from './dictionaries';
 import type { PhraseSpan } from './findPhrases';
 
 /** `面试`, `2028届`, `2027年度` */
-const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|(?:20)?\d\d ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
-  |负责(?!人)|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
-const WELL_KNOWN_EMPLOYER = regex`${WELL_KNOWN_EMPLOYERS}`;
+const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|\d{2,4} ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
+  |负责(?!人)|宣讲会|双选会|招聘会|会议(?!中心|策划|服务|销售)|第.次|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
+
+/** Names and titles that contain a function word: `去哪儿`, `约雇助理员` */
+const PROTECTED_TERM = regex`${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}`;
 const HAN_RUN = regex`[${HAN}]{1,60}`;
 const MAX_RUN_COUNT = 400;
 
@@ -35,7 +38,7 @@ const PHRASE = regex`
   (?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,40}`;
 
 /** A word that only ends a name, so that a verb after it starts the predicate: `总监‹临时›出差` */
-const FINAL_WORD = regex`[师员]|经理|主管|总监|助理|顾问|专家|实习生|有限公司`;
+const FINAL_WORD = regex`[师员岗]|经理|主管|总监|助理|顾问|专家|实习生|有限公司`;
 const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
 
 function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
@@ -65,14 +68,14 @@ function findFunctionWords(text: string): { span: SourceSpan }[] {
 
 /** Chinese has no capitals, so a phrase is what remains between function words and punctuation. */
 export function findChinesePhrases(text: string): PhraseSpan[] {
-  const employers = findMatches(WELL_KNOWN_EMPLOYER, text);
+  const protectedTerms = findMatches(PROTECTED_TERM, text);
   const contentText = maskSpans(
     text,
     findMatches(BOUNDARY_TERM, text, MAX_RUN_COUNT),
     BOUNDARY_MASK,
   );
   const functionWords = findFunctionWords(contentText).filter(
-    ({ span }) => !employers.some(employer => areOverlapping(employer.span, span)),
+    ({ span }) => !protectedTerms.some(term => areOverlapping(term.span, span)),
   );
   return findMatches(PHRASE, maskSpans(contentText, functionWords, BOUNDARY_MASK), MAX_RUN_COUNT)
     .filter(({ value }) => HAN_CHARACTER.test(value))

@@ -12,11 +12,11 @@ export const BOUNDARY_TERMS = splitTerms(`
   校园招聘, 社会招聘, 公开招聘, 春季招聘, 秋季招聘, 校招, 社招, 秋招, 春招, 在招, 想招, 正在, 急招,
   增聘, 招募中, 关于, 有关, 来自, 负责招聘, 委托, 收到, 看到, 看了, 看过, 觉得, 希望, 想约, 想请,
   想跟, 想和, 想邀, 聊聊, 沟通, 联系, 定于, 定在, 约在, 排在, 原定, 原订, 改期, 取消, 变更, 调整,
-  改到, 改为, 时间, 地点, 地址, 日程, 会议, 视频面试, 视频会议, 电话面试, 线上面试, 线下面试,
-  现场面试, 在线面试, 远程面试, 视讯面试, 线上面谈, 电话面谈, 视讯面谈, 电话沟通, 一名, 一位, 一个,
-  一场, 一次, 一轮, 一家, 一下, 刚才, 之前, 目前, 已经, 接下来, 过来, 前来, 直接, 进行, 发来, 需要,
-  可以, 方便, 关注, 感兴趣, 有兴趣, 机会, 流程, 环节, 结果, 旗下, 提供, 发布, 发出, 发起, 回复,
-  转发, 本次, 谨启, 敬上, 头部, 知名, 某, 自选, 选择, 入职, 没能, 未能
+  改到, 改为, 时间, 地点, 地址, 日程, 视频面试, 视频会议, 电话面试, 线上面试, 线下面试, 现场面试,
+  在线面试, 远程面试, 视讯面试, 线上面谈, 电话面谈, 视讯面谈, 电话沟通, 一名, 一位, 一个, 一场,
+  一次, 一轮, 一家, 一下, 刚才, 之前, 目前, 已经, 接下来, 过来, 前来, 直接, 进行, 发来, 需要, 可以,
+  方便, 关注, 感兴趣, 有兴趣, 机会, 流程, 环节, 结果, 旗下, 提供, 发布, 发出, 发起, 回复, 转发,
+  本次, 谨启, 敬上, 头部, 知名, 某, 自选, 选择, 入职, 没能, 未能
 `);
 
 /** Boundaries when they are words of their own, as opposed to the 和 in 仁和 or the 想 in 理想. */
@@ -28,3 +28,6 @@ export const BRAND_CHARACTERS = '和为来向与于经招';
 
 /** jieba's tags for pronouns, prepositions, conjunctions, adverbs, particles and interjections. */
 export const FUNCTION_WORD_TAGS = splitTerms('r, p, c, d, u, y, e');
+
+/** Verbs and adverbs of one character. They start a predicate far more often than a name. */
+export const COMMON_VERB_CHARACTERS = '能会要再先可没不有说看做打发用点带叫问聊走过进写填';

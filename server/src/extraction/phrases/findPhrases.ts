@@ -24,7 +24,7 @@ export interface PhraseIndex {
 }
 
 /** `Microsoft Teams`, `腾讯会议`: product names that contain the name of a possible employer. */
-const MEETING_PRODUCT = regex`${MEETING_SERVICES.flatMap(({ names }) => names).filter(name => / |会议/.test(name))}`;
+const MEETING_PRODUCT = regex`${MEETING_SERVICES.flatMap(({ names }) => names).filter(name => / |会议/.test(name))}|\bgoogle (?:calendar|docs?|forms?|maps|chrome)`;
 
 export function findPhrases(maskedText: string, roundMentions: PatternMatch[]): PhraseIndex {
   // "Group interview" also ends "Acme Group interview", so only an unmistakable round is masked.

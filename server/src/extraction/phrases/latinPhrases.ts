@@ -28,7 +28,7 @@ const NAME_SPELLING = casedRegex`[${UPPERCASE}]|[a-z]{3}\.(?:com|io|ai|dev|co|ap
 const MID_SENTENCE = /[a-z] /;
 
 /** `Acme‹'s› office`, as opposed to `at Marchetti's on Monday` */
-const POSSESSED_NOUN = casedRegex` (?!${terms.BOUNDARY_WORDS}|here|about|would)[a-z]`;
+const POSSESSED_NOUN = regex` (?!(?:on|at|in|for|is|has|and|to|here|about|would|this|tomorrow|interview)\b)[a-z]`;
 
 function toWord(token: PatternMatch | undefined): string {
   return token?.value.toLowerCase() ?? '';

@@ -6,17 +6,21 @@ import { isLabel } from '../../text/labels';
 import { HAN, HAN_CHARACTER, matchAt, matchesEntirely, regex } from '../../text/patterns';
 import { createSpan, sliceSpan, truncateSpan } from '../../text/spans';
 import { CHINESE_TITLE_PREFIXES } from '../position/chineseTitleTerms';
-import { hasInnerTitleHead, isJobTitle } from '../position/jobTitles';
+import { CHINESE_TITLE_HEAD, hasInnerTitleHead, isJobTitle } from '../position/jobTitles';
 import { isCityOrCountry } from '../timeZone/zoneNames';
 import * as chinese from './chineseCompanyTerms';
 import * as english from './englishCompanyTerms';
+import { CITY_NAMES } from './placeTerms';
 
 const MAX_CHINESE_BRAND_LENGTH = 6;
 
+/** `交易‹中心›`, `检验‹所›`; not the department `研发中心`, nor the start of `院长` or `社区` */
+const INSTITUTION_ENDING = regex`(?<!研发|技术|运营|营销|客服|数据|招聘|产品|设计)中心|管理处|(?<![总分本])[所院馆厂局社](?![长员工区群会交务有])`;
+
 const LEGAL_NAME = regex`. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
 const TRADE_NAME = regex`
-  . ${english.ORGANIZATION_WORDS}|^(?:${english.ORGANIZATION_WORDS}|department) (?:of|for)\b
-  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}$|.{3}(?:[所院馆厂局社]|中心)$
+  . ${english.ORGANIZATION_WORDS}|^(?:${english.ORGANIZATION_WORDS}|department|office|board|town|state|port|church|diocese) (?:of|for)\b
+  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$)(?!${CHINESE_TITLE_HEAD}))|.{3}${INSTITUTION_ENDING}$
   |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 const AGENCY_NAME = regex`${english.AGENCY_WORDS}|${chinese.CHINESE_AGENCY_WORDS}`;
 const VENDOR_NAME = regex`${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}(?:,? ${english.LEGAL_SUFFIXES}\.?)?`;
@@ -24,7 +28,7 @@ const GENERIC_WORD = regex`
   ${[...english.GENERIC_NAME_WORDS, ...english.LEGAL_SUFFIXES]}\.?
   |${[...chinese.CHINESE_GENERIC_NAMES, ...chinese.CHINESE_ORGANIZATION_TYPES, ...chinese.CHINESE_INDUSTRY_WORDS]}`;
 /** `704118BR`, `12位` */
-const QUANTITY_OR_CODE = /\d{4}|\dk$|\d[位个名份人分]/i;
+const QUANTITY_OR_CODE = /\d{4}|\d[a-z]+\d|\dk$|\d[位个名份人分]/i;
 const ORGANIZATION_WORD = regex`${english.ORGANIZATION_WORDS}`;
 
 const DEPARTMENT = regex`${english.DEPARTMENT_WORDS}| team$|${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
@@ -32,15 +36,16 @@ const DEPARTMENT = regex`${english.DEPARTMENT_WORDS}| team$|${chinese.CHINESE_DE
 /** The company at the start of `青梧科技Java开发工程师`, in order of precedence. */
 const CHINESE_NAME_PREFIXES = [
   regex`.{2,}${chinese.CHINESE_ORGANIZATION_TYPES}`,
+  regex`.{3,}${INSTITUTION_ENDING}`,
   regex`${chinese.WELL_KNOWN_EMPLOYERS}(?:${chinese.CHINESE_INDUSTRY_WORDS}$|科技|汽车)?`,
-  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员])`,
+  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员]|[^部岗店]{1,2}$(?<!${CHINESE_TITLE_HEAD}|总[部院]|[这那]边))`,
 ];
 
 /** `Acme` in `Acme's Data Engineer` */
 const OWNER_PREFIX = /(?!children|women|men).+(?='s )/i;
 
-/** `合肥市徽州大道1388号` before the company that is at this address */
-const ADDRESS_PREFIX = /.*[路街道]\d+号/;
+/** `徽州大道1388号` or `HR Office of ` before the company */
+const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \w+)? of `;
 
 /** Returns the company that starts `name`, when other words may follow it. */
 export function findCompanyPrefix(name: string): string | undefined {
@@ -50,10 +55,9 @@ export function findCompanyPrefix(name: string): string | undefined {
   return isJobTitle(name) ? matchAt(name, 0, OWNER_PREFIX) : undefined;
 }
 
-/** Drops the address before the company in `phrase`, and the department or job title after it. */
+/** Drops the words before the company in `phrase`, and the department or job title after it. */
 export function getCompanySpan(text: string, phrase: Phrase): SourceSpan {
-  const startIndex =
-    phrase.span.startIndex + (matchAt(phrase.text, 0, ADDRESS_PREFIX)?.length ?? 0);
+  const startIndex = phrase.span.startIndex + (matchAt(phrase.text, 0, NAME_PREAMBLE)?.length ?? 0);
   const span = truncateSpan(text, { ...phrase.span, startIndex }, DEPARTMENT);
   const prefix = findCompanyPrefix(sliceSpan(text, span));
   return prefix ? createSpan(startIndex, prefix.length) : span;
@@ -108,7 +112,7 @@ export function getNameWeights(name: string): (number | false)[] {
   return [
     isJobTitle(name) && WEIGHT.improbable,
     hasInnerTitleHead(name) && WEIGHT.unlikely,
-    isCityOrCountry(name) && WEIGHT.unlikely,
+    (isCityOrCountry(name) || CITY_NAMES.includes(name.toLowerCase())) && WEIGHT.improbable,
   ];
 }
 

@@ -32,7 +32,7 @@ export const EMPLOYER_RULES: ContextRules = {
   afterApplication: {
     before: regex`
       \b(?:interest in(?: joining| working (?:at|with|for))?|appl(?:ying|ied|ication) (?:to|with|at)(?: join| work at)?
-      |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|(?:greetings|holidays|hello|news|reminder|update) from|on behalf of) ${THE}`,
+      |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|on behalf of) ${THE}`,
     weight: WEIGHT.good,
   },
   /** `our client ‹Acme›`, `The company is ‹Acme›` */
@@ -62,7 +62,13 @@ export const EMPLOYER_RULES: ContextRules = {
     after: regex`${QUOTE}(?:的|[-·_]| ?20\d\d[${HAN}]{0,6})?${QUOTE}(?:(?![你您我请约的是在和与])[${HAN}a-z+/]){0,12}(?:${CHINESE_TITLE_HEAD}|岗位|职位)`,
     weight: WEIGHT.weak,
   },
-  /** `‹青梧科技›面试通知`, `‹比亚迪›2028届校园招聘` */
+  /** `‹青梧› 面试通知` */
+  noticeTitleChinese: {
+    before: regex`(?:^|:|来自)${QUOTE}`,
+    after: regex`${QUOTE}[-|·的]? ?(?:视频|线上|线下|在线)?面试(?:通知|邀请|邀约|确认)`,
+    weight: WEIGHT.good,
+  },
+  /** `‹青梧科技›的面试`, `‹比亚迪›2028届校园招聘` */
   beforeEventChinese: {
     after: regex`${QUOTE}的?(?:(?:视频|线上|线下|电话|现场|在线)?面[试谈]|(?<=[${HAN}] ?)${ROUND_MASK}|(?:20)?\d\d ?[届年校春秋实]|[校社秋春]招|公开招聘)`,
     weight: WEIGHT.weak,
@@ -84,8 +90,8 @@ export const SENDER_RULES: ContextRules = {
   },
   /** `我是‹青梧›的小李` */
   ownOrganizationChinese: {
-    before: regex`(?:我|这[里边])[是系]${QUOTE}`,
-    after: regex`${QUOTE}[的嘅]`,
+    before: regex`(?:我[们哋]?|这[里边]|呢度)[是系]${QUOTE}`,
+    after: regex`${QUOTE}[的嘅]|(?<=[^是系]{4})`,
     weight: WEIGHT.good,
   },
   /** `‹Acme› Talent Acquisition`, `‹青梧科技›人力资源部` */
@@ -139,11 +145,20 @@ export const NAME_POSITION_RULES: ContextRules = {
   },
   /** `the team at ‹Acme›` */
   afterAt: { before: regex`(?:\bat| @) ${THE}`, weight: WEIGHT.weak },
+  /** `the 2028 intake at ‹Acme›.` */
+  endsClauseAfterAt: { before: /\bat /, after: /[.!]| and | for /, weight: WEIGHT.slight },
   /** `a message from ‹Acme›` */
   afterPreposition: {
     before: regex`\b(?:from|with|of|for|join|joining) ${THE}`,
     weight: WEIGHT.slight,
   },
+  /** `Greetings from ‹Acme›`, `the HR department of ‹Acme›` */
+  afterOrigin: {
+    before: regex`(?:\b(?:greetings|holidays|hello|news|reminder|update|invitation) from|${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)) ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `‹Acme› has decided` */
+  sentenceSubject: { after: regex` (?:is|has|have|invites|requires)\b`, weight: WEIGHT.slight },
   /** `the ‹Acme› team` */
   beforeTeam: { before: regex`\bthe `, after: regex` (?:team|crew|family)\b`, weight: WEIGHT.weak },
   /** `here at ‹Acme›` */
@@ -195,6 +210,8 @@ export const PERSON_RULES: ContextRules = {
     after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})| ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
     weight: WEIGHT.improbable,
   },
+  /** `‹Mandy› HR:` as the sender of a chat message */
+  chatSender: { after: regex`(?<=[a-z]) (?:hr|人资|人事)[\t:]`, weight: WEIGHT.unlikely },
   /** `Best regards,⏎‹Dana Lee›` */
   afterSignOff: {
     before: regex`(?:regards|best|sincerely|thanks|cheers|wishes|warmly|thank you),?\n{1,2}`,

@@ -55,12 +55,12 @@ export const AGENCY_WORDS = splitTerms(`
 /** Meeting vendors, job boards and applicant tracking systems. They also hire, but rarely. */
 export const VENDORS = splitTerms(`
   zoom, teams, microsoft, google, meet, webex, cisco webex, skype, lark, feishu, dingtalk, voov,
-  whatsapp, wechat, telegram, slack, discord, outlook, gmail, google calendar, iphone, android,
-  chrome, linkedin, inmail, indeed, glassdoor, ziprecruiter, handshake, monster, dice, seek, naukri,
-  reed, totaljobs, wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday,
-  ashby, icims, taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee,
-  personio, successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue,
-  coderpad, hackerrank, codesignal, codility, karat, showmebug, welink, trac
+  whatsapp, wechat, telegram, slack, discord, outlook, gmail, iphone, android, chrome, linkedin,
+  inmail, indeed, glassdoor, ziprecruiter, handshake, monster, dice, seek, naukri, reed, totaljobs,
+  wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday, ashby, icims,
+  taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee, personio,
+  successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue, coderpad,
+  hackerrank, codesignal, codility, karat, showmebug, welink, trac
 `);
 
 /** A phrase of only these words names a department or a part of the message. */

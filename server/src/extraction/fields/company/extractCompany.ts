@@ -1,11 +1,16 @@
 import { parse as parseHostname } from 'tldts';
 import { MAX_COMPANY_LENGTH, type SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
-import { areSameName, normalizeName } from '../../phrases/areSameName';
+import { areSameName, getAcronym, normalizeName } from '../../phrases/areSameName';
 import { startsWithOrdinaryWord } from '../../phrases/dictionaries';
 import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
-import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import {
+  MIN_CANDIDATE_SCORE,
+  rankCandidates,
+  sortByScore,
+  type Candidate,
+} from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { COMPANY_LABELS } from '../../text/labelTerms';
@@ -48,7 +53,7 @@ function listDomainLabels({ webLinks, emailLinks }: Invitation): string[] {
 
 function getDomainWeight(name: string, domainLabels: string[]): number {
   const key = normalizeName(name);
-  if (domainLabels.includes(key)) {
+  if (domainLabels.some(label => label === key || label === getAcronym(name))) {
     return WEIGHT.good;
   }
   const isPartialMatch = domainLabels.some(
@@ -161,9 +166,20 @@ export function extractCompany(
       return { ...candidate, score: combineWeights([candidate.score, ...(weights ?? [])]) };
     });
 
-  const candidates = [...labeledCandidates, ...phraseCandidates];
-  return rankCandidates(
-    candidates.filter(({ value }) => value.length <= MAX_COMPANY_LENGTH),
-    areSameName,
+  const candidates = [...labeledCandidates, ...phraseCandidates].filter(
+    ({ value }) => value.length <= MAX_COMPANY_LENGTH,
   );
+  const winner = rankCandidates(candidates, areSameName);
+  return winner && expandName(text, winner, candidates);
+}
+
+/** Replaces `NIWS` or `Lakemere` by the full name, when the text has one. */
+function expandName(text: string, winner: Candidate, candidates: Candidate[]): Candidate {
+  const fullName = [winner, ...sortByScore(candidates)].find(
+    ({ value, span, score }) =>
+      score >= MIN_CANDIDATE_SCORE &&
+      areSameName(value, winner.value) &&
+      names.hasOrganizationForm(sliceSpan(text, span)),
+  );
+  return fullName ? { ...winner, value: fullName.value, span: fullName.span } : winner;
 }

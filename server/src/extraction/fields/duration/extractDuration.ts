@@ -61,7 +61,7 @@ const DURATION_RULES: ContextRules = {
   },
   /** `within ‹2 hours›`, `提前‹10分钟›`, `$18 ‹an hour›` */
   afterOffsetWord: {
-    before: regex`(?:\b(?:within|in|after|first|by|every|back)|提前|提早|迟到|超过|[前后晚走每]|步行|午休|其中.{0,4}|[$£€][\d.]+) ?(?:\d+ ?[-~] ?)?`,
+    before: regex`(?:\b(?:within|in|after|first|by|every|back)|提前|提早|迟到|超过|[前后晚走每]|(?:步行|走过[来去]|车程|打车).{0,3}|午休|其中.{0,4}|[$£€][\d.]+) ?(?:\d+ ?[-~] ?)?`,
     weight: WEIGHT.excluded,
   },
   /** `a ‹ten-minute› presentation` */

@@ -13,7 +13,8 @@ export const LEADING_STREET_TYPES = splitTerms(`
 `);
 
 export const UNIT_TYPES = splitTerms(`
-  unit, suite, ste, level, floor, shop, building, bldg, block, blk, plot, room, tower, no
+  unit, suite, ste, level, floor, shop, building, bldg, block, blk, plot, room, tower, no, shed,
+  bay, gate, lot
 `);
 
 /** A location with one of these words is not a place. */

@@ -36,7 +36,7 @@ const STREET_WORD = regex`(?!(?:the|a|an|to|in|on|at|for|of|and|or|is|with|your|
 /** `Level 2, 118 Gertrude Street`, `66 Route 9`, `Lausitzer Straße 58` */
 const LATIN_STREET = regex`
   ${UNIT}?\b\d{1,5}[a-z]?(?:[-/]\d{1,4})?,? (?:${STREET_WORD}{1,4}${terms.STREET_TYPES}|${terms.LEADING_STREET_TYPES} \w+|broadway)
-  |${UNIT}${STREET_WORD}{1,4}${terms.STREET_TYPES}
+  |${UNIT}${STREET_WORD}{1,4}${terms.STREET_TYPES}|(?:\b(?:plot|unit|level|blk)(?: no\.?)? \d{1,4}[a-z]?|\b\d\d?(?:(?:st|nd|rd|th) floor|\/f))(?=,)
   |(?<![${LETTER}])[${LETTER}-]{3,24} ?(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse|straat|gracht|laan|gatan|vej) \d{1,4}[a-z]?\b`;
 
 /** `, Suite 4, Dayton, OH 45419` */
@@ -55,7 +55,7 @@ const CHINESE_NAME_CHARACTER = regex`(?!${CHINESE_ADDRESS_PREFIX}|[址点])[${HA
 const CHINESE_ADDRESS = regex`
   (?<!${CHINESE_NAME_CHARACTER})(?:${CHINESE_NAME_CHARACTER}{2,8}[市区县][${HAN}]{1,16}|${CHINESE_NAME_CHARACTER}{2,16})
   (?:[路街道巷弄里段村] ?\d{1,5}(?:-\d{1,4})? ?号(?!线)|(?:大厦|广场|中心|园区?|大楼)[a-z\d一二三四五六七八九十]{1,4}(?:[座栋幢楼层期]|号楼))
-  (?:(?!面试|参加|进行|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
+  (?:(?!面试|参加|进行|举行|的|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
 
 /** Where a labelled address ends and directions begin. */
 const LOCATION_END = regex`[。;<|]|(?<=[${HAN}\d]) ?[,(](?=[${HAN}])| ?\(|https?:|(?<=\w{4})\. `;

@@ -13,7 +13,8 @@ const ANNOUNCEMENT = regex`
   \b(?:job alert|verification code|webinar|masterclass|register now)\b|验证码|直播课|公开课|训练营|宣讲会|双选会|招聘会`;
 
 /** `your coding interview`, `interview for` */
-const OWN_INTERVIEW = regex`\b(?:your|ur) (?:[\w-]+ ){0,4}${INTERVIEW_TERMS}|\binterview (?:you|for|with|at|on)\b|[的来]${INTERVIEW_TERMS}`;
+const OWN_INTERVIEW = regex`\b(?:your|ur) (?:[\w-]+ ){0,4}${INTERVIEW_TERMS}|\binterview (?:you|for|with|at|on)\b
+  |(?:[的来进]|电话|视频|现场)${INTERVIEW_TERMS}(?!官|技巧)`;
 
 /** `invite you to an interview`, `your interview is`, `面试时间` */
 const INVITATION_WORDING = regex`

@@ -37,9 +37,12 @@ export const IMPLIED_RESCHEDULING = regex`
 
 /** `I'll write with new dates`, `具体时间另行通知` */
 export const NEW_TIME_PENDING = regex`
-  (?:\bwill|'ll|\bplease|\bonce)\b${IN_SENTENCE}{0,60}\b(?:(?:new|another|alternative|fresh|revised|updated) (?:dates?|times?|slots?|day|availability)\b(?!:| is)|re-?(?:schedule|arrange|book)\b)
+  (?:\bwill|'ll|\bplease|\bonce)\b${IN_SENTENCE}{0,60}\b(?:(?:new|another|alternative|fresh|revised|updated) (?:dates?|times?|slots?|day|availability)\b(?!:| is)|(?=re-?(?:schedule|arrange|book)\b))
   |\bnew (?:date|time)(?: and time)? (?:will|to follow|(?:is )?(?:tb[acd]|to be))|until further notice
   |(?:时间|日期)${IN_SENTENCE}{0,10}(?:另行|待定|未定|再定|再通知|再告|再约|再联系)|择期|另约|改天再|再另?约`;
+
+const INTENT = regex`
+  \b(?:(?:needs?|have|has|had|having|got|going|decided|forced|like|sorry|asked|ok|okay|possible) to|must|gotta|will|(?:can|could|shall) we|let'?s)|'ll`;
 
 /** Wording that offers a change instead of announcing one. */
 export const HYPOTHETICAL_RULES: ContextRules = {
@@ -53,8 +56,14 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   modalOrNegated: {
     before: regex`
       (?:\b(?:you (?:can|may)|may be|might|cannot|can't|unable to|not|no|never|free to|(?:link|here|below|reply \w+|text \w+|\d) to|suggest|propose|request|choose|pick|find|had|due to)|n't|(?:^|[.?!,] )(?:need |want )?to)
-      (?: (?:be|been|being|a|or|cancel|reschedule|change|confirm|also)){0,3} 
+      (?: (?:be|been|being|a|or|for|cancel|reschedule|change|confirm|also)){0,3} 
       |(?:不可|不能|不得|不予|不接受|无法|不是|没有?|不会|并未|可以?|申请|请勿|不要|不)(?:随意|再)?`,
+    weight: WEIGHT.excluded,
+  },
+  /** `Reply X to ‹cancel›`: the bare verb states a fact only after `we have to` and the like. */
+  bareVerb: {
+    before: regex`(?<!${INTENT}(?: \w+ly| go ahead and)? |[${HAN}] ?|interview |^subject: |\[)`,
+    after: regex`(?<=\bcancel|\bre-?schedule)(?! request| notice| of\b)`,
     weight: WEIGHT.excluded,
   },
   /** `‹Reschedule›: https://…`, `‹Cancellation› policy`, `‹取消›资格`, `‹改约›回2` */
@@ -66,8 +75,8 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   },
   /** A button or a suggested reply: `Accept | ‹Reschedule›` */
   button: {
-    before: regex`(?:^|[|/·\[]|  | or ) ?(?:can we )?`,
-    after: regex`(?:(?<=cancel|schedule)(?: interview| event| meeting)?\??|(?<=取消|改期|改约)(?:面试|预约)?(?!\]))(?: ?[|/·\]]|  | [${HAN}]|$)`,
+    before: regex`(?:^|[|/·\[]|  | or ) ?(?:can we |[更修]|申请)?`,
+    after: regex`(?:(?<=cancel|schedule)(?: interview| event| meeting)?\??|(?<=取消|改期|改约|改时间)(?:面试|预约)?(?!\]))(?: ?[|/·\]]|  | [${HAN}]|$)`,
     weight: WEIGHT.excluded,
   },
 };

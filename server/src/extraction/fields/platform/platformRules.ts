@@ -15,7 +15,7 @@ export const PHONE_INTERVIEW = regex`
 
 /** `she will call your cell`, `我打你手机` */
 export const PHONE_CALL = regex`
-  \b(?:call|ring|phone|dial|telephone)(?:ing)? (?:you|u|ya|your|ur|the (?:\w+ )?number)\b
+  \b(?:call|ring|phone|dial|telephone)(?:ing)? (?:you|u|ya|your|ur|the (?:\w+ )?number)\b(?! (?:in )?for (?:the|an?) (?:\w+ )?(?:interview|round))
   |\bgive (?:you|u) a (?:\w+ )?(?:call|ring|bell|buzz)\b|\b(?:expect|receive|get) a call\b|(?:\bwill|'ll) (?:call|ring|phone)\b
   |(?:打|致电|拨打?)给?[你您]|给[你您](?:打个?|去个?|来)电|[来去]电|接听?电话|打电话给[你您]|打过[来去]|通个?电话`;
 
@@ -28,7 +28,8 @@ export const ONSITE_INTERVIEW = regex`
 /** `stop by`, `at our office`, `来店里` */
 export const VISIT = regex`
   \b(?:come|pop|stop|swing|drop|call) (?:on )?(?:in|by|into|round|over|down)\b(?! \(| using| number| by)
-  |\b(?:at|to|in) (?:our|the|their) (?:\w+ ){0,2}(?:offices?|store|shop|clinic|site|campus|headquarters|hq|branch|restaurant|warehouse|plant|depot|yard|salon|studio|reception|front desk|lobby|gate)\b
+  |\b(?:at|to|in) (?:our|the|their) (?:\w+ ){0,2}(?:offices?|store|shop|clinic|site|campus|headquarters|hq|branch|restaurant|warehouse|plant|works|factory|facility|premises
+  |depot|yard|salon|studio|reception|front desk|lobby|gate)\b
   |\bask for\b|\btrial shift|\bon site\b|\bvisitor (?:badge|pass|parking)
   |[来到](?:我们?)?(?:公司|我?司|店|门店|厂|园|学?校|医?院|前台|办公室|总部|现场)|过来|上嚟|前来|携带|带上|带好|带备`;
 

@@ -5,12 +5,13 @@ import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
+import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { POSITION_LABELS } from '../../text/labelTerms';
-import { HAN, regex } from '../../text/patterns';
-import { areOverlapping, sliceSpan, truncateSpan } from '../../text/spans';
-import { hasOrganizationForm, isGenericName } from '../company/companyNames';
-import { LEGAL_SUFFIXES } from '../company/englishCompanyTerms';
+import { HAN, isPrecededBy, regex } from '../../text/patterns';
+import { areOverlapping, ROUND_MASK, sliceSpan, truncateSpan } from '../../text/spans';
+import { hasOrganizationForm, isGenericName, isLegalName } from '../company/companyNames';
+import { CHINESE_TITLE_PREFIXES } from './chineseTitleTerms';
 import { RECRUITING_TITLE_WORDS } from './englishTitleTerms';
 import { hasInnerTitleHead, isJobTitle } from './jobTitles';
 import { STAFF_TITLE_RULES, TITLE_RULES, VACANCY_RULES } from './positionRules';
@@ -26,11 +27,19 @@ const LABELED_POSITION_END = regex`
   [;。|<"\]\t\ue000-\ue00f]| ?\([^()]{0,20}\d{3}|[ ,-]{1,3}(?:[a-z#-]{0,5}\d{5}|(?:req|ref|job id)\b|[$£€₹]|[\d.]+k?-[\d.]+[k千万])
   |(?<=[${HAN})]) ?,| (?:at|with|·) |(?<=[a-z)]{4})\.(?: |$)`;
 
-const LEGAL_SUFFIX = regex`${LEGAL_SUFFIXES}`;
+const CHINESE_TITLE_START = regex`^${CHINESE_TITLE_PREFIXES}[${HAN}]{2,6}$(?<!部门?|团队|组)`;
+
+/** `‹View› job`: a title without a head word needs an article before it. */
+const ENGLISH_SENTENCE_START = regex`(?:^|[.!?|] )(?=[a-z]+ )`;
+
+/** As opposed to a sender's headline, `Recruiter | Acme` */
+const INTERVIEW_SUBJECT = regex`${INTERVIEW_TERMS}|${ROUND_MASK}|:`;
 const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 
-/** `王经理`, `李工`, `张老师`, `主管`: a form of address. */
-const CHINESE_FORM_OF_ADDRESS = regex`^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|负责人|[院校园队部科]长)$|^[^电焊钳普技木瓦车铣护美社漆]工$`;
+/** `王经理`, `李工`, `张老师`, `manager`: a way to refer to a person. */
+const FORM_OF_ADDRESS = regex`
+  ^(?:manager|director|supervisor|president|ceo)$
+  |^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|负责人|[院校园队部科]长)$|^[^电焊钳普技木瓦车铣护美社漆]工$`;
 
 function findLabeledSpans(text: string): SourceSpan[] {
   return findLabeledValues(LABELED_POSITION, text).map(({ value, span }) => {
@@ -55,18 +64,26 @@ function scorePhrase(
   if (title === companyName) {
     return [];
   }
-  const hasInnerHead = !phrase.isLowercase && hasInnerTitleHead(title) && !LEGAL_SUFFIX.test(title);
-  if (!isJobTitle(phrase.text) && !hasInnerHead) {
-    const isPlausible = isVacancy && !hasOrganizationForm(title) && !isGenericName(title);
+  const isTitle = isJobTitle(phrase.text) || isJobTitle(title);
+  const isTitleLike =
+    (hasInnerTitleHead(title) || CHINESE_TITLE_START.test(title)) && !isLegalName(title);
+  if (!isTitle && !isTitleLike) {
+    const isPlausible =
+      isVacancy &&
+      !isPrecededBy(text, span.startIndex, ENGLISH_SENTENCE_START) &&
+      !hasOrganizationForm(title) &&
+      !isGenericName(title);
     const weights = [...vacancyWeights, WEIGHT.doubtful, phrase.isLowercase && WEIGHT.doubtful];
     return isPlausible ? [createTextCandidate(invitation, span, weights)] : [];
   }
 
-  const { kind } = getLineAt(invitation.lines, span.startIndex);
+  const { kind, span: lineSpan } = getLineAt(invitation.lines, span.startIndex);
+  const isInterviewSubject =
+    kind === 'subject' && INTERVIEW_SUBJECT.test(sliceSpan(text, lineSpan));
   const staffWeights = [
-    ...(kind === 'subject' ? [] : getContextWeights(text, contextSpan, STAFF_TITLE_RULES)),
-    RECRUITING_TITLE.test(title) && WEIGHT.unlikely,
-    CHINESE_FORM_OF_ADDRESS.test(title) && WEIGHT.improbable,
+    ...(isInterviewSubject ? [] : getContextWeights(text, contextSpan, STAFF_TITLE_RULES)),
+    RECRUITING_TITLE.test(title) && !isInterviewSubject && WEIGHT.unlikely,
+    FORM_OF_ADDRESS.test(title) && WEIGHT.improbable,
     kind !== 'subject' && kind !== 'body' && WEIGHT.improbable,
   ];
   const candidate = createTextCandidate(invitation, span, [
@@ -75,7 +92,7 @@ function scorePhrase(
     ...vacancyWeights,
     ...getContextWeights(text, contextSpan, TITLE_RULES),
     ...(isVacancy ? [] : staffWeights),
-    !isJobTitle(phrase.text) && WEIGHT.doubtful,
+    !isTitle && WEIGHT.doubtful,
   ]);
   return [candidate];
 }

@@ -3,7 +3,7 @@ import { createLabelPattern, LINE_START } from '../../text/labels';
 import { PERSON_LABELS } from '../../text/labelTerms';
 import { casedRegex, IN_SENTENCE, LETTER, regex, UPPERCASE } from '../../text/patterns';
 import { ROUND_MASK } from '../../text/spans';
-import { JOB_NOUN } from './jobTitles';
+import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 
 const ARTICLE = '(?:(?:the|an?|our|their|your) )?(?:(?:first|next|new|open|experienced) )?"?';
 const QUOTE = '[ "\\[\\]]{0,2}';
@@ -15,12 +15,12 @@ const QUALIFIER = '(?:(?:,| -) [^.,!?\\n]{2,40}| ?\\([^()\\n]{1,30}\\)|-[^\\s,�
 export const VACANCY_RULES: ContextRules = {
   /** `the ‹Data Engineer› role` */
   beforeJobNoun: {
-    after: regex`${QUALIFIER}"? (?:这个 ?)?${JOB_NOUN}(?! (?:description|id|number|play))`,
+    after: regex`${QUALIFIER}"? ?(?:[这呢]个 ?|的 ?)?${JOB_NOUN}(?! (?:description|id|number|play))`,
     weight: WEIGHT.strong,
   },
   /** `the position of ‹Data Engineer›` */
   afterJobNoun: {
-    before: regex`${JOB_NOUN} (?:of|as|for) ${ARTICLE}|${JOB_NOUN} "`,
+    before: regex`${JOB_NOUN} (?:of|as|for) ${ARTICLE}|${JOB_NOUN}(?: profile| title)? (?:"|- |is (?:for )?${ARTICLE}(?=.{1,40}${ENGLISH_TITLE_HEAD}))`,
     weight: WEIGHT.strong,
   },
   /** `your application for ‹Front of House›` */
@@ -44,7 +44,7 @@ export const VACANCY_RULES: ContextRules = {
 export const TITLE_RULES: ContextRules = {
   /** `your application for ‹Data Engineer›`, `we are hiring a ‹Line Cook›` */
   afterPreposition: {
-    before: regex`\b(?:for|as|about|regarding|re:?|hiring|seeking|to be|need|interest in|applying to|applied to) ${ARTICLE}`,
+    before: regex`\b(?:for|as|about|regarding|re:?|to be|need|interest in|applying to|applied to) ${ARTICLE}`,
     weight: WEIGHT.good,
   },
   /** `‹Data Engineer› interview`, `‹数据分析师›的二面` */
@@ -72,6 +72,12 @@ export const STAFF_TITLE_RULES: ContextRules = {
   /** `with Dana Lee, ‹Head of Design›` */
   afterPersonName: {
     before: casedRegex`(?:\b(?:with|and|by|meet|meeting|is|for|I'm|am)|[-:·;,*.]|^) ?${PERSON_NAME}(?:, (?:our |the |an? )?| \()`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `Dana Lee⏎‹Engineering Manager› at Acme` */
+  profileHeadline: {
+    before: casedRegex`^${PERSON_NAME}\n`,
+    after: / (?:at|@) /,
     weight: WEIGHT.unlikely,
   },
   /** `our ‹nurse manager› would like`, `ask for the ‹manager›` */

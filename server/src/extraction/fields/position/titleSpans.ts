@@ -5,6 +5,7 @@ import { casedRegex, HAN_CHARACTER, matchAt, regex } from '../../text/patterns';
 import { CHINESE_ORGANIZATION_TYPES } from '../company/chineseCompanyTerms';
 import { findCompanyPrefix } from '../company/companyNames';
 import { SKILL_WORDS } from './chineseTitleTerms';
+import { ENGLISH_TITLE_HEAD } from './jobTitles';
 
 /** `Java ` before `开发工程师` */
 const SKILL_PREFIX = regex`(?:高级|资深|初级|中级)? ?${SKILL_WORDS} (?![^])`;
@@ -17,6 +18,9 @@ const ORDINAL_PREFIX = /\b\d\d?(?:st|nd|rd|th) $/;
 /** A rank that needs the field after it: `Associate‹, Transaction Surveillance›` */
 const BARE_RANK = regex`^(?:(?:senior|sr\.?|assistant|associate|deputy|vice) )?(?:associate|manager|director|vp|president|analyst|lead|officer|executive|specialist|coordinator)$`;
 const FIELD_QUALIFIER = casedRegex`(?:,| -)(?: (?:[A-Z][\w&/-]{1,20}|(?:&|and)(?= [A-Z]))){1,4}`;
+
+/** Without capitals, only the head word shows where a title ends: `‹narrative designer› contract` */
+const UP_TO_LAST_HEAD = regex`.*${ENGLISH_TITLE_HEAD}(?: de \w+)?`;
 
 const NAME_SEPARATOR = /(?:'s)? /;
 const MAX_TITLE_PREFIX_LENGTH = 16;
@@ -37,7 +41,9 @@ function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
 
 /** Drops the company before the title in `phrase`, and adds the neighbouring words of the title. */
 export function getTitleSpan(text: string, phrase: Phrase, companyName: string): SourceSpan {
-  const { startIndex, endIndex } = phrase.span;
+  const { startIndex } = phrase.span;
+  const titleText = (phrase.isLowercase && matchAt(phrase.text, 0, UP_TO_LAST_HEAD)) || phrase.text;
+  const endIndex = startIndex + titleText.length;
   const companyPrefixLength = getCompanyPrefixLength(phrase, companyName);
   if (companyPrefixLength > 0) {
     return { startIndex: startIndex + companyPrefixLength, endIndex };

@@ -5,17 +5,16 @@ import { flagCandidate, sortByScore, type Candidate } from '../../ranking/rankCa
 import { getLineAt } from '../../segmentation/lines';
 import { formatWallTime } from '../../temporal/epochDays';
 import {
-  findMatches,
   isFollowedBy,
   isPrecededBy,
   matchesEntirely,
   regex,
   splitTerms,
 } from '../../text/patterns';
-import { areOverlapping, CLOCK_MASK, DATE_MASK, sliceBetween } from '../../text/spans';
+import { areOverlapping, CLOCK_MASK, DATE_MASK, sliceBetween, sliceSpan } from '../../text/spans';
 import type { ZoneMention } from './zoneMentions';
 import { COMMON_ZONES } from './zoneNames';
-import { CONTEXT_TERMS_BY_ZONE } from './zoneTerms';
+import { CONTEXT_TERMS_BY_ZONE, REGIONAL_VARIANTS_BY_ZONE } from './zoneTerms';
 
 const CONTEXT_PATTERN_BY_ZONE = new Map(
   Object.entries(CONTEXT_TERMS_BY_ZONE).map(([zone, terms]) => [zone, regex`${splitTerms(terms)}`]),
@@ -27,6 +26,8 @@ const PREFERRED_OFFSET_ZONES = ['Asia/Shanghai', ...COMMON_ZONES];
 /** The abbreviations whose meanings are about equally common. */
 const AMBIGUOUS_ABBREVIATION = /\b[CI]ST\b/i;
 
+const US_REGION_NAME = /\b(?:pacific|mountain|central|[PMC]S?T)\b(?!.*\(US)/i;
+
 /** `2pm (‹ET›)` */
 const GAP_AFTER_START = /[ ,([|]{0,6}/;
 
@@ -37,7 +38,7 @@ const GAP_BEFORE_START = regex`[ ,:)的${DATE_MASK}]{0,40}`;
 const TIME_AFTER_ZONE = regex`[ ${DATE_MASK}]{0,20}${CLOCK_MASK}`;
 
 /** `Support is open Monday to Friday, 6am - 4pm ‹PT›` */
-const OPENING_HOURS = regex`(?:\bhours\b|\bopen\b|weekdays|${DATE_MASK} ?(?:-|to|through) ?${DATE_MASK})[^\n]{0,60}`;
+const OPENING_HOURS = regex`(?:\bhours\b|\b(?:is|are) open\b|weekdays|${DATE_MASK} ?(?:-|to|through) ?${DATE_MASK})[^\n]{0,60}`;
 
 function getProximityWeight(invitation: Invitation, { span }: ZoneMention, start?: Candidate) {
   const { maskedText, lines } = invitation;
@@ -77,17 +78,19 @@ function listZonesWithOffset(offsetMin: number, wallTime: string): string[] {
 /** Chooses between the zones of a mention by its offset, the context and the reader's offset. */
 function rankZones(invitation: Invitation, mention: ZoneMention, wallTime: string) {
   const { zones, offsetMin } = mention;
-  const possibleZones = zones.length > 0 ? zones : listZonesWithOffset(offsetMin ?? 0, wallTime);
+  const isRegionName =
+    !mention.isPlace && US_REGION_NAME.test(sliceSpan(invitation.foldedText, mention.span));
+  const variants = (isRegionName && REGIONAL_VARIANTS_BY_ZONE[zones[0]]) || [];
+  const possibleZones =
+    zones.length > 0 ? [...zones, ...variants] : listZonesWithOffset(offsetMin ?? 0, wallTime);
   return sortByScore(
     possibleZones.map(zone => {
-      const contextPattern = CONTEXT_PATTERN_BY_ZONE.get(zone);
-      const contextMatches = contextPattern
-        ? findMatches(contextPattern, invitation.foldedText, 1)
-        : [];
+      const isInContext = CONTEXT_PATTERN_BY_ZONE.get(zone)?.test(invitation.foldedText);
+      const contextWeight = variants.includes(zone) ? WEIGHT.certain : WEIGHT.medium;
       const zoneOffsetMin = getOffsetMin(zone, wallTime);
       const score =
         (zoneOffsetMin === offsetMin ? WEIGHT.certain : 0) +
-        (contextMatches.length > 0 ? WEIGHT.medium : 0) +
+        (isInContext ? contextWeight : 0) +
         (zoneOffsetMin === invitation.referenceOffsetMin ? WEIGHT.weak : 0);
       return { zone, score };
     }),

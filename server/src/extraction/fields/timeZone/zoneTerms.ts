@@ -4,14 +4,11 @@ export const ABBREVIATIONS_BY_ZONE = {
   'America/New_York': 'ET, EST, EDT',
   'America/Chicago': 'CT, CST, CDT',
   'America/Denver': 'MT, MST, MDT',
-  'America/Phoenix': 'MST',
   'America/Los_Angeles': 'PT, PST, PDT',
   'America/Anchorage': 'AKT, AKST, AKDT',
   'Pacific/Honolulu': 'HST',
   'America/Halifax': 'AST, ADT',
   'America/Puerto_Rico': 'AST',
-  'America/Regina': 'CST',
-  'America/Mexico_City': 'CST',
   'America/St_Johns': 'NST, NDT',
   'America/Sao_Paulo': 'BRT',
   'America/Argentina/Buenos_Aires': 'ART',
@@ -60,11 +57,14 @@ export const CONTEXT_TERMS_BY_ZONE = {
   'America/Chicago': `
     chicago, dallas, houston, austin, san antonio, texas, TX, illinois, IL, minneapolis, minnesota,
     MN, nashville, tennessee, wisconsin, WI, milwaukee, missouri, st. louis, kansas, iowa, omaha,
-    oklahoma, louisiana, new orleans, alabama, central, EST, PST, ET, PT, winnipeg, +1`,
+    oklahoma, louisiana, new orleans, alabama, EST, PST, ET, PT, +1`,
   'America/Phoenix': 'arizona, AZ, phoenix, tucson, scottsdale, tempe, mesa',
   'America/Halifax': 'halifax, nova scotia, new brunswick, moncton, atlantic, canada',
   'America/Puerto_Rico': 'puerto rico, san juan, trinidad, barbados, dominican',
-  'America/Regina': 'saskatchewan, saskatoon',
+  'America/Vancouver': 'vancouver, british columbia, BC, burnaby, kelowna, whistler',
+  'America/Edmonton': 'alberta, AB, calgary, edmonton, banff',
+  'America/Winnipeg': 'manitoba, MB, winnipeg',
+  'America/Regina': 'saskatchewan, SK, saskatoon',
   'America/Mexico_City': 'mexico, méxico, CDMX, guadalajara, monterrey, costa rica',
   'Asia/Riyadh': 'saudi, riyadh, jeddah, dammam, KSA, qatar, doha, kuwait, bahrain, +966, +974',
   'Asia/Karachi': 'pakistan, karachi, lahore, islamabad, +92',
@@ -151,4 +151,11 @@ export const ALIASES_BY_ZONE = {
   'Australia/Adelaide': 'australian central, 阿德莱德',
   'Australia/Perth': 'australian western, wa, 珀斯, 西澳',
   'Pacific/Auckland': 'nz, new zealand, 新西兰, 纽西兰, 奥克兰, 惠灵顿',
+};
+
+/** Regions that use the name of a US zone, `Pacific Time`, with clock rules of their own. */
+export const REGIONAL_VARIANTS_BY_ZONE: Partial<Record<string, string[]>> = {
+  'America/Los_Angeles': ['America/Vancouver'],
+  'America/Denver': ['America/Edmonton', 'America/Phoenix'],
+  'America/Chicago': ['America/Winnipeg', 'America/Regina', 'America/Mexico_City'],
 };
