@@ -20,7 +20,7 @@ import type { PhraseSpan } from './findPhrases';
 
 /** `面试`, `2028届`, `2027年度` */
 const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|\d{2,4} ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
-  |负责(?!人)|宣讲会|双选会|招聘会|会议(?!中心|策划|服务|销售)|第.次|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
+  |(?<=我们的?)客户(?![经服成])|负责(?!人)|宣讲会|双选会|招聘会|会议(?!中心|策划|服务|销售)|第.次|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
 
 /** Names and titles that contain a function word: `去哪儿`, `约雇助理员` */
 const PROTECTED_TERM = regex`${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}`;
@@ -66,6 +66,15 @@ function findFunctionWords(text: string): { span: SourceSpan }[] {
   });
 }
 
+/** In `‹聊›抗体研究员` a whole word follows the verb; in a brand another single character does. */
+function startsWithVerb(phraseText: string): boolean {
+  if (!terms.COMMON_VERB_CHARACTERS.includes(phraseText[0])) {
+    return false;
+  }
+  const [firstWord, secondWord] = tagChineseWords(phraseText).map(({ word }) => word);
+  return firstWord.length === 1 && secondWord.length > 1;
+}
+
 /** Chinese has no capitals, so a phrase is what remains between function words and punctuation. */
 export function findChinesePhrases(text: string): PhraseSpan[] {
   const protectedTerms = findMatches(PROTECTED_TERM, text);
@@ -79,5 +88,8 @@ export function findChinesePhrases(text: string): PhraseSpan[] {
   );
   return findMatches(PHRASE, maskSpans(contentText, functionWords, BOUNDARY_MASK), MAX_RUN_COUNT)
     .filter(({ value }) => HAN_CHARACTER.test(value))
-    .map(({ span }) => ({ span, isLowercase: false }));
+    .map(({ value, span }) => ({
+      span: { ...span, startIndex: span.startIndex + (startsWithVerb(value) ? 1 : 0) },
+      isLowercase: false,
+    }));
 }

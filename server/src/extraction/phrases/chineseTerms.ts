@@ -16,12 +16,14 @@ export const BOUNDARY_TERMS = splitTerms(`
   在线面试, 远程面试, 视讯面试, 线上面谈, 电话面谈, 视讯面谈, 电话沟通, 一名, 一位, 一个, 一场,
   一次, 一轮, 一家, 一下, 刚才, 之前, 目前, 已经, 接下来, 过来, 前来, 直接, 进行, 发来, 需要, 可以,
   方便, 关注, 感兴趣, 有兴趣, 机会, 流程, 环节, 结果, 旗下, 提供, 发布, 发出, 发起, 回复, 转发,
-  本次, 谨启, 敬上, 头部, 知名, 某, 自选, 选择, 入职, 没能, 未能
+  本次, 谨启, 敬上, 头部, 知名, 某, 自选, 选择, 入职, 没能, 未能, 约定, 个位, 约下, 聊下, 确定,
+  咨询下, 了解, 透过, 考虑, 匹配, 合适, 符合, 录用, 录取, 举行, 举办, 开展, 本轮, 下一轮, 新一轮,
+  初步, 正式, 准时, 按时
 `);
 
 /** Boundaries when they are words of their own, as opposed to the 和 in 仁和 or the 想 in 理想. */
 export const BOUNDARY_CHARACTERS =
-  '的了是我他她请想已将在就也都还给把被让跟与和及或向对为于到来去约邀帮找投招缺等因由受经拟很该此系嘅喺吗呢吧啊哈呀啦哦嘛喔唷';
+  '的了是我他她请想已将在就也都还给把被让跟与和及或向对为于到来去约邀帮找投招缺等因由受经拟很该此系嘅喺咗吗呢吧啊哈呀啦哦嘛喔唷';
 
 /** These also occur in invented brand names: 和润医药, 嘉禾为民, 悦来酒店. */
 export const BRAND_CHARACTERS = '和为来向与于经招';
@@ -30,4 +32,4 @@ export const BRAND_CHARACTERS = '和为来向与于经招';
 export const FUNCTION_WORD_TAGS = splitTerms('r, p, c, d, u, y, e');
 
 /** Verbs and adverbs of one character. They start a predicate far more often than a name. */
-export const COMMON_VERB_CHARACTERS = '能会要再先可没不有说看做打发用点带叫问聊走过进写填';
+export const COMMON_VERB_CHARACTERS = '能会要再先没有说看做打发用点带叫问聊走过进写填下见个面谈';

@@ -33,3 +33,7 @@ export function startsWithOrdinaryWord(text: string): boolean {
   const [{ word, tag }] = tagChineseWords(text);
   return word.length > 1 ? !PROPER_NOUN_TAG.test(tag) : COMMON_VERB_CHARACTERS.includes(word);
 }
+
+export function endsWithNoun(chineseText: string): boolean {
+  return tagChineseWords(chineseText).at(-1)?.tag.includes('n') ?? false;
+}

@@ -13,7 +13,7 @@ import * as terms from './englishTerms';
 import type { PhraseSpan } from './findPhrases';
 
 const BOUNDARY_WORDS = new Set(terms.BOUNDARY_WORDS);
-const COMMON_WORDS = new Set(terms.COMMON_WORDS);
+const COMMON_WORDS = new Set([...terms.COMMON_WORDS, ...terms.NAME_OPENING_WORDS]);
 
 /** `St.`, `L'Oréal`, `C++`, `parcel.dev`, `&` */
 const TOKEN = regex`
@@ -64,6 +64,16 @@ function findTokenRuns(text: string): PatternMatch[][] {
   return runs;
 }
 
+/** In `at Acme and ‹Dana› will call`, the word after `and` is the subject of the next clause. */
+function startsClause(tokens: PatternMatch[], index: number): boolean {
+  const wordBeforeName = toWord(tokens.slice(0, index - 1).findLast(token => !isNameToken(token)));
+  return (
+    /^(?:at|with|from|for)$/.test(wordBeforeName) &&
+    /^(?:has|will|would|can|wants)$/.test(toWord(tokens[index + 1])) &&
+    toWord(tokens[index + 2]) !== 'been'
+  );
+}
+
 /** Returns how many tokens from `index` continue the capitalized name that ends before it. */
 function countNameContinuation(tokens: PatternMatch[], index: number): number {
   const word = toWord(tokens[index]);
@@ -78,6 +88,9 @@ function countNameContinuation(tokens: PatternMatch[], index: number): number {
     terms.NAME_CONNECTORS.includes(word) ||
     prepositionHeads?.includes(toWord(tokens[index - 1])) ||
     /^\d{1,3}$/.test(word);
+  if (word === 'and' && startsClause(tokens, index + 1)) {
+    return 0;
+  }
   const connectorCount = tokens[index + 1]?.value === 'the' && word !== 'and' ? 2 : 1;
   return isConnector && isNameToken(tokens[index + connectorCount]) ? connectorCount + 1 : 0;
 }
@@ -88,10 +101,11 @@ function countLowercaseContinuation(tokens: PatternMatch[], index: number): numb
   return nextToken && isContentWord(nextToken) ? connectorCount + 1 : 0;
 }
 
-function startsName(text: string, token: PatternMatch): boolean {
+function startsName(text: string, token: PatternMatch, nextToken?: PatternMatch): boolean {
   return (
     isNameToken(token) &&
     (!COMMON_WORDS.has(toWord(token)) ||
+      (terms.NAME_OPENING_WORDS.includes(toWord(token)) && isNameToken(nextToken)) ||
       /^(?:IT|US)$/.test(token.value) ||
       isPrecededBy(text, token.span.startIndex, MID_SENTENCE))
   );
@@ -104,7 +118,7 @@ function findPhrasesInRun(text: string, tokens: PatternMatch[]): PhraseSpan[] {
     const firstToken = tokens[index];
     const isLowercase = isContentWord(firstToken);
     index += 1;
-    if (isLowercase || startsName(text, firstToken)) {
+    if (isLowercase || startsName(text, firstToken, tokens[index])) {
       const countContinuation = isLowercase ? countLowercaseContinuation : countNameContinuation;
       const maxIndex = index + MAX_PHRASE_TOKEN_COUNT;
       while (index < maxIndex && countContinuation(tokens, index) > 0) {

@@ -5,7 +5,8 @@ import { isLabel } from './labels';
 const TABLE_RULE = /^\|[-:| ]+$/;
 const MIN_HEADER_LABEL_COUNT = 2;
 
-function splitCells(line: string): string[] {
+function splitCells(indentedLine: string): string[] {
+  const line = indentedLine.replace(/^ +/, '');
   const cells = line.startsWith('|') ? line.replace(/^\||\|$/g, '').split('|') : line.split('\t');
   return cells.map(cell => cell.trim().replace(/[:：]$/, ''));
 }

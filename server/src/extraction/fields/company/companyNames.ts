@@ -1,9 +1,16 @@
 import type { SourceSpan } from '../../../../../contract';
-import { isEnglishWord, startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import { endsWithNoun, isEnglishWord, startsWithOrdinaryWord } from '../../phrases/dictionaries';
 import type { Phrase } from '../../phrases/findPhrases';
 import { WEIGHT } from '../../ranking/contextRules';
 import { isLabel } from '../../text/labels';
-import { HAN, HAN_CHARACTER, matchAt, matchesEntirely, regex } from '../../text/patterns';
+import {
+  HAN,
+  HAN_CHARACTER,
+  isFollowedBy,
+  matchAt,
+  matchesEntirely,
+  regex,
+} from '../../text/patterns';
 import { createSpan, sliceSpan, truncateSpan } from '../../text/spans';
 import { CHINESE_TITLE_PREFIXES } from '../position/chineseTitleTerms';
 import { CHINESE_TITLE_HEAD, hasInnerTitleHead, isJobTitle } from '../position/jobTitles';
@@ -18,8 +25,14 @@ const MAX_CHINESE_BRAND_LENGTH = 6;
 const INSTITUTION_ENDING = regex`(?<!研发|技术|运营|营销|客服|数据|招聘|产品|设计)中心|管理处|(?<![总分本])[所院馆厂局社](?![长员工区群会交务有])`;
 
 const LEGAL_NAME = regex`. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
+
+/** `‹Bureau of› Reclamation`, `‹Studio› Marelle` */
+const LEADING_ORGANIZATION_WORD = regex`
+  (?:${english.ORGANIZATION_WORDS}|department|office|board|town|state|port|church|diocese) (?:of|for)\b
+  |(?:studio|hotel|caf[eé]|restaurant|maison|atelier|banco|banque|groupe|grupo|clinique|trattoria|club) \S`;
+
 const TRADE_NAME = regex`
-  . ${english.ORGANIZATION_WORDS}|^(?:${english.ORGANIZATION_WORDS}|department|office|board|town|state|port|church|diocese) (?:of|for)\b
+  . ${english.ORGANIZATION_WORDS}|^${LEADING_ORGANIZATION_WORD}|. [a-z]{3,}(?:ics|ologies|tech|ware|works)$
   |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$)(?!${CHINESE_TITLE_HEAD}))|.{3}${INSTITUTION_ENDING}$
   |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 const AGENCY_NAME = regex`${english.AGENCY_WORDS}|${chinese.CHINESE_AGENCY_WORDS}`;
@@ -38,8 +51,11 @@ const CHINESE_NAME_PREFIXES = [
   regex`.{2,}${chinese.CHINESE_ORGANIZATION_TYPES}`,
   regex`.{3,}${INSTITUTION_ENDING}`,
   regex`${chinese.WELL_KNOWN_EMPLOYERS}(?:${chinese.CHINESE_INDUSTRY_WORDS}$|科技|汽车)?`,
-  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员]|[^部岗店]{1,2}$(?<!${CHINESE_TITLE_HEAD}|总[部院]|[这那]边))`,
+  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员])`,
 ];
+
+/** `温泉‹会馆›`: an unlisted second word for the trade, as opposed to a branch or a job */
+const SHORT_REMAINDER = regex`[^部岗店]{1,2}$(?<!${CHINESE_TITLE_HEAD}|总院|团队|官网)`;
 
 /** `Acme` in `Acme's Data Engineer` */
 const OWNER_PREFIX = /(?!children|women|men).+(?='s )/i;
@@ -50,7 +66,13 @@ const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \
 /** Returns the company that starts `name`, when other words may follow it. */
 export function findCompanyPrefix(name: string): string | undefined {
   if (HAN_CHARACTER.test(name)) {
-    return CHINESE_NAME_PREFIXES.map(pattern => matchAt(name, 0, pattern)).find(Boolean);
+    const prefix = CHINESE_NAME_PREFIXES.map(pattern => matchAt(name, 0, pattern)).find(Boolean);
+    const isTradeContinued =
+      prefix &&
+      !isLegalName(prefix) &&
+      isFollowedBy(name, prefix.length, SHORT_REMAINDER) &&
+      endsWithNoun(name);
+    return isTradeContinued ? name : prefix;
   }
   return isJobTitle(name) ? matchAt(name, 0, OWNER_PREFIX) : undefined;
 }
@@ -83,13 +105,19 @@ export function isAgency(name: string): boolean {
   return AGENCY_NAME.test(name);
 }
 
+export function isPlaceName(name: string): boolean {
+  return isCityOrCountry(name) || CITY_NAMES.includes(name.toLowerCase());
+}
+
 export function isGenericName(name: string): boolean {
   return (
     name.length < 2 ||
     QUANTITY_OR_CODE.test(name) ||
     isLabel(name) ||
     matchesEntirely(name, ORGANIZATION_WORD) ||
-    name.split(' ').every(word => matchesEntirely(word, GENERIC_WORD))
+    name
+      .split(' ')
+      .every(word => matchesEntirely(word, GENERIC_WORD) || (word !== name && isPlaceName(word)))
   );
 }
 
@@ -98,7 +126,7 @@ function isLikePersonName(name: string): boolean {
   const nameWords = name.split(' ');
   return HAN_CHARACTER.test(name)
     ? name.length <= 3 && chinese.CHINESE_SURNAMES.includes(name[0])
-    : nameWords.length === 2 && !nameWords.some(isEnglishWord);
+    : nameWords.length > 1 && !nameWords.some(isEnglishWord);
 }
 
 /** Evidence from the name alone. */
@@ -112,19 +140,18 @@ export function getNameWeights(name: string): (number | false)[] {
   return [
     isJobTitle(name) && WEIGHT.improbable,
     hasInnerTitleHead(name) && WEIGHT.unlikely,
-    (isCityOrCountry(name) || CITY_NAMES.includes(name.toLowerCase())) && WEIGHT.improbable,
+    isPlaceName(name) && WEIGHT.improbable,
   ];
 }
 
 /** Doubts that a name without an organization word is a company, unless the text says it is one. */
 export function getPlainNameWeights(name: string): (number | false)[] {
   const isChinese = HAN_CHARACTER.test(name);
-  // Four characters are the usual length of a brand followed by its trade.
-  const ordinaryWordWeight = name.length === 4 ? WEIGHT.doubtful : WEIGHT.unlikely;
+  const isBrandAndTrade = isChinese && name.length >= 4 && endsWithNoun(name);
   return [
     isLikePersonName(name) && WEIGHT.doubtful,
     isChinese && WEIGHT.doubtful,
-    isChinese && startsWithOrdinaryWord(name) && ordinaryWordWeight,
+    isChinese && startsWithOrdinaryWord(name) && !isBrandAndTrade && WEIGHT.unlikely,
     isChinese && name.length > MAX_CHINESE_BRAND_LENGTH && WEIGHT.unlikely,
   ];
 }

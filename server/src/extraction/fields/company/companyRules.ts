@@ -10,7 +10,7 @@ import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
 import { BOUNDARY_MASK, ROUND_MASK } from '../../text/spans';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
 import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
-import { DEPARTMENT_WORDS } from './englishCompanyTerms';
+import { AGENCY_WORDS, DEPARTMENT_WORDS, HIRING_VERBS } from './englishCompanyTerms';
 
 const MEETING_NOUN = regex`\b(?:interview\w*|call|chat|conversation|meeting|screen|round|stage|onsite|visit|discussion|trial|schedule|application|appointment)|${ROUND_MASK}`;
 const THE = '(?:the )?';
@@ -43,13 +43,18 @@ export const EMPLOYER_RULES: ContextRules = {
   /** `受‹诺禾康医药›委托` */
   commissioning: { after: regex`${QUOTE}的?委托`, weight: WEIGHT.strong },
   /** `‹Acme› would like to meet you`, `‹Acme› have come back to me` */
-  beforeInvitingVerb: {
-    after: regex` (?:would (?:like|love)|(?:is|are) (?:keen|hiring|pleased|excited|interested|impressed|looking)|wants? to|ha(?:s|ve) (?:come back|invited|confirmed|asked|requested|scheduled|re?scheduled|cancel))`,
+  beforeHiringVerb: {
+    after: regex`(?: (?:has|have|is|are|just|really|also|now|very)){0,3} ${HIRING_VERBS}`,
+    weight: WEIGHT.medium,
+  },
+  /** `‹Acme› interview` */
+  beforeInterview: {
+    after: regex`(?:'s)? (?:(?:phone|video|virtual|on-?site) )?(?:interview|application)\b`,
     weight: WEIGHT.weak,
   },
   /** `‹青梧科技›诚邀您` */
   beforeInvitingVerbChinese: {
-    after: regex`${QUOTE}(?:[想现特已]|诚挚|希望|这边|那边){0,2}(?:诚?邀|[请约][你您]|[向为给帮][你您]|通知|回话|反馈|还?在招|正在招|对[你您]的)`,
+    after: regex`${QUOTE}(?:\([${HAN}]{2,8})?\)?(?:[${HAN}]{2,4}(?:办公室|团队|部))?(?:[想现特已]|诚挚|希望|这边|那边){0,2}(?:诚?邀|[请约][你您]|[向为给帮][你您]|通知|回话|反馈|还?在招|正在招|对[你您]的)`,
     weight: WEIGHT.medium,
   },
   /** `感谢您应聘‹青梧科技›` */
@@ -80,7 +85,7 @@ export const SENDER_RULES: ContextRules = {
   /** `This is Dana from ‹Acme›` */
   selfIntroduction: {
     before: regex`
-      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b[^!?\n]{1,50}|\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?) (?:from|at|with|w\/|@) ${THE}`,
+      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b(?:${IN_SENTENCE}|(?<=\b[dm]rs?|\bms)\.){1,50}|\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?) (?:from|at|with|w\/|@) ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `这里是‹青梧科技›` */
@@ -101,7 +106,8 @@ export const SENDER_RULES: ContextRules = {
   },
   /** `Recruiting Coordinator | ‹Acme›` */
   afterSenderTitle: {
-    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|acquisition|people|culture|operations)(?:,| [|@·-]| at|\n) ?${THE}|[${HAN}] ?@`,
+    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|acquisition|people|culture|operations)(?:,| [|@·-]| at|\n) ?${THE}
+      |^[\w ]{0,20}${ENGLISH_TITLE_HEAD} of [\w &]{2,30}(?:,| [|@·-]| at|\n) ?|[${HAN}] ?@`,
     after: regex`(?: ?[,|·(.:<]| - |$| [^\w])`,
     weight: WEIGHT.weak,
   },
@@ -127,6 +133,12 @@ export const SENDER_RULES: ContextRules = {
   selfDescription: {
     after: regex` is (?:an equal|committed|proud|a leading)`,
     weight: WEIGHT.medium,
+  },
+  /** A Chinese letter ends with the sender's organization. */
+  closingLineChinese: {
+    before: regex`\n《?`,
+    after: regex`(?<=[${HAN}])[^,。\n]{0,14}(?:\n{1,2}[^,。\n]{1,30}){0,3}(?![^])`,
+    weight: WEIGHT.slight,
   },
   /** A line of its own, as in a signature or a letterhead */
   ownLine: {
@@ -178,6 +190,11 @@ export const NAME_POSITION_RULES: ContextRules = {
       |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
     weight: WEIGHT.improbable,
   },
+  /** `I have a similar role with ‹Acme›` */
+  otherVacancy: {
+    before: regex`\b(?:similar|another|other|different) (?:\w+ ){1,2}(?:at|with) `,
+    weight: WEIGHT.unlikely,
+  },
   /** `Venue: ‹Hilton Hotel›` */
   venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
   /** `Powered by ‹Acme›` */
@@ -220,5 +237,16 @@ export const PERSON_RULES: ContextRules = {
   },
 };
 
+/** `Acme | Data Engineer | Round 2`: a whole part of a subject line */
+export const SUBJECT_RULES: ContextRules = {
+  besideJobTitle: {
+    before: regex`(?:^|[-|/·:_\]]) ?`,
+    after: regex` ?[-|/·:_] ?[^-|/·:_\n]{0,40}(?:${ENGLISH_TITLE_HEAD}|${CHINESE_TITLE_HEAD})`,
+    weight: WEIGHT.slight,
+  },
+};
+
 /** The sender recruits for someone else. */
-export const AGENCY_VOICE = regex`\b(?:my|our|the|end)(?: \w+)? client\b(?! (?:services?|success|team|meeting))|^client(?: name)?:|猎头|客户(?:那边|公司|方|确认)|委托`;
+export const AGENCY_VOICE = regex`
+  \b(?:my|our|the|end)(?: \w+)? client\b(?! (?:services?|success|team|meeting))|^client(?: name)?:|\bheadhunter
+  |(?:\bthis is|\bit'?s|\bhere) ${IN_CLAUSE}{1,40}${AGENCY_WORDS}(?=[.,]| here)|猎头|人事顾问|我们客户|客户(?:那边|公司|方|确认)|委托`;

@@ -65,14 +65,19 @@ export const VENDORS = splitTerms(`
 
 /** A phrase of only these words names a department or a part of the message. */
 export const GENERIC_NAME_WORDS = splitTerms(`
-  the, of, and, &, human, people, talent, acquisition, culture, operations, sales, marketing, product,
-  design, data, platform, security, support, customer, success, research, development, quality,
-  accounts, accounting, nursing, admin, administration, management, department, division, office,
-  head, main, campus, student, graduate, early, senior, technical, panel, committee, board, building,
-  room, floor, reception, inbox, external, important, action, required, information, location,
-  address, contact, organizer, organiser, schedule, agenda, english, status, event, name, new, notes,
-  employer, client, hr, it, us, uk, stop, yes, remote, hybrid, screen, screening, intro, stage, round,
-  steps, availability, change, conversation, discussion, call, chat, phone, video, link, follow-up
+  the, of, and, &, human, people, talent, acquisition, culture, operations, sales, marketing,
+  product, design, data, platform, security, support, customer, success, research, development,
+  quality, accounts, accounting, nursing, admin, administration, management, department, division,
+  office, head, main, campus, student, graduate, early, senior, technical, panel, committee, board,
+  building, room, floor, reception, inbox, external, important, action, required, information,
+  location, address, contact, organizer, organiser, schedule, agenda, english, status, event, name,
+  new, notes, employer, client, hr, it, us, uk, stop, yes, remote, hybrid, screen, screening, intro,
+  stage, round, steps, availability, change, conversation, discussion, call, chat, phone, video,
+  link, follow-up, good, best, warm, wishes, luck, news, morning, afternoon, evening, next, time,
+  zone, day, first, second, final, virtual, quick, work, team, application, greater, north, south,
+  east, west, america, global, shift, level, gate, desk, front, lobby, visitor, infrastructure,
+  practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
+  official, confidential
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`
@@ -96,4 +101,13 @@ export const WELL_KNOWN_EMPLOYERS = splitTerms(`
   snowflake, sony, spacex, spotify, starbucks, stripe, tcs, telstra, tesco, tesla, tiktok, toyota,
   uber, ubs, unilever, verizon, vodafone, volvo, walgreens, walmart, wells fargo, wipro, woolworths,
   zalando
+`);
+
+/** What an employer does in a recruiter's report: `Acme ‹liked your› resume`. */
+export const HIRING_VERBS = splitTerms(`
+  would like to, would love to, would like a, wants to, want to, wants you, want you, keen, hiring,
+  recruiting for, pleased to, excited to, delighted to, interested in, impressed, looking for,
+  come back, came back, got back, invited you for, invites you for, requested, shortlisted,
+  selected you, liked your, loved your, like your, reviewed your, filled, frozen, put the, paused,
+  pulled the
 `);

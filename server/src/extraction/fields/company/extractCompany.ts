@@ -87,7 +87,9 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
     ...employerWeights,
     ...senderWeights,
     ...positionWeights,
-    kind === 'subject' && WEIGHT.weak,
+    ...(kind === 'subject'
+      ? [WEIGHT.weak, ...getContextWeights(text, span, rules.SUBJECT_RULES)]
+      : []),
     kind === 'signature' && WEIGHT.slight,
   ];
   const contextScore = combineWeights([...contextWeights, domainWeight]);

@@ -35,7 +35,8 @@ const STREET_WORD = regex`(?!(?:the|a|an|to|in|on|at|for|of|and|or|is|with|your|
 
 /** `Level 2, 118 Gertrude Street`, `66 Route 9`, `Lausitzer Straße 58` */
 const LATIN_STREET = regex`
-  ${UNIT}?\b\d{1,5}[a-z]?(?:[-/]\d{1,4})?,? (?:${STREET_WORD}{1,4}${terms.STREET_TYPES}|${terms.LEADING_STREET_TYPES} \w+|broadway)
+  ${UNIT}?\b\d{1,5}[a-z]?(?:[-/]\d{1,4})?,? (?:${STREET_WORD}{1,4}${terms.STREET_TYPES}|${terms.LEADING_STREET_TYPES} (?:of the |de la |d[eu]s? )?\w+|broadway)
+  |${terms.LEADING_STREET_TYPES} ${STREET_WORD}{1,3}\d{1,4}(?=,)
   |${UNIT}${STREET_WORD}{1,4}${terms.STREET_TYPES}|(?:\b(?:plot|unit|level|blk)(?: no\.?)? \d{1,4}[a-z]?|\b\d\d?(?:(?:st|nd|rd|th) floor|\/f))(?=,)
   |(?<![${LETTER}])[${LETTER}-]{3,24} ?(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse|straat|gracht|laan|gatan|vej) \d{1,4}[a-z]?\b`;
 
@@ -81,7 +82,7 @@ const LOCATION_RULES: ContextRules = {
   },
   /** `Please don't drive to ‹…›`, `Parking is at ‹…›` */
   notTheVenue: {
-    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage|hotel(?=:| is)|staying|dinner)\b${IN_SENTENCE}{0,30}`,
+    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage|hotel(?=:| is)|staying|booked you|dinner)\b${IN_SENTENCE}{0,50}`,
     weight: WEIGHT.unlikely,
   },
 };

@@ -41,6 +41,9 @@ export const NEW_TIME_PENDING = regex`
   |\bnew (?:date|time)(?: and time)? (?:will|to follow|(?:is )?(?:tb[acd]|to be))|until further notice
   |(?:时间|日期)${IN_SENTENCE}{0,10}(?:另行|待定|未定|再定|再通知|再告|再约|再联系)|择期|另约|改天再|再另?约`;
 
+/** 如 and 若 also occur in names, so alone they count only at the start of a clause. */
+const CHINESE_IF = regex`如[需果有因遇您你不无未要须]|倘|假如|(?<=^|[,。;:(、. 您你但])(?:若|如(?![下期上刚前之电]))`;
+
 const INTENT = regex`
   \b(?:(?:needs?|have|has|had|having|got|going|decided|forced|like|sorry|asked|ok|okay|possible) to|must|gotta|will|(?:can|could|shall) we|let'?s)|'ll`;
 
@@ -49,7 +52,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   /** `If you need to ‹reschedule›`, `如需‹改期›` */
   conditional: {
     before: regex`
-      (?:\b(?:if|should you|in case|unless|otherwise|or we|failure|failing)\b|如[需果有因遇您你不无未要须]|若|倘|否则|逾期|迟到|视为|未按|一经|违者|作弊|的话)${IN_SENTENCE}{0,100}`,
+      (?:\b(?:if|should you|in case|unless|otherwise|or we|failure|failing)\b|${CHINESE_IF}|否则|逾期|迟到|视为|未按|一经|违者|作弊|的话)(?:${IN_SENTENCE}|(?<=\bno|\be\.g|\be)\.){0,200}`,
     weight: WEIGHT.excluded,
   },
   /** `You can ‹reschedule›`, `has not been ‹cancelled›`, `不可‹改期›` */

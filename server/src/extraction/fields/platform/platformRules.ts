@@ -73,7 +73,7 @@ export const PLATFORM_RULES: ContextRules = {
   negated: {
     before: regex`
       \b(?:not|no|never|skip|instead of|rather than|don'?t|won'?t|no need to|no longer|originally|was|(?:chang|switch|mov)\w+ from)(?: [\w-]+){0,3} 
-      |(?:不用|不是|无需|不必|不需要?|不再|不会|不要|不走|别|原定|原来|原本|毋须|无须|[由从](?=.{2,8}[改调]))[${HAN}]{0,4} ?`,
+      |(?:不用|不是|无需|不必|不需要?|不再|不会|不要|不走|别|原定|原来|原本|毋须|无须|(?:关闭|退出)[^,。]{0,12}|[由从](?=.{2,8}[改调]))[${HAN}]{0,4} ?`,
     weight: WEIGHT.improbable,
   },
   /** `If the link fails we will ‹call you›` */

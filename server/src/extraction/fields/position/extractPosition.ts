@@ -34,6 +34,9 @@ const ENGLISH_SENTENCE_START = regex`(?:^|[.!?|] )(?=[a-z]+ )`;
 
 /** As opposed to a sender's headline, `Recruiter | Acme` */
 const INTERVIEW_SUBJECT = regex`${INTERVIEW_TERMS}|${ROUND_MASK}|:`;
+
+/** `Originator`: the ending of an unlisted head word */
+const AGENT_NOUN = /(?:[eo]r|ist|ant|man)$/;
 const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 
 /** `王经理`, `李工`, `张老师`, `manager`: a way to refer to a person. */
@@ -73,7 +76,11 @@ function scorePhrase(
       !isPrecededBy(text, span.startIndex, ENGLISH_SENTENCE_START) &&
       !hasOrganizationForm(title) &&
       !isGenericName(title);
-    const weights = [...vacancyWeights, WEIGHT.doubtful, phrase.isLowercase && WEIGHT.doubtful];
+    const weights = [
+      ...vacancyWeights,
+      !AGENT_NOUN.test(title) && WEIGHT.doubtful,
+      phrase.isLowercase && WEIGHT.doubtful,
+    ];
     return isPlausible ? [createTextCandidate(invitation, span, weights)] : [];
   }
 

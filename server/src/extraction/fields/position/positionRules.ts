@@ -80,6 +80,13 @@ export const STAFF_TITLE_RULES: ContextRules = {
     after: / (?:at|@) /,
     weight: WEIGHT.unlikely,
   },
+  /** `Dana here, ‹news director› at Acme`, `我是青梧科技的‹行政主管›` */
+  selfIntroduction: {
+    before: regex`(?:\bhere|\b(?:this is|it'?s|i'?m|i am|my name is)(?: \w+){1,2}), (?:the |an? )?|我[是系][^,。! \n]{0,20}`,
+    weight: WEIGHT.improbable,
+  },
+  /** `at ‹Norte Executive›`: a company */
+  afterAt: { before: /\b(?:at|from) /, weight: WEIGHT.improbable },
   /** `our ‹nurse manager› would like`, `ask for the ‹manager›` */
   afterPossessive: {
     before: regex`\b(?:our|my|their|your|(?:with|meet|ask for|to|by|and|i'm|i am)(?: the| an?)?|(?:^|[.!,] )the) `,

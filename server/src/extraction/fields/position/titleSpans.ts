@@ -3,21 +3,28 @@ import { areSameName } from '../../phrases/areSameName';
 import type { Phrase } from '../../phrases/findPhrases';
 import { casedRegex, HAN_CHARACTER, matchAt, regex } from '../../text/patterns';
 import { CHINESE_ORGANIZATION_TYPES } from '../company/chineseCompanyTerms';
-import { findCompanyPrefix } from '../company/companyNames';
+import { findCompanyPrefix, isPlaceName } from '../company/companyNames';
 import { SKILL_WORDS } from './chineseTitleTerms';
-import { ENGLISH_TITLE_HEAD } from './jobTitles';
+import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 
 /** `Java ` before `开发工程师` */
 const SKILL_PREFIX = regex`(?:高级|资深|初级|中级)? ?${SKILL_WORDS} (?![^])`;
 
 /** `HGV `, `class 2 ` before a lower-case title; `3rd ` before `Grade Teacher` */
 const LOWERCASE_TITLE_PREFIX =
-  /\b(?:[A-Z][A-Z\d/-]{1,6}|(?:class|level|grade|band|tier|year) \d|(?:head|director|vp) of) $/;
+  /\b(?:[A-Z][A-Z\d/-]{1,6}|(?:class|level|grade|band|tier|year) \d|(?:head|director|vp|front) of|video|office|team|call|evening|day) $/;
 const ORDINAL_PREFIX = /\b\d\d?(?:st|nd|rd|th) $/;
 
-/** A rank that needs the field after it: `Associate‹, Transaction Surveillance›` */
-const BARE_RANK = regex`^(?:(?:senior|sr\.?|assistant|associate|deputy|vice) )?(?:associate|manager|director|vp|president|analyst|lead|officer|executive|specialist|coordinator)$`;
-const FIELD_QUALIFIER = casedRegex`(?:,| -)(?: (?:[A-Z][\w&/-]{1,20}|(?:&|and)(?= [A-Z]))){1,4}`;
+/** A rank that says nothing without its field: `‹Deputy Manager› - Quality` */
+const BARE_RANK = casedRegex`
+  (?<![A-Z]\w* )(?:(?:Senior|Sr\.?|Assistant|Asst\.?|Associate|Deputy|General|Vice) )?
+  (?:Associate|Manager|Director|A?VP|President|Analyst|Lead|Head|Officer|Executive|Specialist)`;
+
+/** `Scientist II‹, Protein Engineering›`, where the qualifier clearly ends */
+const QUALIFIER_WORDS = casedRegex`(?: (?:(?!Interview|Role|Position)[A-Z][\w&/-]{0,20}|(?:&|and)(?= [A-Z]))){1,4}`;
+const FIELD_QUALIFIER = casedRegex`
+  ,${QUALIFIER_WORDS}(?= ?[.!|()]|$| - | (?:at|with|[Ii]nterviews?|is|has|on)\b| ${JOB_NOUN})
+  | -${QUALIFIER_WORDS}(?= ${JOB_NOUN})|(?<=${BARE_RANK}) -${QUALIFIER_WORDS}`;
 
 /** Without capitals, only the head word shows where a title ends: `‹narrative designer› contract` */
 const UP_TO_LAST_HEAD = regex`.*${ENGLISH_TITLE_HEAD}(?: de \w+)?`;
@@ -39,6 +46,13 @@ function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
   return nameLength + (separator?.length ?? 0);
 }
 
+function getQualifierLength(text: string, titleEndIndex: number, companyName: string): number {
+  const qualifier = matchAt(text, titleEndIndex, FIELD_QUALIFIER) ?? '';
+  const isOtherName =
+    areSameName(qualifier, companyName) || isPlaceName(qualifier.replace(/^\W+/, ''));
+  return isOtherName ? 0 : qualifier.length;
+}
+
 /** Drops the company before the title in `phrase`, and adds the neighbouring words of the title. */
 export function getTitleSpan(text: string, phrase: Phrase, companyName: string): SourceSpan {
   const { startIndex } = phrase.span;
@@ -54,6 +68,6 @@ export function getTitleSpan(text: string, phrase: Phrase, companyName: string):
   }
   const precedingText = text.slice(Math.max(0, startIndex - MAX_TITLE_PREFIX_LENGTH), startIndex);
   const prefix = prefixPattern.exec(precedingText)?.[0].trimStart() ?? '';
-  const qualifier = BARE_RANK.test(phrase.text) ? matchAt(text, endIndex, FIELD_QUALIFIER) : '';
-  return { startIndex: startIndex - prefix.length, endIndex: endIndex + (qualifier?.length ?? 0) };
+  const qualifierLength = getQualifierLength(text, endIndex, companyName);
+  return { startIndex: startIndex - prefix.length, endIndex: endIndex + qualifierLength };
 }

@@ -9,14 +9,15 @@ export const ROUND_TOPICS = splitTerms(`
   case study, behavioral, behavioural, competency, competency-based, culture, culture fit, values,
   team fit, hr, recruiter, hiring manager, managerial, leadership, executive, partner, founder,
   client, panel, group, working, practical, screening, intro, introductory, exploratory, discovery,
-  demo, oral board, bar raiser, hm, talent, skills, portfolio
+  demo, oral board, bar raiser, hm, talent, skills, portfolio, callback, team
 `);
 
 export const ROUND_NAMES = splitTerms(`
   phone screen, phone screening, telephone screen, virtual onsite, onsite loop, portfolio review,
   superday, super day, assessment centre, assessment center, assessment day, selection day,
   technical deep dive, technical discussion, hr discussion, trial shift, teaching demonstration,
-  demo lesson, oral board, audition, campus visit, job talk, pair programming, live coding
+  demo lesson, oral board, audition, campus visit, job talk, pair programming, live coding,
+  phone interview, telephone interview
 `);
 
 export const CHINESE_ROUND_TOPICS = splitTerms(`

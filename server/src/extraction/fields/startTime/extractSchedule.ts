@@ -74,17 +74,18 @@ function scoreSlot(
   return { ...slot, value, score, isRevision, isDistractor: distractorWeights.length > 0 };
 }
 
-/** `⏎sorry I'm working then`, `⏎能不能晚一点`: a reply that turns a proposal down */
-const DECLINING_REPLY = regex`
+/** `⏎sorry I'm working then`, `⏎ok you're on for`: a reply that declines a time or settles the next */
+const NEGOTIATING_REPLY = regex`
   \n(?!.*(?:\b(?:if|should|we)\b|[如若请]))(?=.{0,100}$).{0,60}
-  (?:${UNAVAILABLE_TERMS}|\b(?:sorry|later|earlier|how about|what about|any chance|at work|working)\b|能不能|能否|换|[早晚]一?点|上班|不好意思)`;
+  (?:${UNAVAILABLE_TERMS}|\b(?:sorry|later|earlier|how about|what about|any chance|at work|working)\b|能不能|能否|换|[早晚]一?点|上班|不好意思)
+  |\n(?:(?:ok|okay|sure|perfect|great|done|yes|yep|yeah|cool|no problem|no worries|np)\b(?! news)|好的|行[, ]|没问题|可以[, 的]).{0,60}(?![^])`;
 
 /** A chat that was copied without timestamps reads as one message, so its replies mark the revisions. */
 function markCounterProposals({ maskedText }: Invitation, groups: SlotGroup[]): SlotGroup[] {
   return groups.map((group, groupIndex) => {
     const previousGroup: SlotGroup | undefined = groups[groupIndex - 1];
     const gap = previousGroup ? sliceBetween(maskedText, previousGroup.span, group.span) : '';
-    return !group.isDistractor && DECLINING_REPLY.test(gap)
+    return !group.isDistractor && NEGOTIATING_REPLY.test(gap)
       ? { ...group, isRevision: true }
       : group;
   });

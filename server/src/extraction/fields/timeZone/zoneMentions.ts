@@ -51,7 +51,7 @@ const POSITIONED_ABBREVIATION = regex`
   (?=${ZONE_ABBREVIATIONS})(?<=${ZONE_POSITION}|${CLOCK_MASK}(?:,| -| sharp| US) |${DATE_MASK},? \(?|(?:time|slots|时间) ?\(|\ball (?:in )?)[a-z]+`;
 
 /** `CEST` anywhere. Shorter abbreviations and those that spell words need a time beside them. */
-const STANDALONE_ABBREVIATION = casedRegex`\b(?:[ECMP][SD]T|CES?T|A[ECW][SD]T|NZ[SD]T|UTC|GMT|BST|IST|SGT|HKT|JST)\b`;
+const STANDALONE_ABBREVIATION = casedRegex`\b(?:[ECMP][SD]T|CES?T|A[ECW][SD]T|NZ[SD]T|UTC|GMT|BST|IST|SGT|HKT|JST)\b|(?<=\()[ECMP]T(?=\))`;
 
 /** `Pacific Standard Time`, `Zurich time`; `name` also holds up to two words before the name. */
 const ENGLISH_NAMED_TIME = regex`
@@ -64,7 +64,7 @@ const CHINESE_NAMED_TIME = regex`
 
 /** `9am New York`, `(GMT+03:00) Athens`, `Mountain Time - Denver` */
 const POSITIONED_PLACE = regex`
-  (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])(?<=${ZONE_POSITION}|(?: time|时间) (?:- |\())
+  (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])(?<=${ZONE_POSITION}|(?: time|时间) (?:- |\()|\((?=(?:eastern|central|mountain|pacific)\)))
   (?:[${LETTER}]{2,20}(?: [${LETTER}]{2,20}){0,2}|[${HAN}]{2,6}(?![${HAN}]))`;
 
 /** `2pm London Road`, `10:00 Berlin office`: the place is not a zone. */
