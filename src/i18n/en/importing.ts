@@ -75,6 +75,7 @@ export const importing = {
       duplicate: 'This interview is already saved',
       cancellation: 'Was this interview cancelled?',
     },
+    relatedHint: 'It resembles a saved one. Updating that one would change it as shown.',
     change: '{{field}}: from {{oldValue}} to {{newValue}}',
     emptyValue: 'None',
     update: 'Update saved interview',

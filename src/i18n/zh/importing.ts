@@ -54,6 +54,7 @@ export const importing = {
       duplicate: '这场面试已经保存过了',
       cancellation: '这场面试取消了？',
     },
+    relatedHint: '它和一场已保存的面试很像。如果选择更新，改动如下。',
     change: '{{field}}：从 {{oldValue}} 改为 {{newValue}}',
     emptyValue: '无',
     update: '更新已保存的面试',

@@ -69,6 +69,7 @@ export function MatchSheet({
     <Sheet
       isOpen={isOpen}
       title={t(`importing.match.titles.${match?.kind ?? 'selection'}`)}
+      subtitle={match?.kind === 'related' ? t('importing.match.relatedHint') : undefined}
       onClose={onClose}
     >
       {matches.length > 1 && (
