@@ -35,7 +35,6 @@ export const OUTCOMES = ['pending', 'passed', 'rejected', 'cancelled', 'no_resul
 
 export type Outcome = (typeof OUTCOMES)[number];
 
-const INSTANT_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
 const MAX_REMINDER_OFFSET_COUNT = 10;
 const MAX_REMINDER_OFFSET_MIN = 28 * 24 * 60;
 
@@ -49,14 +48,23 @@ export const reminderOffsetsSchema = z
   .array(z.int().min(0).max(MAX_REMINDER_OFFSET_MIN))
   .max(MAX_REMINDER_OFFSET_COUNT);
 
-/** Normalizes an ISO 8601 instant to UTC with milliseconds, so that instants sort as strings. */
-export const instantSchema = z
-  .union([
-    z.iso.datetime({ offset: true }),
-    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
-  ])
-  .transform(instant => new Date(instant).toISOString())
-  .refine(instant => instant.length === INSTANT_LENGTH, 'Expected a four-digit year');
+/** Matches the end of `14:00Z` and `14:00:00.000+0800`. A time without an offset is ambiguous. */
+const TIME_WITH_OFFSET_PATTERN = /:[\d.]+(Z|[+-][\d:]+)$/;
+
+const utcInstantSchema = z.iso.datetime({ precision: z.TimePrecision.Millisecond });
+
+/**
+ * Normalizes an ISO 8601 instant to UTC with milliseconds, so that instants sort as strings.
+ * Stored instants already have that form, and skip moment's slow parser.
+ */
+export const instantSchema = z.union([
+  utcInstantSchema,
+  z
+    .string()
+    .regex(TIME_WITH_OFFSET_PATTERN)
+    .transform(instant => moment.utc(instant, moment.ISO_8601, true).toISOString())
+    .pipe(utcInstantSchema),
+]);
 
 /** A backup that was written by hand may omit a field in place of writing null. */
 function createOptionalTextSchema(maxLength: number) {

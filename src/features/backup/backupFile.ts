@@ -53,7 +53,7 @@ export type BackupError =
   | { code: 'invalid_record'; recordNumber: number; field: string }
   | { code: 'duplicate_id'; recordNumber: number };
 
-export type BackupParseResult =
+type BackupParseResult =
   { status: 'valid'; backup: Backup } | { status: 'invalid'; error: BackupError };
 
 export function serializeBackup(
