@@ -26,7 +26,7 @@ export const reminders = {
   },
   statuses: { ready: 'Ready', needs_check: 'Check', off: 'Off' },
   checkTitle: 'Check reminders',
-  checkSubtitle: 'What this phone needs to remind you on time.',
+  checkSubtitle: 'What they need to arrive on time.',
   checks: {
     notifications: {
       title: 'Notifications',
@@ -41,7 +41,7 @@ export const reminders = {
     battery: {
       title: 'Battery',
       passed: 'Not restricted',
-      failed: 'Restricted. This can delay reminders.',
+      failed: 'Restricted. Reminders can be late.',
     },
     retry_sync: {
       title: 'Scheduled reminders',

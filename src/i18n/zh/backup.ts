@@ -30,7 +30,7 @@ export const backup = {
     too_large: '文件太大，不可能是备份。',
     not_json: '文件不是 JSON 格式，或内容不完整。',
     wrong_format: '这个文件不是面试备份。',
-    newer_version: '文件来自更新的版本，请先更新下一面再导入。',
+    newer_version: '文件来自更新的版本，请先更新“下一面”再导入。',
     too_many_interviews: '文件中的面试超过 {{maxCount}} 场。',
     invalid_field: '“{{field}}”缺失或无效。',
     invalid_record: '第 {{recordNumber}} 场面试的“{{field}}”缺失或无效。',
@@ -38,7 +38,7 @@ export const backup = {
   },
   mergeLimit: {
     title: '面试数量过多',
-    message: '下一面最多保存 {{maxCount}} 场面试，请删除一些后再合并。数据没有改动。',
+    message: '“下一面”最多保存 {{maxCount}} 场面试，请删除一些后再合并。数据没有改动。',
   },
   partialExport: {
     title_one: '有 {{count}} 场面试无法读取',

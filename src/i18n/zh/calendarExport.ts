@@ -1,6 +1,6 @@
 export const calendarExport = {
   eventTitle: '面试：{{name}}',
-  eventFooter: '由下一面添加（{{id}}）',
+  eventFooter: '由“下一面”添加（{{id}}）',
   added: '已添加到“{{calendarTitle}}”',
   updated: '已更新日程',
   removed: '已从日历中移除',
@@ -12,7 +12,7 @@ export const calendarExport = {
   dialogs: {
     denied: {
       title: '未开启日历权限',
-      message: '请在系统设置中允许下一面完全访问日历，然后重试。',
+      message: '请在系统设置中允许“下一面”完全访问日历，然后重试。',
       confirm: '前往设置',
     },
     alreadyAdded: {
@@ -22,7 +22,7 @@ export const calendarExport = {
     },
     updateAfterEdit: {
       title: '更新日历中的日程？',
-      message: '这场面试已在你的日历中，可以同步这次修改。',
+      message: '这场面试已在日历中，可以同步修改。',
       confirm: '更新日程',
     },
     remove: {

@@ -46,7 +46,7 @@ export const reminders = {
   },
   vendorPower: {
     title: '后台运行',
-    subtitle: '请允许下一面自启动，否则这台手机可能拦截提醒。',
+    subtitle: '请允许“下一面”自启动，否则这台手机可能拦截提醒。',
   },
   test: {
     send: '发送测试通知',
