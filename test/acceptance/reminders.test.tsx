@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildInterview } from '../buildInterview';
 import { createFakeServices } from '../createFakeServices';
+import { pickStart } from '../formActions';
 import { relaunchApp, renderApp } from '../renderApp';
 import { readStoredInterviews } from '../seedStorage';
 import { pressButton, pressByRole, returnToForeground, typeText } from '../userActions';
@@ -24,12 +25,6 @@ beforeEach(() => {
 
 function launchWithInterview(locale) {
   return renderApp({ services, interviews: [interview], locale });
-}
-
-async function pickStart(wallTime) {
-  await pressButton(/Starts/);
-  await typeText('Wall time', wallTime);
-  await pressButton('Done');
 }
 
 async function saveFirstInterview(wallTime = '2027-05-13T10:00') {
