@@ -22,8 +22,8 @@ import type { PhraseSpan } from './findPhrases';
 const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|\d{2,4} ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
   |(?<=我们的?)客户(?![经服成])|负责(?!人)|宣讲会|双选会|招聘会|会议(?!中心|策划|服务|销售)|第.次|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
 
-/** Names and titles that contain a function word: `去哪儿`, `约雇助理员` */
-const PROTECTED_TERM = regex`${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}`;
+/** Names and titles that contain a function word: `去哪儿`, `约雇助理员`, `【安心到家】` */
+const PROTECTED_TERM = regex`${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}|(?<=[["@])[${HAN}]{2,6}(?=[\]" ])`;
 const HAN_RUN = regex`[${HAN}]{1,60}`;
 const MAX_RUN_COUNT = 400;
 
@@ -35,7 +35,8 @@ const NAME_OPENER = /[我里边]是|[["@]/;
 
 /** `Java开发工程师`, `星槎智航(深圳)科技有限公司` */
 const PHRASE = regex`
-  (?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,40}`;
+  (?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,40}
+  (?<![a-z](?= ?[a-z]))`;
 
 /** A word that only ends a name, so that a verb after it starts the predicate: `总监‹临时›出差` */
 const FINAL_WORD = regex`[师员岗]|经理|主管|总监|助理|顾问|专家|实习生|有限公司`;

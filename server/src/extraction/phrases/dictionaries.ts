@@ -34,6 +34,8 @@ export function startsWithOrdinaryWord(text: string): boolean {
   return word.length > 1 ? !PROPER_NOUN_TAG.test(tag) : COMMON_VERB_CHARACTERS.includes(word);
 }
 
+/** An unknown word falls apart into single characters, which count as a noun. */
 export function endsWithNoun(chineseText: string): boolean {
-  return tagChineseWords(chineseText).at(-1)?.tag.includes('n') ?? false;
+  const [{ word, tag }] = tagChineseWords(chineseText).slice(-1);
+  return tag.includes('n') || (word.length === 1 && !/^[dfu]/.test(tag));
 }

@@ -3,14 +3,14 @@ import { splitTerms } from '../text/patterns';
 /** Never part of a company name or a job title, even when capitalized. */
 export const BOUNDARY_WORDS = splitTerms(`
   i, i'm, i've, i'll, i'd, im, we, we're, we've, we'll, we'd, you, you're, you've, you'll, your, ur,
-  u, it's, is, are, was, has, have, been, this, that, with, w, w/, for, at, from, to, of, in, on, by,
-  via, as, and, or, re, fw, fwd, hi, hey, hiya, hello, dear, thanks, thank, please, pls, kindly,
+  u, it's, is, are, was, has, have, been, this, that, with, w, w/, for, at, from, to, of, in, on,
+  by, via, as, and, or, re, fw, fwd, hi, hey, hiya, hello, dear, thanks, thank, please, pls, kindly,
   regards, congratulations, congrats, greetings, unfortunately, interview, interviews, interviewer,
   interviewers, invitation, invite, invited, confirmation, confirmed, reminder, scheduled,
   rescheduled, reschedule, rescheduling, cancelled, canceled, cancellation, postponed, updated,
-  update, position, role, vacancy, opening, job, opportunity, meeting, candidate, applicant, details,
-  subject, topic, onsite, on-site, in-person, walk-in, req, ref, id, mr, mrs, ms, mx, urgent,
-  tomorrow, today, notice, notification, request, booked, accepted
+  update, position, role, vacancy, opening, job, opportunity, meeting, candidate, applicant,
+  details, subject, topic, onsite, on-site, in-person, walk-in, req, ref, id, mr, mrs, ms, mx,
+  urgent, tomorrow, today, notice, notification, request, booked, accepted, m/s
 `);
 
 /** Capitalized only because they start a sentence. In lower-case text they also end a name. */
@@ -44,9 +44,9 @@ export const ABBREVIATED_WORDS = splitTerms(`
 `);
 
 /** Lower-case words that may stand between the capitalized words of any name. */
-export const NAME_CONNECTORS = splitTerms(
-  '&, +, and, de, du, des, la, le, del, van, von, der, y, und, et',
-);
+export const NAME_CONNECTORS = splitTerms(`
+  &, +, and, de, du, des, la, le, del, van, von, der, y, und, et, na, di, da, dos, al, el, bin, en
+`);
 
 /** Lower-case legal forms that may end a name. */
 export const LOWERCASE_SUFFIXES = splitTerms('plc, ltd, inc, llc, llp');
@@ -58,7 +58,7 @@ export const PREPOSITION_HEADS_BY_PREPOSITION: Partial<Record<string, string[]>>
     township, district, port, bank, bureau, department, ministry, office, board, museum, church,
     house, society, council, chamber, diocese, library, gallery, hospital, center, centre, club,
     clubs, association, federation, government, authority, commission, corporation, company, way,
-    ymca, charities, industries, services, shire, region, court, foundation, hospice, associates,
+    ymca, charities, c, front, industries, services, shire, region, court, foundation, hospice, associates,
     head, director, vp, svp, avp, president, chief, manager, dean, professor, teacher, lecturer,
     instructor, curator, superintendent, supervisor, coordinator, member, chair, clerk, officer, leader
   `),

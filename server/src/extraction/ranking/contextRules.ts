@@ -13,6 +13,7 @@ export const WEIGHT = {
   weak: 0.36,
   slight: 0.2,
   none: 0,
+  secondary: -0.1,
   doubtful: -0.3,
   unlikely: -0.6,
   improbable: -0.8,

@@ -1,8 +1,14 @@
 import { createLabelPattern, LINE_START } from '../text/labels';
 import { RECIPIENT_LABELS, SENDER_LABELS, SENT_LABELS, SUBJECT_LABELS } from '../text/labelTerms';
-import { regex, splitTerms } from '../text/patterns';
+import { LETTER, regex, splitTerms } from '../text/patterns';
 import { CLOCK_MASK, DATE_MASK, EMAIL_MASK, TIME_MASKS } from '../text/spans';
-import { ADVERTISEMENT_HEADINGS, FOOTER_TERMS, INTERVIEW_TERMS, SIGN_OFFS } from './segmentTerms';
+import {
+  ADVERTISEMENT_HEADINGS,
+  FOOTER_TERMS,
+  GREETINGS,
+  INTERVIEW_TERMS,
+  SIGN_OFFS,
+} from './segmentTerms';
 
 // Each pattern is tested against one masked line without its quote prefix.
 
@@ -31,7 +37,8 @@ export const ATTRIBUTION_LINE = regex`(?:\bwrote|写道|\bschrieb.{0,60}|a écri
 export const THREAD_SEPARATOR = regex`
   ^(?:[-_=]{2,} ?(?:original|forwarded|.{0,4}(?:邮件|讯息|信件))|begin forwarded message)`;
 
-export const SIGN_OFF_LINE = regex`^(?:${SIGN_OFFS}[,.]?|--)$`;
+/** `Kind regards`, and any short phrase with a comma that is not a greeting: `Blue skies,` */
+export const SIGN_OFF_LINE = regex`^(?:${SIGN_OFFS}[,.]?|--|(?!${GREETINGS})[${LETTER}']+(?: [${LETTER}'-]+){1,3},)$`;
 export const FOOTER_LINE = regex`${FOOTER_TERMS}`;
 export const ADVERTISEMENT_HEADING = regex`^.{0,20}${ADVERTISEMENT_HEADINGS}.{0,20}$`;
 

@@ -9,6 +9,11 @@ export const INTERVIEW_TERMS = splitTerms(`
   技术面, 业务面, 主管面, hr面, 交叉面, 电面, 面一下
 `);
 
+export const GREETINGS = splitTerms(`
+  hi, hey, hiya, hello, dear, good, morning, afternoon, greetings, congratulations, kia ora, hej, hallo,
+  hola, bonjour, namaste, salam, mr, mrs, ms, dr
+`);
+
 export const SIGN_OFFS = splitTerms(`
   best, best regards, kind regards, warm regards, warmest regards, regards, rgds, best wishes,
   with best wishes, all the best, sincerely, yours sincerely, sincerely yours, yours faithfully,

@@ -42,7 +42,7 @@ function isSubject(line: RawLine, previousLine: RawLine | undefined, bodyLineCou
 
 /** A signature or an advertisement continues to the end of its message. */
 function getSectionKind(text: string, currentKind: LineKind, bodyLineCount: number): LineKind {
-  if (linePatterns.SIGN_OFF_LINE.test(text) && bodyLineCount > 0) {
+  if (linePatterns.SIGN_OFF_LINE.test(text) && bodyLineCount > 1) {
     return 'signature';
   }
   if (linePatterns.ADVERTISEMENT_HEADING.test(text)) {

@@ -40,12 +40,15 @@ const OFFSET_BY_MODIFIER: Partial<Record<string, number>> = {
 /** `4th`, `twenty-first` */
 const DAY_NUMBER = /\d\d?(?:st|nd|rd|th)?|(?:twenty-|thirty-)?(?:first|second|third|[a-z]{3,9}th)/;
 
+/** `12th‹ & 13th› March` */
+const SECOND_DAY = /(?<=st|nd|rd|th) (?:&|and|or) \d\d?(?:st|nd|rd|th)/i;
+
 /**
  * A month name with the words that can belong to its date. chrono-node reads only this much,
  * because it takes any number that follows for a year: `Oct 5, 30 minutes`.
  */
 const MONTH_NAME_PHRASE = regex`
-  (?:\b${DAY_NUMBER}(?<!(?:round|room|stage|option) \d+)(?:\.? |-| of )?${MONTH_NAMES}(?:-\d\d\b)?
+  (?:\b${DAY_NUMBER}(?<!(?:round|room|stage|option) \d+)${SECOND_DAY}?(?:\.? |-| of )?${MONTH_NAMES}(?:-\d\d\b)?
   |${MONTH_NAMES}(?:\.? ?| the |-)${DAY_NUMBER}\b)
   (?:\.?,?[ -]20\d\d\b)?`;
 
@@ -95,12 +98,14 @@ const CHRONO_REFERENCE_DATE = new Date('2028-02-15');
 
 function findMonthNameDates(text: string): DateMention[] {
   return findMatches(MONTH_NAME_PHRASE, text).flatMap(({ value, span }) =>
-    chronoParser.parse(value.replace(/ the /i, ' '), CHRONO_REFERENCE_DATE).map(({ start }) => ({
-      span,
-      month: Number(start.get('month')),
-      day: Number(start.get('day')),
-      ...(start.isCertain('year') && { year: Number(start.get('year')) }),
-    })),
+    chronoParser
+      .parse(value.replace(SECOND_DAY, '').replace(/ the /i, ' '), CHRONO_REFERENCE_DATE)
+      .map(({ start }) => ({
+        span,
+        month: Number(start.get('month')),
+        day: Number(start.get('day')),
+        ...(start.isCertain('year') && { year: Number(start.get('year')) }),
+      })),
   );
 }
 

@@ -14,6 +14,9 @@ const ANNOTATED_LABEL = regex`${ANY_LABEL}${LABEL_ANNOTATION}?`;
 /** `面试时间:` in the middle of a line whose breaks were lost */
 export const NEXT_LABEL = regex`${ANY_LABEL} ?:|\[${ANY_LABEL}\]`;
 
+/** A lookahead, so that the labels later on the same line are found as well. */
+export const LABEL_VALUE = /(?=(?<value>\S.{0,300}))/;
+
 export function isLabel(text: string): boolean {
   return matchesEntirely(text, ANNOTATED_LABEL);
 }
@@ -28,7 +31,7 @@ export function createLabelPattern(labels: readonly string[]): RegExp {
 }
 
 export function createLabeledValuePattern(labels: readonly string[]): RegExp {
-  return regex`${createLabelPattern(labels)}(?=(?<value>\S.{0,300}))`;
+  return regex`${createLabelPattern(labels)}${LABEL_VALUE}`;
 }
 
 /** A value ends with its line or at the next label. */

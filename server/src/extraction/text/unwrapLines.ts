@@ -9,7 +9,7 @@ const CONTINUATION_WORDS = splitTerms('a, an, the, our, your, of, with, at, for,
 
 /** `We would like to invite you for the` */
 const UNFINISHED_CLAUSE_END = casedRegex` ${CONTINUATION_WORDS}`;
-const UNPUNCTUATED_END = /[A-Za-z\d,]/;
+const UNPUNCTUATED_END = /[A-Za-z\d,]|[ap]\.m\./;
 
 /** `Passcode: 1234`, `- Bring ID`, `2. Sign in`, `https://…` */
 const BLOCK_START = /^(?:[A-Z][\w /]{0,24}:(?!\d)|[^\w(]|\d{1,2}[.)] |https?:|$)/;
@@ -48,7 +48,7 @@ function getLineJoiner(paragraph: string, lastLine: string, nextLine: string): s
 
 /** A labelled line or a chat message with its sender is complete at any length. */
 function isProse(line: string): boolean {
-  return !line.includes(': ') && / [a-z]+ [a-z]/.test(line);
+  return !line.includes(': ') && / [a-z].* [a-z].* [a-z]/.test(line);
 }
 
 /** Joins the sentences and links that a mail client or a narrow screen broke across lines. */

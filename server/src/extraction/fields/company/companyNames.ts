@@ -35,6 +35,10 @@ const TRADE_NAME = regex`
   . ${english.ORGANIZATION_WORDS}|^${LEADING_ORGANIZATION_WORD}|. [a-z]{3,}(?:ics|ologies|tech|ware|works)$
   |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$)(?!${CHINESE_TITLE_HEAD}))|.{3}${INSTITUTION_ENDING}$
   |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
+
+/** `Guest Services`, `Asset Management` */
+const DEPARTMENT_LIKE_NAME = regex`^\w+ (?:services?|management|engineering|finance|security|legal|practice|resources|communications|travel)$`;
+
 const AGENCY_NAME = regex`${english.AGENCY_WORDS}|${chinese.CHINESE_AGENCY_WORDS}`;
 const VENDOR_NAME = regex`${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}(?:,? ${english.LEGAL_SUFFIXES}\.?)?`;
 const GENERIC_WORD = regex`
@@ -57,8 +61,10 @@ const CHINESE_NAME_PREFIXES = [
 /** `温泉‹会馆›`: an unlisted second word for the trade, as opposed to a branch or a job */
 const SHORT_REMAINDER = regex`[^部岗店]{1,2}$(?<!${CHINESE_TITLE_HEAD}|总院|团队|官网)`;
 
-/** `Acme` in `Acme's Data Engineer` */
-const OWNER_PREFIX = /(?!children|women|men).+(?='s )/i;
+/** `‹Acme›'s Data Engineer`, `‹Acme Robotics› Senior Firmware Engineer` */
+const ENGLISH_NAME_PREFIX = regex`
+  (?!children|women|men).+(?='s )|.+ ${english.LEGAL_SUFFIXES}(?= \w+ )
+  |.+ ${english.ORGANIZATION_WORDS}(?= (?:senior|junior|graduate|[js]r)\b)|${english.WELL_KNOWN_EMPLOYERS}(?= \w+ )`;
 
 /** `徽州大道1388号` or `HR Office of ` before the company */
 const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \w+)? of `;
@@ -74,15 +80,21 @@ export function findCompanyPrefix(name: string): string | undefined {
       endsWithNoun(name);
     return isTradeContinued ? name : prefix;
   }
-  return isJobTitle(name) ? matchAt(name, 0, OWNER_PREFIX) : undefined;
+  return isJobTitle(name) ? matchAt(name, 0, ENGLISH_NAME_PREFIX) : undefined;
 }
 
 /** Drops the words before the company in `phrase`, and the department or job title after it. */
 export function getCompanySpan(text: string, phrase: Phrase): SourceSpan {
   const startIndex = phrase.span.startIndex + (matchAt(phrase.text, 0, NAME_PREAMBLE)?.length ?? 0);
   const span = truncateSpan(text, { ...phrase.span, startIndex }, DEPARTMENT);
-  const prefix = findCompanyPrefix(sliceSpan(text, span));
+  const isBracketed =
+    text[startIndex - 1] === '[' && text[span.endIndex] === ']' && !isJobTitle(phrase.text);
+  const prefix = isBracketed ? undefined : findCompanyPrefix(sliceSpan(text, span));
   return prefix ? createSpan(startIndex, prefix.length) : span;
+}
+
+export function getFirstWord(name: string): string {
+  return name.split(' ', 1)[0];
 }
 
 export function isLegalName(name: string): boolean {
@@ -122,11 +134,11 @@ export function isGenericName(name: string): boolean {
 }
 
 /** `池一诺`, `Osric Nwachukwu` */
-function isLikePersonName(name: string): boolean {
+export function isLikePersonName(name: string): boolean {
   const nameWords = name.split(' ');
   return HAN_CHARACTER.test(name)
     ? name.length <= 3 && chinese.CHINESE_SURNAMES.includes(name[0])
-    : nameWords.length > 1 && !nameWords.some(isEnglishWord);
+    : nameWords.length > 1 && !name.includes('&') && !nameWords.some(isEnglishWord);
 }
 
 /** Evidence from the name alone. */
@@ -135,12 +147,21 @@ export function getNameWeights(name: string): (number | false)[] {
     return [WEIGHT.good];
   }
   if (TRADE_NAME.test(name)) {
-    return [WEIGHT.medium, !HAN_CHARACTER.test(name) && isJobTitle(name) && WEIGHT.improbable];
+    const isLikeDepartment = DEPARTMENT_LIKE_NAME.test(name) && startsWithOrdinaryWord(name);
+    return [
+      isLikeDepartment ? WEIGHT.slight : WEIGHT.medium,
+      !HAN_CHARACTER.test(name) && isJobTitle(name) && WEIGHT.improbable,
+    ];
   }
   return [
     isJobTitle(name) && WEIGHT.improbable,
-    hasInnerTitleHead(name) && WEIGHT.unlikely,
+    hasInnerTitleHead(name) && startsWithOrdinaryWord(name) && WEIGHT.unlikely,
     isPlaceName(name) && WEIGHT.improbable,
+    name.length === 2 &&
+      HAN_CHARACTER.test(name) &&
+      startsWithOrdinaryWord(name) &&
+      !endsWithNoun(name) &&
+      WEIGHT.improbable,
   ];
 }
 
@@ -149,8 +170,7 @@ export function getPlainNameWeights(name: string): (number | false)[] {
   const isChinese = HAN_CHARACTER.test(name);
   const isBrandAndTrade = isChinese && name.length >= 4 && endsWithNoun(name);
   return [
-    isLikePersonName(name) && WEIGHT.doubtful,
-    isChinese && WEIGHT.doubtful,
+    isChinese && (!isBrandAndTrade || startsWithOrdinaryWord(name)) && WEIGHT.doubtful,
     isChinese && startsWithOrdinaryWord(name) && !isBrandAndTrade && WEIGHT.unlikely,
     isChinese && name.length > MAX_CHINESE_BRAND_LENGTH && WEIGHT.unlikely,
   ];

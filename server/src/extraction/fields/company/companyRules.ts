@@ -1,19 +1,17 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern } from '../../text/labels';
-import {
-  LOCATION_LABELS,
-  PERSON_LABELS,
-  RECIPIENT_LABELS,
-  SENDER_LABELS,
-} from '../../text/labelTerms';
+import { LOCATION_LABELS, SENDER_LABELS } from '../../text/labelTerms';
 import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
-import { BOUNDARY_MASK, ROUND_MASK } from '../../text/spans';
+import { ROUND_MASK } from '../../text/spans';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
 import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
 import { AGENCY_WORDS, DEPARTMENT_WORDS, HIRING_VERBS } from './englishCompanyTerms';
 
 const MEETING_NOUN = regex`\b(?:interview\w*|call|chat|conversation|meeting|screen|round|stage|onsite|visit|discussion|trial|schedule|application|appointment)|${ROUND_MASK}`;
-const THE = '(?:the )?';
+
+/** Rejects a description in place of a name: `my client (‹family owned dealership›` */
+const NOT_LOWERCASE_END = /(?<![ (][a-z]{4,})/;
+const THE = '(?:the |m/s\\.? )?';
 const QUOTE = '[ "\\[\\]]{0,2}';
 
 /** The text says that this is the employer. These rules also apply to a vendor's name. */
@@ -38,6 +36,7 @@ export const EMPLOYER_RULES: ContextRules = {
   /** `our client ‹Acme›`, `The company is ‹Acme›` */
   afterClient: {
     before: regex`(?:\b(?:client|company|employer)(?:,| is(?: called)?| called| -)? \(?${THE}|(?:客户|公司|企业|单位|甲方)(?:公司)?[是叫为]|客户${QUOTE})`,
+    after: NOT_LOWERCASE_END,
     weight: WEIGHT.strong,
   },
   /** `受‹诺禾康医药›委托` */
@@ -49,17 +48,18 @@ export const EMPLOYER_RULES: ContextRules = {
   },
   /** `‹Acme› interview` */
   beforeInterview: {
-    after: regex`(?:'s)? (?:(?:phone|video|virtual|on-?site) )?(?:interview|application)\b`,
+    after: regex`(?:'s)? (?:(?:phone|video|virtual|on-?site) )?(?:(?:interview|application|on-?site)\b|${ROUND_MASK})`,
     weight: WEIGHT.weak,
   },
   /** `‹青梧科技›诚邀您` */
   beforeInvitingVerbChinese: {
-    after: regex`${QUOTE}(?:\([${HAN}]{2,8})?\)?(?:[${HAN}]{2,4}(?:办公室|团队|部))?(?:[想现特已]|诚挚|希望|这边|那边){0,2}(?:诚?邀|[请约][你您]|[向为给帮][你您]|通知|回话|反馈|还?在招|正在招|对[你您]的)`,
+    after: regex`${QUOTE}(?:\([${HAN}]{2,8})?\)?
+      (?:[${HAN}]{2,4}(?:办公室|团队|部))?(?:[想现特已]|诚挚|希望|这边|那边){0,2}(?:诚?邀|[请约][你您]|[向为给帮][你您]|通知|回话|反馈|还?在招|正在招|对[你您]的)|那边`,
     weight: WEIGHT.medium,
   },
   /** `感谢您应聘‹青梧科技›` */
   afterApplicationChinese: {
-    before: regex`(?:应聘|应征|投递|申请|报考|报名|关注|加入|内推|欢迎来|来自|感谢[你您]对|[你您]在|[投报][了的过])[了的过]?${QUOTE}`,
+    before: regex`(?:应聘|应征|投递|申请|报考|报名|关注|加入|内推|推荐|欢迎来|来自|感谢[你您]对|[你您]在|[投报][了的过])[了的过]?${QUOTE}`,
     weight: WEIGHT.weak,
   },
   /** `‹青梧科技›的后端工程师` */
@@ -70,7 +70,7 @@ export const EMPLOYER_RULES: ContextRules = {
   /** `‹青梧› 面试通知` */
   noticeTitleChinese: {
     before: regex`(?:^|:|来自)${QUOTE}`,
-    after: regex`${QUOTE}[-|·的]? ?(?:视频|线上|线下|在线)?面试(?:通知|邀请|邀约|确认)`,
+    after: regex`${QUOTE}[-|·的]? ?(?:视频|线上|线下|在线)?(?:面试|${ROUND_MASK}+)(?:通知|邀请|邀约|确认|安排|提醒|取消|改期|时间)`,
     weight: WEIGHT.good,
   },
   /** `‹青梧科技›的面试`, `‹比亚迪›2028届校园招聘` */
@@ -106,12 +106,31 @@ export const SENDER_RULES: ContextRules = {
   },
   /** `Recruiting Coordinator | ‹Acme›` */
   afterSenderTitle: {
-    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|acquisition|people|culture|operations)(?:,| [|@·-]| at|\n) ?${THE}
-      |^[\w ]{0,20}${ENGLISH_TITLE_HEAD} of [\w &]{2,30}(?:,| [|@·-]| at|\n) ?|[${HAN}] ?@`,
+    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|founder|acquisition|people|culture|operations)(?:,| [|@·-]| at|\n) ?${THE}
+      |^[\w ]{0,20}${ENGLISH_TITLE_HEAD} of [\w &]{2,30}(?:,| [|@·-]| at|\n) ?`,
     after: regex`(?: ?[,|·(.:<]| - |$| [^\w])`,
     weight: WEIGHT.weak,
   },
-  /** `【‹南方航空›】`, `‹Acme›: Good news` */
+  /** `詹妮@‹宁德时代›`, `组织者:闻佳(‹电驿新能源›)` */
+  accountNameChinese: {
+    before: regex`[${HAN}]@|(?:组织|发起)[者人][: ]{1,2}[${HAN}]{2,3} ?\(`,
+    weight: WEIGHT.good,
+  },
+  /** `this is kate from ‹sunny days›` */
+  namedIntroduction: {
+    before: regex`\b(?:this is|it'?s|i'?m) [a-z]+ (?:from|at) `,
+    after: /[,.!]| here/,
+    weight: WEIGHT.good,
+  },
+  /** `Noel in ‹Acme› here` */
+  beforeHere: { before: /\b(?:in|at|from|with) /, after: / here\b/, weight: WEIGHT.medium },
+  /** `Reply YES. -‹Acme›` */
+  trailingSignature: {
+    before: regex`(?:[.!\d] |\n)- ?`,
+    after: regex`\.?(?![^])`,
+    weight: WEIGHT.slight,
+  },
+  /** `【‹南方航空›】` */
   smsSignature: {
     before: regex`(?:^|[:。.!] ?|(?=.{2,20}\]$))\[`,
     after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:)`,
@@ -166,7 +185,8 @@ export const NAME_POSITION_RULES: ContextRules = {
   },
   /** `Greetings from ‹Acme›`, `the HR department of ‹Acme›` */
   afterOrigin: {
-    before: regex`(?:\b(?:greetings|holidays|hello|news|reminder|update|invitation) from|${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)) ${THE}`,
+    before: regex`(?:\b(?:greetings|holidays|hello|news|reminder|update|invitation) from|${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
+      |(?:founder|owner|ceo|cto|principal) of|\bi (?:run|own|manage)) ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `‹Acme› has decided` */
@@ -175,7 +195,7 @@ export const NAME_POSITION_RULES: ContextRules = {
   beforeTeam: { before: regex`\bthe `, after: regex` (?:team|crew|family)\b`, weight: WEIGHT.weak },
   /** `here at ‹Acme›` */
   afterTeamAt: {
-    before: regex`\b(?:team|here|us|everyone|work|working) at ${THE}`,
+    before: regex`\b(?:team|here|us|everyone|work|working|having you) at ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `欢迎参加‹骋越汽车›`, `与‹远岫新材料›的面试` */
@@ -187,6 +207,7 @@ export const NAME_POSITION_RULES: ContextRules = {
   formerEmployer: {
     before: regex`
       \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
+      |\b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\w+ )?(?:work|experience|background))${IN_CLAUSE}{0,30} at
       |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
     weight: WEIGHT.improbable,
   },
@@ -199,49 +220,25 @@ export const NAME_POSITION_RULES: ContextRules = {
   venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
   /** `Powered by ‹Acme›` */
   toolCredit: {
-    before: regex`(?:\b(?:(?:powered|sent) by|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
+    before: regex`(?:\b(?:(?:powered|sent) by|outside(?: of)?(?: the)?|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
     weight: WEIGHT.improbable,
   },
 };
 
-/** Evidence that a name without an organization word belongs to a person. */
-export const PERSON_RULES: ContextRules = {
-  /** `Dear ‹Dana Lee›`, `Dr. ‹Lee›` */
-  afterGreeting: {
-    before: regex`\b(?:hi|hey|hiya|hello|dear|morning|afternoon|mr|mrs|ms|mx|miss|dr|prof|professor|ask for|my name is|your recruiter)[.,]? |(?:尊敬|亲爱)的 ?`,
-    weight: WEIGHT.improbable,
-  },
-  /** `Interviewer: ‹Dana Lee›` */
-  labeled: {
-    before: createLabelPattern([...PERSON_LABELS, ...RECIPIENT_LABELS]),
-    after: regex`(?! ?(?:${DEPARTMENT_WORDS}|${CHINESE_DEPARTMENT_WORDS}))`,
-    weight: WEIGHT.improbable,
-  },
-  /** `with ‹Dana Lee›, our Head of Design` */
-  beforeTitle: {
-    after: regex`, (?:our|the|who|one of)\b| ?(?:同学|先生|女士|小姐|老师)|,? ?[你您]好`,
-    weight: WEIGHT.improbable,
-  },
-  /** `‹Dana Lee› is inviting you`, `‹费晓鸥› 邀请您参加腾讯会议` */
-  meetingHost: {
-    after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})| ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
-    weight: WEIGHT.improbable,
-  },
-  /** `‹Mandy› HR:` as the sender of a chat message */
-  chatSender: { after: regex`(?<=[a-z]) (?:hr|人资|人事)[\t:]`, weight: WEIGHT.unlikely },
-  /** `Best regards,⏎‹Dana Lee›` */
-  afterSignOff: {
-    before: regex`(?:regards|best|sincerely|thanks|cheers|wishes|warmly|thank you),?\n{1,2}`,
-    after: regex`(?:$|,| \|)`,
-    weight: WEIGHT.unlikely,
-  },
-};
-
-/** `Acme | Data Engineer | Round 2`: a whole part of a subject line */
+/** For a whole part of a subject line. */
 export const SUBJECT_RULES: ContextRules = {
-  besideJobTitle: {
+  /** `‹Acme› | Data Engineer` */
+  beforeJobTitle: {
     before: regex`(?:^|[-|/·:_\]]) ?`,
     after: regex` ?[-|/·:_] ?[^-|/·:_\n]{0,40}(?:${ENGLISH_TITLE_HEAD}|${CHINESE_TITLE_HEAD})`,
+    weight: WEIGHT.slight,
+  },
+  /** `Software Engineer, ‹Backend›` */
+  titleQualifier: { before: regex`${ENGLISH_TITLE_HEAD}, `, weight: WEIGHT.doubtful },
+  /** `仓储主管(‹谷雨鲜生›)`, `Data Engineer | ‹Acme›` */
+  afterJobTitle: {
+    before: regex`${ENGLISH_TITLE_HEAD} ?[@|] ?|${CHINESE_TITLE_HEAD} ?[(@|] ?`,
+    after: regex`\)|$| ?[|-]`,
     weight: WEIGHT.slight,
   },
 };

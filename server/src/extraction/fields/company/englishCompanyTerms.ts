@@ -1,9 +1,10 @@
 import { splitTerms } from '../../text/patterns';
 
 export const LEGAL_SUFFIXES = splitTerms(`
-  inc, incorporated, llc, llp, lp, ltd, limited, plc, corp, corporation, co, company, gmbh, ag, kg, se,
-  sa, s.a, sas, sarl, s.l, s.p.a, srl, bv, b.v, nv, n.v, ab, oy, a/s, aps, asa, pty, pte, pvt, bhd,
-  berhad, pllc, p.c, cic, fze, pjsc, k.k
+  inc, incorporated, llc, llp, lp, ltd, limited, plc, corp, corporation, co, company, gmbh, ag, kg,
+  se, sa, s.a, sas, sarl, s.l, s.p.a, srl, bv, b.v, nv, n.v, ab, oy, a/s, aps, asa, pty, pte, pvt,
+  bhd, berhad, pllc, p.c, cic, fze, pjsc, k.k, w.l.l, wll, clg, dac, fzco, fz-llc, dmcc, l.l.c,
+  s.r.l, s.r.o, mbh
 `);
 
 /** Words that mark a capitalized phrase as the name of an organization. */
@@ -34,7 +35,11 @@ export const ORGANIZATION_WORDS = splitTerms(`
   practice, infirmary, montessori, education, learning, hospitality, catering, lodge, suites,
   tavern, pizzeria, diner, deli, roasters, grocers, grocery, outfitters, apparel, boutique,
   furniture, hardware, dairy, farm, orchards, vineyards, productions, pictures, entertainment,
-  gallery, orchestra, zoo, conservancy, works
+  gallery, orchestra, zoo, conservancy, works, air, charter, contracting, trading, broadcasting,
+  consultants, consultancy, management, collision, movers, tours, travel, cruises, leisure, sports,
+  clinics, biopharma, bio, goods, home, products, joinery, couriers, parcels, online, equipment,
+  machinery, tools, textiles, metals, glass, timber, beverages, cosmetics, optics, daycare,
+  childcare, pizza
 `);
 
 /** What follows a company name in a sender's line: `Acme ‹Talent Acquisition›`. */
@@ -77,7 +82,8 @@ export const GENERIC_NAME_WORDS = splitTerms(`
   zone, day, first, second, final, virtual, quick, work, team, application, greater, north, south,
   east, west, america, global, shift, level, gate, desk, front, lobby, visitor, infrastructure,
   practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
-  official, confidential
+  official, confidential, crew, shared, corporate, business, employee, candidate, experience,
+  relations
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`

@@ -20,6 +20,7 @@ import { isJobTitle } from '../position/jobTitles';
 import * as names from './companyNames';
 import * as rules from './companyRules';
 import { LEGAL_SUFFIXES, PERSONAL_MAIL_DOMAINS } from './englishCompanyTerms';
+import { findPersonWeights } from './personNames';
 
 const LABELED_COMPANY = regex`(?<!\b(?:current|previous|former|the|your|about) |目前|[前现原])${createLabeledValuePattern(COMPANY_LABELS)}`;
 
@@ -27,6 +28,7 @@ const LABELED_COMPANY = regex`(?<!\b(?:current|previous|former|the|your|about) |
 const LABELED_COMPANY_END = regex`[;。|<\ue000-\ue00f]|,(?! ?${LEGAL_SUFFIXES})| - |\((?![${HAN}]{2,4}\).{0,10}公司)|(?<=[a-z]{4})\. `;
 
 const MIN_DOMAIN_MATCH_LENGTH = 4;
+const PLACE_PREPOSITION = /\bat /;
 const SENTENCE_START = regex`^|[.!?] `;
 
 /** `Forge Recruitment` is more often an agency than a department of Forge. */
@@ -56,10 +58,11 @@ function getDomainWeight(name: string, domainLabels: string[]): number {
   if (domainLabels.some(label => label === key || label === getAcronym(name))) {
     return WEIGHT.good;
   }
+  const brand = startsWithOrdinaryWord(name) ? key : normalizeName(names.getFirstWord(name));
   const isPartialMatch = domainLabels.some(
     label =>
-      Math.min(label.length, key.length) >= MIN_DOMAIN_MATCH_LENGTH &&
-      (key.startsWith(label) || label.startsWith(key)),
+      Math.min(label.length, brand.length) >= MIN_DOMAIN_MATCH_LENGTH &&
+      (key.startsWith(label) || label.startsWith(brand)),
   );
   return isPartialMatch ? WEIGHT.medium : WEIGHT.none;
 }
@@ -82,19 +85,22 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
   }
 
   const senderWeights = getContextWeights(text, span, rules.SENDER_RULES);
+  const subjectWeights =
+    kind === 'subject' ? getContextWeights(text, span, rules.SUBJECT_RULES) : [];
   const domainWeight = getDomainWeight(name, domainLabels);
   const contextWeights = [
     ...employerWeights,
     ...senderWeights,
     ...positionWeights,
-    ...(kind === 'subject'
-      ? [WEIGHT.weak, ...getContextWeights(text, span, rules.SUBJECT_RULES)]
-      : []),
+    ...subjectWeights,
+    kind === 'subject' && WEIGHT.weak,
     kind === 'signature' && WEIGHT.slight,
   ];
   const contextScore = combineWeights([...contextWeights, domainWeight]);
   const isSender = senderWeights.length > 0 || kind === 'signature';
-  const isExplicit = contextWeights.some(weight => Number(weight) >= WEIGHT.good);
+  const isExplicit =
+    contextWeights.some(weight => Number(weight) >= WEIGHT.good) ||
+    (subjectWeights.length > 0 && !names.isLikePersonName(name));
   const isOrganization = names.hasOrganizationForm(name);
   const isNameLike = isOrganization || !startsWithOrdinaryWord(name);
   const startsSentence = !name.includes(' ') && isPrecededBy(text, span.startIndex, SENTENCE_START);
@@ -102,7 +108,13 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
     ...contextWeights,
     ...names.getNameWeights(name),
     ...(isOrganization || isExplicit ? [] : names.getPlainNameWeights(name)),
+    isSender && employerWeights.length === 0 && WEIGHT.secondary,
     kind === 'footer' && WEIGHT.doubtful,
+    !isOrganization &&
+      !isExplicit &&
+      names.isLikePersonName(name) &&
+      !isPrecededBy(text, span.startIndex, PLACE_PREPOSITION) &&
+      WEIGHT.doubtful,
     domainWeight,
     contextScore === 0 &&
       (startsWithOrdinaryWord(name) && !names.isLegalName(name)
@@ -119,26 +131,6 @@ function scorePhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate[] {
       WEIGHT.improbable,
   ]);
   return [candidate];
-}
-
-/** A name that is a person's anywhere in the text is a person's everywhere. */
-function findPersonWeights({ text, phrases }: PhraseIndex): Map<string, number[]> {
-  const weightsByName = new Map<string, number[]>();
-  for (const phrase of phrases.filter(({ isLowercase }) => !isLowercase)) {
-    const weights = getContextWeights(text, phrase.span, rules.PERSON_RULES);
-    if (
-      weights.length > 0 &&
-      !names.hasOrganizationForm(phrase.text) &&
-      !names.hasDepartment(phrase.text)
-    ) {
-      weightsByName.set(getFirstWord(phrase.text), weights);
-    }
-  }
-  return weightsByName;
-}
-
-function getFirstWord(name: string): string {
-  return name.split(' ', 1)[0];
 }
 
 export function extractCompany(
@@ -159,12 +151,14 @@ export function extractCompany(
     .filter(span => !names.isGenericName(sliceSpan(text, span)))
     .map(span => createTextCandidate(invitation, span, [WEIGHT.certain]));
 
-  const personWeights = findPersonWeights(phraseIndex);
+  const personWeights = findPersonWeights(invitation, phraseIndex);
   const phraseCandidates = phrases
     .flatMap(phrase => scorePhrase(evidence, phrase))
     .map(candidate => {
       const name = sliceSpan(text, candidate.span);
-      const weights = names.hasOrganizationForm(name) ? [] : personWeights.get(getFirstWord(name));
+      const weights = names.hasOrganizationForm(name)
+        ? []
+        : personWeights.get(names.getFirstWord(name));
       return { ...candidate, score: combineWeights([candidate.score, ...(weights ?? [])]) };
     });
 

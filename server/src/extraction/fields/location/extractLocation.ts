@@ -4,7 +4,7 @@ import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/cont
 import { preferRecent } from '../../ranking/preferRecent';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
-import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
+import { createLabelPattern, findLabeledValues, LABEL_VALUE } from '../../text/labels';
 import { LOCATION_LABELS } from '../../text/labelTerms';
 import {
   casedRegex,
@@ -27,7 +27,9 @@ import {
 import { MEETING_SERVICES } from '../platform/platforms';
 import * as terms from './addressTerms';
 
-const LABELED_LOCATION = createLabeledValuePattern(LOCATION_LABELS);
+/** Chinese messages often omit the colon: `地址朝阳区望京SOHO` */
+const LABELED_LOCATION = regex`
+  (?:${createLabelPattern(LOCATION_LABELS)}|地[址点][是在为系]? ?(?=[${HAN}]{2,6}[市区县镇路街]))${LABEL_VALUE}`;
 
 /** `Unit 6, `, `3rd Floor, ` */
 const UNIT = regex`(?:${terms.UNIT_TYPES}\.? \w{1,4}|\d\d?(?:st|nd|rd|th) floor),? `;
@@ -56,7 +58,7 @@ const CHINESE_NAME_CHARACTER = regex`(?!${CHINESE_ADDRESS_PREFIX}|[址点])[${HA
 const CHINESE_ADDRESS = regex`
   (?<!${CHINESE_NAME_CHARACTER})(?:${CHINESE_NAME_CHARACTER}{2,8}[市区县][${HAN}]{1,16}|${CHINESE_NAME_CHARACTER}{2,16})
   (?:[路街道巷弄里段村] ?\d{1,5}(?:-\d{1,4})? ?号(?!线)|(?:大厦|广场|中心|园区?|大楼)[a-z\d一二三四五六七八九十]{1,4}(?:[座栋幢楼层期]|号楼))
-  (?:(?!面试|参加|进行|举行|的|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
+  (?:(?!面试|参加|进行|举行|[的从]|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
 
 /** Where a labelled address ends and directions begin. */
 const LOCATION_END = regex`[。;<|]|(?<=[${HAN}\d]) ?[,(](?=[${HAN}])| ?\(|https?:|(?<=\w{4})\. `;

@@ -22,7 +22,7 @@ export const RESCHEDULING = regex`
   \b(?:re-?schedul(?:e|ed|ing)|postpon(?:e|ed|ing)|preponed|re-?arranged?|re-?booked)\b
   |\b(?:mov(?:e|ed|ing)|push(?:ed|ing)?|shift(?:ed|ing)?|bump(?:ed)?|chang(?:e|ed|ing)|switch(?:ed|ing)?|swap(?:ped)?)\b
   (?! (?:you |your application )?(?:forward|ahead|on)\b)(?=${IN_CLAUSE}{0,70}\b(?:to|from|until) (?:the )?[${TIME_MASKS}])
-  |\b(?:move|push|shift|change) (?:your|our|the|ur|[${TIME_MASKS}]+'?s) (?:\w+ ){0,4}${MEETING_NOUN}
+  |\b(?:move|push|shift|change) (?:your|our|the|ur|[${TIME_MASKS}]+'?s) (?:\S+ ){0,4}${MEETING_NOUN}
   |\b(?:bring|brought)\b${IN_CLAUSE}{0,50} forward\b|\bpush(?:ed)? (?:\w+ ){0,2}back\b
   |${MEETING_NOUN}${IN_CLAUSE}{0,50}\b(?:has|have|was|is|been) (?:changed|moved|updated|revised|amended)\b
   |\b(?:new|revised|updated|previous|original|former) (?:interview |start )?(?:time|date|slot|schedule)\b|\bupdated invit\w+|^(?:status: )?updated\b
@@ -52,7 +52,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   /** `If you need to ‹reschedule›`, `如需‹改期›` */
   conditional: {
     before: regex`
-      (?:\b(?:if|should you|in case|unless|otherwise|or we|failure|failing)\b|${CHINESE_IF}|否则|逾期|迟到|视为|未按|一经|违者|作弊|的话)(?:${IN_SENTENCE}|(?<=\bno|\be\.g|\be)\.){0,200}`,
+      (?:\b(?:if|should you|in case|unless|otherwise|or we|failure|failing|cannot be|reserves? the right|late arrivals?|no-shows?)\b|${CHINESE_IF}|否则|逾期|逾时|超时|过期|迟到|视为|未按|一经|违者|作弊|的话)(?:${IN_SENTENCE}|(?<=\bno|\be\.g|\be)\.){0,200}`,
     weight: WEIGHT.excluded,
   },
   /** `You can ‹reschedule›`, `has not been ‹cancelled›`, `不可‹改期›` */
@@ -60,7 +60,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
     before: regex`
       (?:\b(?:you (?:can|may)|may be|might|cannot|can't|unable to|not|no|never|free to|(?:link|here|below|reply \w+|text \w+|\d) to|suggest|propose|request|choose|pick|find|had|due to)|n't|(?:^|[.?!,] )(?:need |want )?to)
       (?: (?:be|been|being|a|or|for|cancel|reschedule|change|confirm|also)){0,3} 
-      |(?:不可|不能|不得|不予|不接受|无法|不是|没有?|不会|并未|可以?|申请|请勿|不要|不)(?:随意|再)?`,
+      |(?:不可|不能|不得|不予|不接受|无法|不是|没有?|不会|并未|可以?|申请|请勿|不要|不|自动|有权)(?:随意|再)?`,
     weight: WEIGHT.excluded,
   },
   /** `Reply X to ‹cancel›`: the bare verb states a fact only after `we have to` and the like. */
@@ -79,7 +79,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   /** A button or a suggested reply: `Accept | ‹Reschedule›` */
   button: {
     before: regex`(?:^|[|/·\[]|  | or ) ?(?:can we |[更修]|申请)?`,
-    after: regex`(?:(?<=cancel|schedule)(?: interview| event| meeting)?\??|(?<=取消|改期|改约|改时间)(?:面试|预约)?(?!\]))(?: ?[|/·\]]|  | [${HAN}]|$)`,
+    after: regex`(?:(?<=cancel|schedule)(?: interview| event| meeting)?\??|(?<=取消|改期|改约|改时间)(?:面试|预约)?(?!\][^ \n[]))(?: ?[|/·\]]|  | [${HAN}]|$)`,
     weight: WEIGHT.excluded,
   },
 };

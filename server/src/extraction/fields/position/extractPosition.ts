@@ -1,6 +1,7 @@
 import { MAX_POSITION_LENGTH, type SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { areSameName } from '../../phrases/areSameName';
+import { endsWithNoun } from '../../phrases/dictionaries';
 import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
@@ -8,7 +9,7 @@ import { getLineAt } from '../../segmentation/lines';
 import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { POSITION_LABELS } from '../../text/labelTerms';
-import { HAN, isPrecededBy, regex } from '../../text/patterns';
+import { HAN, HAN_CHARACTER, isPrecededBy, regex } from '../../text/patterns';
 import { areOverlapping, ROUND_MASK, sliceSpan, truncateSpan } from '../../text/spans';
 import { hasOrganizationForm, isGenericName, isLegalName } from '../company/companyNames';
 import { CHINESE_TITLE_PREFIXES } from './chineseTitleTerms';
@@ -27,7 +28,8 @@ const LABELED_POSITION_END = regex`
   [;。|<"\]\t\ue000-\ue00f]| ?\([^()]{0,20}\d{3}|[ ,-]{1,3}(?:[a-z#-]{0,5}\d{5}|(?:req|ref|job id)\b|[$£€₹]|[\d.]+k?-[\d.]+[k千万])
   |(?<=[${HAN})]) ?,| (?:at|with|·) |(?<=[a-z)]{4})\.(?: |$)`;
 
-const CHINESE_TITLE_START = regex`^${CHINESE_TITLE_PREFIXES}[${HAN}]{2,6}$(?<!部门?|团队|组)`;
+/** `Junior QS`, `技术美术` */
+const TITLE_START = regex`^(?:junior|senior|[js]r\.?|trainee|chief|principal|apprentice) \w|^${CHINESE_TITLE_PREFIXES}[${HAN}]{2,6}$(?<!部门?|团队|组)`;
 
 /** `‹View› job`: a title without a head word needs an article before it. */
 const ENGLISH_SENTENCE_START = regex`(?:^|[.!?|] )(?=[a-z]+ )`;
@@ -68,11 +70,11 @@ function scorePhrase(
     return [];
   }
   const isTitle = isJobTitle(phrase.text) || isJobTitle(title);
-  const isTitleLike =
-    (hasInnerTitleHead(title) || CHINESE_TITLE_START.test(title)) && !isLegalName(title);
+  const isTitleLike = (hasInnerTitleHead(title) || TITLE_START.test(title)) && !isLegalName(title);
   if (!isTitle && !isTitleLike) {
     const isPlausible =
       isVacancy &&
+      (!HAN_CHARACTER.test(title) || vacancyWeights.includes(WEIGHT.good) || endsWithNoun(title)) &&
       !isPrecededBy(text, span.startIndex, ENGLISH_SENTENCE_START) &&
       !hasOrganizationForm(title) &&
       !isGenericName(title);

@@ -1,7 +1,7 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern, LINE_START } from '../../text/labels';
 import { PERSON_LABELS } from '../../text/labelTerms';
-import { casedRegex, IN_SENTENCE, LETTER, regex, UPPERCASE } from '../../text/patterns';
+import { casedRegex, HAN, IN_SENTENCE, LETTER, regex, UPPERCASE } from '../../text/patterns';
 import { ROUND_MASK } from '../../text/spans';
 import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 
@@ -25,17 +25,27 @@ export const VACANCY_RULES: ContextRules = {
   },
   /** `your application for ‹Front of House›` */
   afterApplication: {
-    before: regex`\b(?:appl(?:y|ied|ying|ication)|interview(?:ing)?(?: you)?|shortlisted|considered|looking?|hiring) for ${ARTICLE}|\b(?:hiring|recruiting|seeking) an? `,
+    before: regex`\b(?:appl(?:y|ied|ying|ication)|interview(?:ing)?(?: you)?|shortlisted|considered|looking?|hiring) for ${ARTICLE}
+      |\b(?:hiring|recruiting|seeking) an? |(?:interview|${ROUND_MASK}) (?:as|for) ${ARTICLE}
+      |\b(?:to be|to become|join(?:ing)? (?:us|\w+ team) as) (?=an? |our )${ARTICLE}`,
     weight: WEIGHT.medium,
   },
   /** `‹后端开发›岗位` */
   beforeJobNounChinese: {
-    after: regex`${QUALIFIER}${QUOTE}(?:这个|的|呢个)?(?:岗位|职位|一职|职缺|职务)(?!:)`,
+    after: regex`${QUALIFIER}${QUOTE}(?:这个|的|呢个)?(?:岗位|职位|一职|职缺|职务|个位)(?!:)`,
     weight: WEIGHT.good,
+  },
+  /** `‹无人机飞手›的面试` */
+  beforeInterviewChinese: {
+    before: regex`[,。 的]|我[司院校行]`,
+    after: regex`(?<=[${HAN}]{3})的(?:面试(?!官)|${ROUND_MASK})`,
+    weight: WEIGHT.medium,
   },
   /** `您应聘的‹后端开发›`, `岗位是‹食品检验员›` */
   afterApplicationChinese: {
-    before: regex`(?:(?:应聘|应征|投递|申请|报考|报名|在招|在找|招聘|增聘|诚聘|[投报招缺])[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那个|一[位名个])?的?|(?:岗位|职位)[是为])${QUOTE}`,
+    before: regex`(?:(?:应聘|应征|投递|申请|报考|报名|在招|在找|(?<!校园)招聘|增聘|诚聘|[投报招缺]|找(?=一?[个位名]))[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那?个|一[位名个])?的?
+      |(?:岗位|职位)[是为])${QUOTE}`,
+    after: regex`(?!的(?:地方|环境|时间|房间))`,
     weight: WEIGHT.good,
   },
 };
@@ -82,7 +92,7 @@ export const STAFF_TITLE_RULES: ContextRules = {
   },
   /** `Dana here, ‹news director› at Acme`, `我是青梧科技的‹行政主管›` */
   selfIntroduction: {
-    before: regex`(?:\bhere|\b(?:this is|it'?s|i'?m|i am|my name is)(?: \w+){1,2}), (?:the |an? )?|我[是系][^,。! \n]{0,20}`,
+    before: regex`(?:\bhere|\b(?:this is|it'?s|i'?m|i am|my name is)(?: \w+){1,2}), (?:the |an? )?|\bthis is |我[是系][^,。! \n]{0,20}`,
     weight: WEIGHT.improbable,
   },
   /** `at ‹Norte Executive›`: a company */

@@ -32,7 +32,7 @@ export function findImpliedSlots(maskedText: string, dates: ContentDate[], slots
       );
       const sourceSlot =
         earlierSlots.findLast(({ epochDay }) => epochDay === date.epochDay) ??
-        (keepsTime ? earlierSlots.at(0) : undefined);
+        (keepsTime ? (earlierSlots.at(0) ?? slots.at(0)) : undefined);
       return sourceSlot ? { ...date, clockTime: sourceSlot.clockTime, dateSource: 'adjacent' } : [];
     });
 }

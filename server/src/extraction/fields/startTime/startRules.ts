@@ -25,6 +25,13 @@ export const START_RULES: ContextRules = {
     before: regex`(?:${createLabelPattern(terms.START_LABELS)}|时间(?:[为是]|定[在于为]))[(), ${ZONE_MASK}]{0,30}`,
     weight: WEIGHT.strong,
   },
+  /** `The interview itself starts at ‹9:00›` */
+  afterStartVerb: {
+    before: regex`${INTERVIEW_TERMS}(?: \w+){0,2} (?:start|begin|commence)s?(?: promptly)?${TIME_HEAD}`,
+    weight: WEIGHT.strong,
+  },
+  /** `‹9:00›正式开始` */
+  beforeStartVerb: { after: regex`(?:正式|准时)开始|开始面试|面试开始`, weight: WEIGHT.certain },
   /** `Your interview is on ‹Monday at 2pm›` */
   afterInterviewTerm: {
     before: regex`${INTERVIEW_TERMS}${IN_SENTENCE}{0,160}(?::\n\n?)?`,

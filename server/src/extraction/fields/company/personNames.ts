@@ -1,0 +1,84 @@
+import type { Invitation } from '../../invitation';
+import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
+import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { createLabelPattern } from '../../text/labels';
+import { PERSON_LABELS, RECIPIENT_LABELS } from '../../text/labelTerms';
+import { IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
+import { BOUNDARY_MASK, CLOCK_MASK } from '../../text/spans';
+import { ENGLISH_TITLE_HEAD } from '../position/jobTitles';
+import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
+import { getFirstWord, hasDepartment, hasOrganizationForm } from './companyNames';
+import { DEPARTMENT_WORDS } from './englishCompanyTerms';
+
+/** Evidence that a name without an organization word belongs to a person. */
+const PERSON_RULES: ContextRules = {
+  /** `Dear ‹Dana Lee›`, `Dr. ‹Lee›` */
+  afterGreeting: {
+    before: regex`\b(?:hi|hey|hiya|hello|dear|morning|afternoon|mr|mrs|ms|mx|miss|dr|prof|professor|ask for|my name is|your recruiter)[.,]? |(?:尊敬|亲爱)的 ?`,
+    weight: WEIGHT.improbable,
+  },
+  /** `Interviewer: ‹Dana Lee›` */
+  labeled: {
+    before: createLabelPattern([...PERSON_LABELS, ...RECIPIENT_LABELS]),
+    after: regex`(?! ?(?:${DEPARTMENT_WORDS}|${CHINESE_DEPARTMENT_WORDS}))`,
+    weight: WEIGHT.improbable,
+  },
+  /** `with ‹Dana Lee›, our Head of Design` */
+  beforeTitle: {
+    after: regex`, (?:our|the|who|one of)\b| ?(?:同学|先生|女士|小姐|老师)|,? ?[你您]好`,
+    weight: WEIGHT.improbable,
+  },
+  /** `‹Dana Lee› is inviting you`, `‹费晓鸥› 邀请您参加腾讯会议` */
+  meetingHost: {
+    after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})| ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
+    weight: WEIGHT.improbable,
+  },
+  /** `‹Mandy› HR:` as the sender of a chat message */
+  chatSender: { after: regex`(?<=[a-z]) (?:hr|人资|人事)[\t:]`, weight: WEIGHT.unlikely },
+  /** `‹Dana›,` alone on a line */
+  salutation: { before: regex`^`, after: regex`,$`, weight: WEIGHT.improbable },
+  /** `This is ‹Dana› from Acme` */
+  selfIntroduction: {
+    before: regex`\b(?:this is|it'?s|i'?m|i am) `,
+    after: regex`,| (?:from|at|with|w\/) `,
+    weight: WEIGHT.improbable,
+  },
+  /** `‹Dana Lee›⏎Recruiter at Acme`, `‹Dana Lee›  9:14 AM` */
+  profileName: {
+    before: regex`^`,
+    after: regex`\n[\w &-]{0,30}(?:${ENGLISH_TITLE_HEAD}|founder) (?:at|@|\|) | {1,3}${CLOCK_MASK}+$`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `Best regards,⏎‹Dana Lee›` */
+  afterSignOff: {
+    before: regex`(?:regards|best|sincerely|thanks|cheers|wishes|warmly|thank you),?\n{1,2}`,
+    after: regex`(?:$|,| \|)`,
+    weight: WEIGHT.unlikely,
+  },
+};
+
+/** `Dana Lee` with `dana.lee@acme.com` */
+function hasOwnMailbox({ emailLinks }: Invitation, { text }: Phrase): boolean {
+  const mailbox = `mailto:${text.toLowerCase().replace(' ', '.')}`;
+  return text.includes(' ') && emailLinks.some(({ url }) => url.toLowerCase().startsWith(mailbox));
+}
+
+/**
+ * Maps the first word of each personal name to the evidence for it, so that a name which is a
+ * person's anywhere in the text counts as a person's everywhere.
+ */
+export function findPersonWeights(
+  invitation: Invitation,
+  { text, phrases }: PhraseIndex,
+): Map<string, number[]> {
+  const weightsByFirstWord = new Map<string, number[]>();
+  for (const phrase of phrases.filter(({ isLowercase }) => !isLowercase)) {
+    const weights = hasOwnMailbox(invitation, phrase)
+      ? [WEIGHT.improbable]
+      : getContextWeights(text, phrase.span, PERSON_RULES);
+    if (weights.length > 0 && !hasOrganizationForm(phrase.text) && !hasDepartment(phrase.text)) {
+      weightsByFirstWord.set(getFirstWord(phrase.text), weights);
+    }
+  }
+  return weightsByFirstWord;
+}
