@@ -1,6 +1,5 @@
 import type { Interview, Outcome } from '../../../domain/interview';
-import { memoizeByIdentity } from '../../../domain/memoizeByIdentity';
-import { foldText, normalizeSearchText } from '../../../domain/searchText';
+import { normalizeSearchText } from '../../../domain/searchText';
 import { getInterviewStatus } from '../../../domain/status';
 import { getFirstDayIndex, getMonthIndex } from './dayIndex';
 import type { ScheduleEntry } from './scheduleEntries';
@@ -19,10 +18,6 @@ export type HistoryItem =
 
 export type OutcomeCounts = Record<Outcome, number>;
 
-const getSearchText = memoizeByIdentity(({ company, position }: Interview) =>
-  foldText(`${company} ${position}`),
-);
-
 /** The interviews that have ended or been cancelled, newest first. */
 export function listPastEntries(entries: readonly ScheduleEntry[], nowMs: number): ScheduleEntry[] {
   return entries
@@ -38,7 +33,7 @@ export function filterEntries(
   let matches =
     outcome === null ? entries : entries.filter(({ interview }) => interview.outcome === outcome);
   for (const term of normalizeSearchText(query).split(' ').filter(Boolean)) {
-    matches = matches.filter(({ interview }) => getSearchText(interview).includes(term));
+    matches = matches.filter(({ searchText }) => searchText.includes(term));
   }
   return matches;
 }

@@ -1,5 +1,7 @@
 import { findConflictingIds } from '../../../domain/conflicts';
 import type { Interview } from '../../../domain/interview';
+import { memoizeByIdentity } from '../../../domain/memoizeByIdentity';
+import { foldText } from '../../../domain/searchText';
 import { getInterviewStatus } from '../../../domain/status';
 import { getTimeRange } from '../../../domain/timeRange';
 import { getDayIndex } from './dayIndex';
@@ -10,7 +12,13 @@ export interface ScheduleEntry {
   /** The day of the start in the display zone. */
   dayIndex: number;
   hasConflict: boolean;
+  /** The folded company and position. Folding 2,000 of them would delay a keystroke. */
+  searchText: string;
 }
+
+const getSearchText = memoizeByIdentity(({ company, position }: Interview) =>
+  foldText(`${company} ${position}`),
+);
 
 export function buildScheduleEntries(
   sortedInterviews: readonly Interview[],
@@ -21,6 +29,7 @@ export function buildScheduleEntries(
     interview,
     dayIndex: getDayIndex(getTimeRange(interview).startMs, displayTimeZone),
     hasConflict: conflictingIds.has(interview.id),
+    searchText: getSearchText(interview),
   }));
 }
 
