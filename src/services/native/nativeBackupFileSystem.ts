@@ -15,6 +15,9 @@ const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/export`;
 
 const LOCAL_COPY_FILE_NAME = 'backup.json';
 
+/** A video can be under maxBytes and still exhaust memory while it is decoded as text. */
+const MEDIA_MIME_TYPE_PATTERN = /^(audio|image|video)\//;
+
 /** IN_PROGRESS is a second tap while the picker is open; the first call still gets the file. */
 function isCancellation(error: unknown): boolean {
   return (
@@ -63,6 +66,9 @@ export const nativeBackupFileSystem: BackupFileSystem = {
     try {
       // Android can type a .json file as binary or plain text, and a JSON filter then disables it.
       const [document] = await pick({ mode: 'import', type: [types.allFiles] });
+      if (MEDIA_MIME_TYPE_PATTERN.test(document.type ?? '')) {
+        return { status: 'unreadable' };
+      }
       if (document.size !== null && document.size > maxBytes) {
         return { status: 'too_large' };
       }

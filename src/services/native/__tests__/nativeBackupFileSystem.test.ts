@@ -134,6 +134,17 @@ describe('pickFile', () => {
     expect(RNFS.readFile).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['application/json', 'selected'],
+    ['application/octet-stream', 'selected'],
+    ['text/plain', 'selected'],
+    ['video/mp4', 'unreadable'],
+  ])('reports a document of type %s as %s', async (type, expectedStatus) => {
+    documentPicker.pick.mockResolvedValue([{ uri: 'content://documents/7', size: 1, type }]);
+
+    expect((await nativeBackupFileSystem.pickFile(MAX_BYTES)).status).toBe(expectedStatus);
+  });
+
   // iOS can reject with a plain object instead of an Error.
   it.each([
     ['OPERATION_CANCELED', 'cancelled'],
