@@ -26,6 +26,7 @@ function buildReleaseBundle(platform: string, bundlePath: string, sourceMapPath:
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${OUTPUT_DIRECTORY}`,
       // Forwards this script's own options, such as --max-workers=2.
       ...process.argv.slice(2),
     ],
