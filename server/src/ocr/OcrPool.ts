@@ -2,16 +2,12 @@ import { Piscina } from 'piscina';
 import { RequestError } from '../RequestError';
 import { decodeImage } from './image/decodeImage';
 import type { GrayImage } from './image/geometry';
+import type { RecognizedMessage } from './message/reconstructMessage';
 
 /** One running job and three waiting ones, so that the last one starts well before its deadline. */
 const MAX_JOBS_PER_WORKER = 4;
 
 const BLANK_IMAGE: GrayImage = { pixels: new Uint8Array(1), width: 1, height: 1 };
-
-export interface RecognizedMessage {
-  text: string;
-  uncertainWords: string[];
-}
 
 export interface Recognition extends RecognizedMessage {
   originalWidth: number;

@@ -5,40 +5,54 @@ import {
   type ExtractionResult,
   type FlagReason,
 } from '../../../contract';
+import type { Recognition } from './OcrPool';
 
 const FLAGGED_CONFIDENCE = 0.5;
 
 /** Random strings, in which no context tells `I`, `l` and `1` apart. */
 const TOKEN_FIELDS: ExtractedField[] = ['meetingUrl', 'meetingId', 'passcode'];
 
-export interface RecognitionQuality {
-  originalWidth: number;
-  uncertainWords: string[];
-}
+/** Free text and numbers. A misread platform or time zone name is not found at all. */
+const VERBATIM_FIELDS: ExtractedField[] = [
+  'company',
+  'position',
+  'startLocal',
+  'meetingId',
+  'passcode',
+  'location',
+];
+
+const LETTER = /\p{L}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 function getFlagReason(
   result: ExtractionResult,
   field: ExtractedField,
-  { originalWidth, uncertainWords }: RecognitionQuality,
+  { originalWidth, uncertainWords }: Recognition,
 ): FlagReason | undefined {
   if (originalWidth < MIN_READABLE_IMAGE_WIDTH_PX) {
     return 'narrow_image';
   }
-  if (TOKEN_FIELDS.includes(field) && /\p{L}/u.test(String(result[field]))) {
+  if (TOKEN_FIELDS.includes(field) && LETTER.test(String(result[field]))) {
     return 'ocr_token';
   }
-  return undefined;
+  const span = result.sourceSpans[field];
+  const fieldText = span ? result.sourceText.slice(span.startIndex, span.endIndex) : '';
+  const hasUncertainWord = uncertainWords.some(
+    word => LETTER_OR_DIGIT.test(word) && fieldText.includes(word),
+  );
+  return VERBATIM_FIELDS.includes(field) && hasUncertainWord ? 'low_confidence' : undefined;
 }
 
 /** Flags the found fields that OCR may have misread. A flag of the extractor keeps its reason. */
 export function flagRecognizedFields(
   result: ExtractionResult,
-  quality: RecognitionQuality,
+  recognition: Recognition,
 ): ExtractionResult {
   const confidence = { ...result.confidence };
   const flagReasons = { ...result.flagReasons };
   for (const field of EXTRACTED_FIELDS) {
-    const reason = getFlagReason(result, field, quality);
+    const reason = getFlagReason(result, field, recognition);
     if (reason && confidence[field] !== undefined) {
       confidence[field] = Math.min(confidence[field], FLAGGED_CONFIDENCE);
       flagReasons[field] ??= reason;

@@ -21,8 +21,9 @@ export function cropImage(image: GrayImage, box: Box): GrayImage {
 export interface TextCrop {
   /** Black text on white, whatever the original colors. */
   lineImage: GrayImage;
-  /** The original difference between text and background, in gray levels. */
-  contrast: number;
+  /** Gray levels in the original image. */
+  textLevel: number;
+  backgroundLevel: number;
 }
 
 /** Bold text can cover most of its box, so the comparison is with the row above the box. */
@@ -44,5 +45,5 @@ export function cropText(image: GrayImage, box: Box): TextCrop {
   );
   const gain = WHITE / (backgroundLevel - textLevel);
   const pixels = crop.pixels.map(level => Math.max(0, Math.min(WHITE, (level - textLevel) * gain)));
-  return { lineImage: { ...crop, pixels }, contrast: Math.abs(backgroundLevel - textLevel) };
+  return { lineImage: { ...crop, pixels }, textLevel, backgroundLevel };
 }

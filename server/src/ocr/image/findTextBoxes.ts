@@ -61,9 +61,10 @@ function hasTextHeight(box: Box): boolean {
 
 /** Recursive XY-cut: splits at empty rows and wide empty columns until neither remains. */
 function groupIntoLines(boxes: Box[], glyphHeight: number): Box[] {
-  const groups = splitIntoRows(boxes)
-    .flatMap(row => splitAtGaps(row, 'left', 'right', glyphHeight * MIN_COLUMN_GAP))
-    .flatMap(column => detachLeadingIcon(column, glyphHeight));
+  const cells = splitIntoRows(boxes).flatMap(row =>
+    splitAtGaps(row, 'left', 'right', glyphHeight * MIN_COLUMN_GAP),
+  );
+  const groups = cells.length === 1 ? detachLeadingIcon(boxes, glyphHeight) : cells;
   return groups.length === 1
     ? [mergeBoxes(boxes)]
     : groups.flatMap(group => groupIntoLines(group, glyphHeight));

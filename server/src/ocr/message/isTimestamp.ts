@@ -1,9 +1,6 @@
 import { getHeight } from '../image/geometry';
 import type { RecognizedLine } from '../recognition/recognizeLines';
-import { isLeftAligned, type PageMetrics } from './layout';
-
-/** Apps draw time stamps with less than this share of the message's contrast. */
-const MAX_MUTED_CONTRAST_RATIO = 0.8;
+import { isLeftAligned, isMuted, type PageMetrics } from './layout';
 
 /** `4:18 PM`, `下午4:18` */
 const CLOCK = String.raw`(?:凌晨|早上|[上中下]午|晚上)? ?\d{1,2}[:.]\d\d ?(?:[AP]M)?`;
@@ -37,13 +34,11 @@ export function isTimestamp(
   previousLine: RecognizedLine | undefined,
   page: PageMetrics,
 ): boolean {
-  const isMuted = ({ contrast }: RecognizedLine) =>
-    contrast < page.textContrast * MAX_MUTED_CONTRAST_RATIO;
   const continuesContent =
     previousLine !== undefined &&
     (TIME_LABEL.test(previousLine.text) ||
-      (isMuted(previousLine) && isLeftAligned(previousLine, line)));
-  if (!isMuted(line) || continuesContent) {
+      (isMuted(previousLine, page) && isLeftAligned(previousLine, line)));
+  if (!isMuted(line, page) || continuesContent) {
     return false;
   }
   const isCentered = Math.abs(line.left + line.right - page.width) < 2 * getHeight(line);

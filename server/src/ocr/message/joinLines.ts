@@ -1,6 +1,7 @@
 import { getWidth } from '../image/geometry';
-import { HAN_CHARACTER } from '../recognition/readLine';
+import { HAN_CHARACTER } from '../recognition/reading';
 import type { RecognizedLine } from '../recognition/recognizeLines';
+import { getWrapSeparator } from './getWrapSeparator';
 import { getCenterY, isLeftAligned, isSameRow, type PageMetrics } from './layout';
 
 // In text heights.
@@ -12,25 +13,7 @@ const WRAP_TOLERANCE = 0.7;
 const MIN_COLUMN_WIDTH_RATIO = 0.55;
 
 /** `(周`, `会,`, `video-`, `Engineer`: the start of a line, up to where it could have wrapped. */
-const UNBREAKABLE_START = /^\p{P}*(?:\p{Script=Han}\p{P}*|[^\s\p{Script=Han}-]*-?)/u;
-
-/** `Meeting ID: `, `面试时间:` */
-const LABEL_START =
-  /^(?:[A-Z][A-Za-z]*(?: [A-Za-z]+){0,2} ?:(?: |$)|\p{Script=Han}{2,5}(?: ?ID)? ?[:：])/u;
-
-/** `- `, `2. `, `[岗位]`, `> ` */
-const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|>|\d[.)] |[[【][^\]】]+[\]】])/;
-
-const SENTENCE_END = /[。!?！？]$/;
-
-/** `https://acme.zo`, `meet.google.com/abc-` */
-const TRAILING_LINK = /(?:https?:|\w\.[a-z]{2,3}\/)[!-~]*$/;
-const LINK_BREAK_CHARACTER = /[-?/=&%_]$/;
-const LINK_START = /^<?https?:/;
-const PROSE_START = /^[A-Za-z][a-z]*,? /;
-
-/** `follow-`, `10:00–` */
-const TRAILING_HYPHEN = /\S[-–]$/;
+const UNBREAKABLE_START = /^\p{P}*(?:\p{Script=Han}(?: ?\p{P})*|[^\s\p{Script=Han}-]*-?)/u;
 
 /** A Chinese character is as wide as two Latin ones. */
 function countColumns(text: string): number {
@@ -49,25 +32,9 @@ function getRemainingWidth(
 
 function getFirstWordWidth(line: RecognizedLine): number {
   const firstWord = UNBREAKABLE_START.exec(line.text)?.[0] ?? '';
-  return (getWidth(line) * countColumns(firstWord)) / countColumns(line.text);
-}
-
-/** The separator between `text` and a next line whose first word had no room after `text`. */
-function getWrapSeparator(text: string, nextText: string, isLineFull: boolean): string {
-  if (LABEL_START.test(nextText) || LIST_ITEM_START.test(nextText) || LINK_START.test(nextText)) {
-    return '\n';
-  }
-  if (TRAILING_LINK.test(text)) {
-    const isLinkBroken =
-      text.endsWith('-') ||
-      ((isLineFull || LINK_BREAK_CHARACTER.test(text)) && !PROSE_START.test(nextText));
-    return isLinkBroken || nextText.startsWith('pwd=') ? '' : '\n';
-  }
-  if (SENTENCE_END.test(text)) {
-    return '\n';
-  }
-  const isChineseBreak = HAN_CHARACTER.test(text.slice(-1) + nextText[0]);
-  return isChineseBreak || TRAILING_HYPHEN.test(text) ? '' : ' ';
+  const estimatedWidth = (getWidth(line) * countColumns(firstWord)) / countColumns(line.text);
+  const isFollowedBySpace = line.text[firstWord.length] === ' ' && !HAN_CHARACTER.test(line.text);
+  return isFollowedBySpace ? line.words[1].left : estimatedWidth;
 }
 
 /** Joins the lines that the screen wrapped, and keeps the line breaks that the sender typed. */

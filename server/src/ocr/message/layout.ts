@@ -2,19 +2,24 @@ import { getQuantiles } from '../getQuantiles';
 import { getHeight, type Box } from '../image/geometry';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 
+const MIDDLE_GRAY = 128;
+
+/** Apps draw secondary text at least this many levels closer to middle gray than the message. */
+const MIN_MUTED_LEVEL_DIFFERENCE = 35;
+
 export interface PageMetrics {
   width: number;
   /** Of the line that holds the median character. */
   textHeight: number;
-  textContrast: number;
+  textLevel: number;
 }
 
 export function measurePage(lines: RecognizedLine[], width: number): PageMetrics {
   const lineByCharacter = lines.flatMap(line => Array.from(line.text, () => line));
   const [textHeight] = getQuantiles(lineByCharacter.map(getHeight), [0.5]);
-  const contrasts = lineByCharacter.map(line => line.contrast);
-  const [textContrast] = getQuantiles(contrasts, [0.5]);
-  return { width, textHeight, textContrast };
+  const levels = lineByCharacter.map(line => line.textLevel);
+  const [textLevel] = getQuantiles(levels, [0.5]);
+  return { width, textHeight, textLevel };
 }
 
 export function getCenterY(box: Box): number {
@@ -27,4 +32,10 @@ export function isSameRow(first: Box, second: Box): boolean {
 
 export function isLeftAligned(first: Box, second: Box): boolean {
   return Math.abs(first.left - second.left) < Math.max(getHeight(first), getHeight(second));
+}
+
+export function isMuted(line: RecognizedLine, page: PageMetrics): boolean {
+  const difference =
+    Math.abs(page.textLevel - MIDDLE_GRAY) - Math.abs(line.textLevel - MIDDLE_GRAY);
+  return difference >= MIN_MUTED_LEVEL_DIFFERENCE;
 }

@@ -1,11 +1,22 @@
+import { findUncertainWords } from '../recognition/reading';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 import { joinLines } from './joinLines';
 import { measurePage } from './layout';
 import { removeChrome } from './removeChrome';
 import { repairText } from './repairText';
+import { restoreChinesePunctuation } from './restoreChinesePunctuation';
+
+export interface RecognizedMessage {
+  text: string;
+  uncertainWords: string[];
+}
 
 /** Turns the lines of a screenshot into the text that copying the message would give. */
-export function reconstructMessage(lines: RecognizedLine[], imageWidth: number): string {
+export function reconstructMessage(lines: RecognizedLine[], imageWidth: number): RecognizedMessage {
   const page = measurePage(lines, imageWidth);
-  return repairText(joinLines(removeChrome(lines, page), page));
+  const messageLines = removeChrome(lines, page);
+  return {
+    text: restoreChinesePunctuation(repairText(joinLines(messageLines, page))),
+    uncertainWords: messageLines.flatMap(findUncertainWords),
+  };
 }

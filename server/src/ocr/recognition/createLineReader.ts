@@ -2,6 +2,7 @@ import { dirname } from 'node:path';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import { WHITE } from '../image/cropText';
 import type { GrayImage } from '../image/geometry';
+import type { Reading } from './reading';
 
 /** chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names. */
 const DATA_FILE_BY_LANGUAGE = {
@@ -11,19 +12,14 @@ const DATA_FILE_BY_LANGUAGE = {
 
 const MARGIN_PX = 8;
 
+/** Ten bars. Reading them compiles the WebAssembly before a request has to wait for that. */
+const WARM_UP_IMAGE: GrayImage = {
+  width: 120,
+  height: 24,
+  pixels: Uint8Array.from({ length: 120 * 24 }, (_, index) => (index % 12 < 4 ? 0 : WHITE)),
+};
+
 export type Language = keyof typeof DATA_FILE_BY_LANGUAGE;
-
-export interface Word {
-  text: string;
-  /** From 0 to 100. */
-  confidence: number;
-  left: number;
-}
-
-export interface Reading {
-  text: string;
-  words: Word[];
-}
 
 export type LineReader = (lineImage: GrayImage) => Promise<Reading>;
 
@@ -58,7 +54,7 @@ export async function createLineReader(language: Language): Promise<LineReader> 
     preserve_interword_spaces: '1',
   });
 
-  return async lineImage => {
+  async function readImage(lineImage: GrayImage): Promise<Reading> {
     const { data } = await tesseract.recognize(
       encodePgmWithMargin(lineImage),
       {},
@@ -70,5 +66,8 @@ export async function createLineReader(language: Language): Promise<LineReader> 
       .flatMap(line => line.words)
       .map(({ text, confidence, bbox }) => ({ text, confidence, left: bbox.x0 - MARGIN_PX }));
     return { text: data.text.replace(/\s+/g, ' ').trim(), words };
-  };
+  }
+
+  await readImage(WARM_UP_IMAGE);
+  return readImage;
 }

@@ -1,31 +1,51 @@
 import { cropImage } from '../image/cropText';
 import type { GrayImage } from '../image/geometry';
-import type { Language, LineReader, Reading, Word } from './createLineReader';
+import type { Language, LineReader } from './createLineReader';
+import { findUncertainWords, getMeanConfidence, HAN_CHARACTER, type Reading } from './reading';
 
 export type LineReaders = Record<Language, LineReader>;
 
-export const HAN_CHARACTER = /\p{Script=Han}/u;
-
-/** The English model rarely gives Chinese text a confidence above this. */
-const MIN_CERTAIN_CONFIDENCE = 80;
 const MIN_HAN_CONFIDENCE = 70;
 
-/** `https://a.cn/Kd82xQ`, `Rk7wUe`: the Chinese model confuses letter case and slashes. */
-const LATIN_TOKEN = /^(?=.*[A-Za-z])[!-~]{4,}/;
+/** `https://a.cn/Kd82xQ`, `Rk7wUe`: the Chinese model confuses their letter case and slashes. */
+const LINK_OR_CODE = /^(?=.*[a-z])(?=.*\/|.*[A-Z].*\d|.*\d.*[A-Z])[\w<][!-~]{3,}[A-Za-z\d/]/;
 
-export function isUncertainWord(word: Word): boolean {
-  return word.confidence < MIN_CERTAIN_CONFIDENCE;
-}
+/** Tesseract's left edge of a word can cut into its first letter. */
+const WORD_MARGIN_PX = 2;
+
+/** The English model prefers the first of each pair, even where the second is clearly drawn. */
+const RARE_CHARACTER_BY_COMMON: Record<string, string> = { g: 'q', qg: 'q', O: '0' };
 
 function isChinese({ words }: Reading): boolean {
   return words.some(word => HAN_CHARACTER.test(word.text) && word.confidence >= MIN_HAN_CONFIDENCE);
 }
 
-function isCertain({ words }: Reading): boolean {
-  return words.length > 0 && !words.some(isUncertainWord);
+function isCertain(reading: Reading): boolean {
+  return reading.text !== '' && findUncertainWords(reading).length === 0;
 }
 
-async function rereadLatinTokens(
+/** Takes a `q` or `0` that the Chinese model read between the same neighbors. */
+function restoreRareCharacters(englishText: string, chineseText: string): string {
+  return englishText.replace(/q?g|O/g, (character, index: number) => {
+    const rareCharacter = RARE_CHARACTER_BY_COMMON[character];
+    const trigram =
+      englishText.charAt(index - 1) + rareCharacter + englishText.charAt(index + character.length);
+    return chineseText.toLowerCase().includes(trigram.toLowerCase()) ? rareCharacter : character;
+  });
+}
+
+/** The crop is approximate, so its reading counts only where both of its ends agree. */
+function mergeTokenReadings(englishText: string, chineseToken: string): string {
+  const lowerCaseText = englishText.toLowerCase();
+  const lowerCaseToken = chineseToken.toLowerCase();
+  const suffix = lowerCaseToken.slice(-2);
+  const suffixIndex = lowerCaseText.lastIndexOf(suffix);
+  return lowerCaseText[0] === lowerCaseToken[0] && suffixIndex > chineseToken.length / 2
+    ? restoreRareCharacters(englishText.slice(0, suffixIndex + suffix.length), chineseToken)
+    : chineseToken;
+}
+
+async function rereadLinksAndCodes(
   readEnglish: LineReader,
   lineImage: GrayImage,
   { text, words }: Reading,
@@ -33,16 +53,15 @@ async function rereadLatinTokens(
   const { width, height } = lineImage;
   let correctedText = text;
   for (const [index, word] of words.entries()) {
-    // The Chinese model reports no usable right edge, so a word ends where the next one starts.
-    const left = Math.max(0, word.left - 2);
+    const token = LINK_OR_CODE.exec(word.text)?.[0];
+    // The Chinese model reports no usable right edge, so the crop runs into the next word.
+    const left = Math.max(0, word.left - WORD_MARGIN_PX);
     const right = Math.min(width, words[index + 1]?.left ?? width);
-    if (LATIN_TOKEN.test(word.text) && word.confidence < 90 && right - left > height) {
-      const token = await readEnglish(
+    if (token && right - left > height) {
+      const english = await readEnglish(
         cropImage(lineImage, { left, right, top: 0, bottom: height }),
       );
-      if (token.words.length === 1 && token.words[0].confidence >= word.confidence - 10) {
-        correctedText = correctedText.replace(word.text, () => token.text);
-      }
+      correctedText = correctedText.replace(token, () => mergeTokenReadings(english.text, token));
     }
   }
   return { text: correctedText, words };
@@ -60,8 +79,13 @@ export async function readLine(
   }
   const chinese = await readers.chi_sim(lineImage);
   if (isChinese(chinese)) {
-    return rereadLatinTokens(readers.eng, lineImage, chinese);
+    return rereadLinksAndCodes(readers.eng, lineImage, chinese);
   }
   english ??= await readers.eng(lineImage);
-  return isCertain(chinese) && !isCertain(english) ? chinese : english;
+  const isChineseReadingBetter = HAN_CHARACTER.test(chinese.text)
+    ? getMeanConfidence(chinese) > getMeanConfidence(english)
+    : isCertain(chinese) && !isCertain(english);
+  return isChineseReadingBetter
+    ? chinese
+    : { ...english, text: restoreRareCharacters(english.text, chinese.text) };
 }

@@ -3,8 +3,8 @@ import { eraseUnderline } from '../image/eraseUnderline';
 import { MIN_CONTRAST } from '../image/findComponents';
 import { findTextBoxes } from '../image/findTextBoxes';
 import type { Box, GrayImage } from '../image/geometry';
-import type { Reading } from './createLineReader';
-import { HAN_CHARACTER, readLine, type LineReaders } from './readLine';
+import { HAN_CHARACTER, type Reading } from './reading';
+import { readLine, type LineReaders } from './readLine';
 
 /** An image with more boxes is a texture, or too long to read before the deadline. */
 const MAX_LINE_COUNT = 250;
@@ -13,7 +13,8 @@ const MAX_LINE_COUNT = 250;
 const SCRIPT_CONTEXT_LINE_COUNT = 3;
 
 export interface RecognizedLine extends Box, Reading {
-  contrast: number;
+  /** The gray level of the text, from 0 to 255. */
+  textLevel: number;
 }
 
 export async function recognizeLines(
@@ -26,13 +27,13 @@ export async function recognizeLines(
   }
   const lines: RecognizedLine[] = [];
   for (const box of boxes) {
-    const { lineImage, contrast } = cropText(image, box);
-    if (contrast >= MIN_CONTRAST) {
+    const { lineImage, textLevel, backgroundLevel } = cropText(image, box);
+    if (Math.abs(textLevel - backgroundLevel) >= MIN_CONTRAST) {
       const isChineseExpected = lines
         .slice(-SCRIPT_CONTEXT_LINE_COUNT)
         .some(line => HAN_CHARACTER.test(line.text));
       const reading = await readLine(readers, eraseUnderline(lineImage), isChineseExpected);
-      lines.push({ ...box, ...reading, contrast });
+      lines.push({ ...box, ...reading, textLevel });
     }
   }
   return lines;

@@ -1,0 +1,54 @@
+import { HAN_CHARACTER } from '../recognition/reading';
+
+/** `Date: `, `*Role:*`, `SUMMARY:`, `面试时间:`, also after a misread emoji. */
+const LABEL_START =
+  /^(?:\S{1,2} )?[*_]?(?:[A-Z][a-z]+ ?:\W|[A-Z-]{3,}[:;]|\p{Script=Han}{2,5}(?: ?ID)? ?:)/u;
+
+/** `Meeting ID:`, which can also be the end of a sentence: `Designer role is:` */
+const LONG_LABEL_START = /^[A-Z][A-Za-z]*(?: [A-Za-z]+){0,2} ?:(?: |$)/;
+
+/** A paragraph that has no label and stops after a word. */
+const UNFINISHED_PROSE = /(?:^|\n)[^:\n]*[a-z]$/;
+
+/** `- `, `2. `, `[岗位]`, `> ` */
+const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|>|\d[.)] |[[【][^\]】]+[\]】])/;
+
+const SENTENCE_END = /[。!]$/;
+
+/** `王丽 2027/04/15 15:02` on a line of its own. */
+const CHAT_HEADER_END = /(?:^|\n)[^\s:：]+ \d{4}[/-]\d+[/-]\d+ \d+:\d\d(?::\d\d)?$/;
+
+/** `https://acme.zo`, `meet.google.com/abc-` */
+const TRAILING_LINK = /(?:https?:|\w\.[a-z]{2,3}\/)[!-~]*$/;
+const LINK_START = /^<?https?:/;
+
+/** `kRzQe2`, `pwd=a`, `dule/a8`: a first word that is not prose. */
+const LINK_REMAINDER = /^[!-~]*(?:[a-z][A-Z\d]|\d[A-Za-z]{3}|\d[A-Z]|[=&%_]|[a-z]\/)/;
+const PROSE_START = /^(?:[A-Za-z][a-z]*,? |\(|\p{Script=Han})/u;
+
+/** `follow-`, `10:00–` */
+const TRAILING_HYPHEN = /\S[-–]$/;
+
+function startsParagraph(text: string, nextText: string): boolean {
+  return (
+    [LABEL_START, LIST_ITEM_START, LINK_START].some(pattern => pattern.test(nextText)) ||
+    [SENTENCE_END, CHAT_HEADER_END].some(pattern => pattern.test(text)) ||
+    (LONG_LABEL_START.test(nextText) && !UNFINISHED_PROSE.test(text))
+  );
+}
+
+/** The separator between `text` and a next line whose first word had no room after `text`. */
+export function getWrapSeparator(text: string, nextText: string, isLineFull: boolean): string {
+  if (startsParagraph(text, nextText)) {
+    return '\n';
+  }
+  if (TRAILING_LINK.test(text)) {
+    const isLinkWrapped =
+      text.endsWith('-') ||
+      LINK_REMAINDER.test(nextText) ||
+      (isLineFull && !PROSE_START.test(nextText));
+    return isLinkWrapped ? '' : '\n';
+  }
+  const isChineseBreak = HAN_CHARACTER.test(text.slice(-1) + nextText[0]);
+  return isChineseBreak || TRAILING_HYPHEN.test(text) ? '' : ' ';
+}

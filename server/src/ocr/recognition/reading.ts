@@ -1,0 +1,26 @@
+export const HAN_CHARACTER = /\p{Script=Han}/u;
+
+/** Either model rarely gives a misread word, or a word of the other script, more than this. */
+const MIN_CERTAIN_CONFIDENCE = 80;
+
+interface Word {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+  /** Pixels from the start of the line. */
+  left: number;
+}
+
+/** One model's result for one line. */
+export interface Reading {
+  text: string;
+  words: Word[];
+}
+
+export function findUncertainWords({ words }: Reading): string[] {
+  return words.filter(word => word.confidence < MIN_CERTAIN_CONFIDENCE).map(word => word.text);
+}
+
+export function getMeanConfidence({ words }: Reading): number {
+  return words.reduce((mean, word) => mean + word.confidence / words.length, 0);
+}
