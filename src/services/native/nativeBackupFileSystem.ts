@@ -65,14 +65,14 @@ export const nativeBackupFileSystem: BackupFileSystem = {
   async pickFile(maxBytes) {
     try {
       // Android can type a .json file as binary or plain text, and a JSON filter then disables it.
-      const [document] = await pick({ mode: 'import', type: [types.allFiles] });
-      if (MEDIA_MIME_TYPE_PATTERN.test(document.type ?? '')) {
+      const [pickedFile] = await pick({ mode: 'import', type: [types.allFiles] });
+      if (MEDIA_MIME_TYPE_PATTERN.test(pickedFile.type ?? '')) {
         return { status: 'unreadable' };
       }
-      if (document.size !== null && document.size > maxBytes) {
+      if (pickedFile.size !== null && pickedFile.size > maxBytes) {
         return { status: 'too_large' };
       }
-      return await readDocument(document.uri, maxBytes);
+      return await readDocument(pickedFile.uri, maxBytes);
     } catch (error) {
       return { status: isCancellation(error) ? 'cancelled' : 'unreadable' };
     }

@@ -1,6 +1,7 @@
 import SystemDateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
+import { darkTheme, lightTheme } from '../../../theme/tokens';
 import { IosDateTimePicker } from '../IosDateTimePicker';
 
 function renderPicker() {
@@ -27,8 +28,8 @@ it('passes the selected wall time to the sheet as its draft', () => {
 });
 
 it.each([
-  ['light', '#1344FF'],
-  ['dark', '#93ABFF'],
+  ['light', lightTheme.colors.primaryText],
+  ['dark', darkTheme.colors.primaryText],
 ])('uses the %s theme', (colorScheme, expectedAccentColor) => {
   useColorScheme.mockReturnValue(colorScheme);
 
