@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Navigation from 'lucide-react-native/icons/navigation';
+import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Interview } from '../../../domain/interview';
@@ -35,7 +35,7 @@ export function listJoinActions(
   const address = getAddress(interview);
   if (address) {
     return [
-      { label: t('common.openMap'), icon: Navigation, onPress: () => actions.openMap(address) },
+      { label: t('common.openMap'), icon: MapIcon, onPress: () => actions.openMap(address) },
     ];
   }
 
