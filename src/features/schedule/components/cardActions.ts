@@ -34,9 +34,7 @@ export function listJoinActions(
 ): CardAction[] {
   const address = getAddress(interview);
   if (address) {
-    return [
-      { label: t('common.openMap'), icon: MapIcon, onPress: () => actions.openMap(address) },
-    ];
+    return [{ label: t('common.openMap'), icon: MapIcon, onPress: () => actions.openMap(address) }];
   }
 
   const { meetingUrl, meetingId } = interview;
