@@ -53,7 +53,9 @@ function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
   return word.length === 1
     ? terms.BOUNDARY_CHARACTERS.includes(word) &&
         !(startsBrand && terms.BRAND_CHARACTERS.includes(word))
-    : terms.FUNCTION_WORD_TAGS.includes(tag) && !startsBrand;
+    : terms.FUNCTION_WORD_TAGS.includes(tag) &&
+        !startsBrand &&
+        !CHINESE_INDUSTRY_WORDS.includes(word);
 }
 
 function findFunctionWords(text: string): { span: SourceSpan }[] {

@@ -17,25 +17,25 @@ export const BOUNDARY_WORDS = splitTerms(`
 export const COMMON_WORDS = splitTerms(`
   a, an, the, our, my, me, us, he, she, they, them, their, his, her, him, it, its, these, those,
   there, here, who, what, when, where, which, why, how, if, so, but, because, since, while, once,
-  after, before, about, regarding, into, over, under, up, out, off, also, just, still, only, very,
-  really, not, no, yes, yeah, yep, ok, okay, sure, sorry, apologies, any, some, each, both, either,
-  another, other, can, could, would, will, shall, should, may, might, must, do, does, did, be,
-  being, am, were, had, got, get, let, let's, lets, nice, lovely, glad, pleased, afternoon, looking,
-  lookin, look, following, further, per, see, come, bring, ask, text, reply, join, click, use, meet,
-  chat, talk, speak, need, needs, want, wants, like, love, loved, liked, applied, applying, apply,
-  hiring, confirming, confirm, welcome, again, now, then, soon, recent, upcoming, folks, gig, seat,
-  thing, date, message, sent, note, cheers, sincerely, they're, they'd, they've, she's, he's,
-  she'll, he'll, that's, here's, there's, don't, dont, can't, cant, won't, ive, ill, wanna, gonna,
-  re, abt, w, ya, ur, lol, btw, too, said, saw, asked, think, know, going, experienced, potential,
-  possible, above, same, instead, anyone, someone, everyone, everything, re-applying, attn, cv,
-  resume
+  after, before, about, regarding, into, under, out, off, also, just, still, only, very, really,
+  not, no, yes, yeah, yep, ok, okay, sure, sorry, apologies, any, some, each, both, either, another,
+  other, can, could, would, will, shall, should, may, might, must, do, does, did, be, being, am,
+  were, had, got, get, let, let's, lets, nice, lovely, glad, pleased, afternoon, looking, lookin,
+  look, following, further, per, see, come, bring, ask, text, reply, join, click, use, meet, chat,
+  talk, speak, need, needs, want, wants, like, love, loved, liked, applying, apply, hiring,
+  confirming, confirm, again, now, then, soon, recent, upcoming, folks, gig, seat, thing, date,
+  message, sent, note, cheers, sincerely, they're, they'd, they've, she's, he's, she'll, he'll,
+  that's, here's, there's, don't, dont, can't, cant, won't, ive, ill, wanna, gonna, re, abt, w, ya,
+  ur, lol, btw, too, said, saw, asked, think, know, going, experienced, potential, possible, above,
+  same, instead, anyone, someone, everyone, everything, re-applying, attn, cv, resume
 `);
 
 /** These end a lower-case name as well, but start many capitalized ones: `Office Manager`. */
 export const NAME_OPENING_WORDS = splitTerms(`
   video, phone, office, team, people, call, first, second, best, great, good, open, next, day,
   virtual, email, post, work, time, link, all, one, crew, application, booking, morning, evening,
-  happy, hope, quick, perfect, kind, warm, every, back, well, spot, works, mate, final, last
+  happy, hope, quick, perfect, kind, warm, every, back, well, spot, works, mate, final, last,
+  applied, over, up, welcome
 `);
 
 /** Words that keep their dot inside a name. */

@@ -24,6 +24,9 @@ const MAX_PHRASE_TOKEN_COUNT = 9;
 /** `Acme`, `eBay`, `parcel.dev` */
 const NAME_SPELLING = casedRegex`[${UPPERCASE}]|[a-z]{3}\.(?:com|io|ai|dev|co|app)$`;
 
+/** `JR0248817`, `R-30418` */
+const REQUISITION_NUMBER = /\d{4}/;
+
 /** A word after a lower-case word is capitalized because it is a name. */
 const MID_SENTENCE = /[a-z] /;
 
@@ -36,7 +39,10 @@ function toWord(token: PatternMatch | undefined): string {
 
 function isNameToken(token: PatternMatch | undefined): boolean {
   return (
-    token !== undefined && NAME_SPELLING.test(token.value) && !BOUNDARY_WORDS.has(toWord(token))
+    token !== undefined &&
+    NAME_SPELLING.test(token.value) &&
+    !REQUISITION_NUMBER.test(token.value) &&
+    !BOUNDARY_WORDS.has(toWord(token))
   );
 }
 

@@ -15,6 +15,9 @@ export const ZONE_MASK = '\uE003';
 export const ROUND_MASK = '\uE004';
 export const BOUNDARY_MASK = '\uE005';
 export const EMAIL_MASK = '\uE006';
+
+/** Character class contents. */
+export const ALL_MASKS = `${LINK_MASK}-${EMAIL_MASK}`;
 export const TIME_MASKS = DATE_MASK + CLOCK_MASK + ZONE_MASK;
 
 export function sliceSpan(text: string, span: SourceSpan): string {

@@ -14,6 +14,8 @@ const UNPUNCTUATED_END = /[A-Za-z\d,]|[ap]\.m\./;
 /** `Passcode: 1234`, `- Bring ID`, `2. Sign in`, `https://…` */
 const BLOCK_START = /^(?:[A-Z][\w /]{0,24}:(?!\d)|[^\w(]|\d{1,2}[.)] |https?:|$)/;
 
+const SENTENCE_OPENER = /^(?:Hi|Hey|Hello|Dear|I|We|You|Your|The|It|Please|Thanks?|If)\b/;
+
 const TRAILING_URL = /(?<bracket><)?https?:\/\/[!#-;=?-~]*$/;
 const URL_DELIMITER = /[-?&=%_]|\/(?:j|dm|l|meet|meetup-join)\//;
 
@@ -38,7 +40,9 @@ function getLineJoiner(paragraph: string, lastLine: string, nextLine: string): s
     lastLine.length <= MAX_WRAPPED_LINE_LENGTH &&
     isPrecededBy(lastLine, lastLine.length, UNPUNCTUATED_END) &&
     isProse(lastLine) &&
-    (/^[a-z(]/.test(nextLine) || /^[a-z]/.test(lastWord));
+    (/^[a-z(]/.test(nextLine) ||
+      /^[a-z]/.test(lastWord) ||
+      (isProse(nextLine) && !SENTENCE_OPENER.test(nextLine)));
   const isUnfinished = isPrecededBy(lastLine, lastLine.length, UNFINISHED_CLAUSE_END);
   const isSentencePart = nextLine.length >= MIN_WRAPPED_LINE_LENGTH || /\.(?: |$)/.test(nextLine);
   return (isUnfinished || (isWrappedProse && isSentencePart)) && !BLOCK_START.test(nextLine)

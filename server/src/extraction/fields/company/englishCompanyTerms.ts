@@ -39,7 +39,8 @@ export const ORGANIZATION_WORDS = splitTerms(`
   consultants, consultancy, management, collision, movers, tours, travel, cruises, leisure, sports,
   clinics, biopharma, bio, goods, home, products, joinery, couriers, parcels, online, equipment,
   machinery, tools, textiles, metals, glass, timber, beverages, cosmetics, optics, daycare,
-  childcare, pizza
+  childcare, pizza, cpa, wine, creative, intelligence, advertising, marketing, design, research, fc,
+  distillery, shop, store, garage, yard
 `);
 
 /** What follows a company name in a sender's line: `Acme ‹Talent Acquisition›`. */
@@ -65,7 +66,8 @@ export const VENDORS = splitTerms(`
   wellfound, jobsdb, jobstreet, usajobs, upwork, boss, greenhouse, lever, workday, ashby, icims,
   taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee, personio,
   successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue, coderpad,
-  hackerrank, codesignal, codility, karat, showmebug, welink, trac
+  hackerrank, codesignal, codility, karat, showmebug, welink, trac, line, tencentmeeting, superset,
+  softgarden
 `);
 
 /** A phrase of only these words names a department or a part of the message. */
@@ -83,7 +85,7 @@ export const GENERIC_NAME_WORDS = splitTerms(`
   east, west, america, global, shift, level, gate, desk, front, lobby, visitor, infrastructure,
   practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
   official, confidential, crew, shared, corporate, business, employee, candidate, experience,
-  relations
+  relations, cancel, accept, decline
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`
@@ -116,4 +118,11 @@ export const HIRING_VERBS = splitTerms(`
   come back, came back, got back, invited you for, invites you for, requested, shortlisted,
   selected you, liked your, loved your, like your, reviewed your, filled, frozen, put the, paused,
   pulled the
+`);
+
+/** Subdomains that name a function of a site instead of a customer. */
+export const SERVICE_SUBDOMAINS = splitTerms(`
+  app, apps, apply, calendar, careers, dialin, docs, drive, forms, help, hire, interview,
+  interviews, jobs, join, links, maps, meeting, messages, news, portal, protection, recruit,
+  safelinks, support, talent, track, tracking, video, work
 `);

@@ -3,12 +3,11 @@ import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern } from '../../text/labels';
 import { PERSON_LABELS, RECIPIENT_LABELS } from '../../text/labelTerms';
-import { IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
+import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
 import { BOUNDARY_MASK, CLOCK_MASK } from '../../text/spans';
 import { ENGLISH_TITLE_HEAD } from '../position/jobTitles';
-import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
-import { getFirstWord, hasDepartment, hasOrganizationForm } from './companyNames';
-import { DEPARTMENT_WORDS } from './englishCompanyTerms';
+import { DEPARTMENT } from './companySpans';
+import { getNameForm, isOrganizationForm } from './nameForms';
 
 /** Evidence that a name without an organization word belongs to a person. */
 const PERSON_RULES: ContextRules = {
@@ -20,7 +19,7 @@ const PERSON_RULES: ContextRules = {
   /** `Interviewer: ‹Dana Lee›` */
   labeled: {
     before: createLabelPattern([...PERSON_LABELS, ...RECIPIENT_LABELS]),
-    after: regex`(?! ?(?:${DEPARTMENT_WORDS}|${CHINESE_DEPARTMENT_WORDS}))`,
+    after: regex`(?! ?${DEPARTMENT})`,
     weight: WEIGHT.improbable,
   },
   /** `with ‹Dana Lee›, our Head of Design` */
@@ -30,7 +29,8 @@ const PERSON_RULES: ContextRules = {
   },
   /** `‹Dana Lee› is inviting you`, `‹费晓鸥› 邀请您参加腾讯会议` */
   meetingHost: {
-    after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})| ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
+    after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})
+      | ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
     weight: WEIGHT.improbable,
   },
   /** `‹Mandy› HR:` as the sender of a chat message */
@@ -57,28 +57,46 @@ const PERSON_RULES: ContextRules = {
   },
 };
 
+const LONG_CHINESE_NAME = regex`[${HAN}]{4}`;
+
 /** `Dana Lee` with `dana.lee@acme.com` */
 function hasOwnMailbox({ emailLinks }: Invitation, { text }: Phrase): boolean {
   const mailbox = `mailto:${text.toLowerCase().replace(' ', '.')}`;
   return text.includes(' ') && emailLinks.some(({ url }) => url.toLowerCase().startsWith(mailbox));
 }
 
-/**
- * Maps the first word of each personal name to the evidence for it, so that a name which is a
- * person's anywhere in the text counts as a person's everywhere.
- */
-export function findPersonWeights(
+export interface PersonIndex {
+  /** Returns the evidence, from anywhere in the text, that `name` starts with a person's name. */
+  getWeights(name: string): number[];
+}
+
+function canNamePerson(name: string): boolean {
+  return (
+    !isOrganizationForm(getNameForm(name)) &&
+    !DEPARTMENT.test(name) &&
+    !LONG_CHINESE_NAME.test(name)
+  );
+}
+
+function getFirstWord(name: string): string {
+  return name.split(' ', 1)[0];
+}
+
+export function createPersonIndex(
   invitation: Invitation,
   { text, phrases }: PhraseIndex,
-): Map<string, number[]> {
+): PersonIndex {
   const weightsByFirstWord = new Map<string, number[]>();
   for (const phrase of phrases.filter(({ isLowercase }) => !isLowercase)) {
     const weights = hasOwnMailbox(invitation, phrase)
       ? [WEIGHT.improbable]
       : getContextWeights(text, phrase.span, PERSON_RULES);
-    if (weights.length > 0 && !hasOrganizationForm(phrase.text) && !hasDepartment(phrase.text)) {
+    if (weights.length > 0 && canNamePerson(phrase.text)) {
       weightsByFirstWord.set(getFirstWord(phrase.text), weights);
     }
   }
-  return weightsByFirstWord;
+  // A partnership such as "Wojcik & Dunleavy" starts with a person's name too.
+  return {
+    getWeights: name => (!name.includes('&') && weightsByFirstWord.get(getFirstWord(name))) || [],
+  };
 }

@@ -20,16 +20,13 @@ import {
   areOverlapping,
   CLOCK_MASK,
   DATE_MASK,
+  LINK_MASK,
   removeOverlaps,
   sliceSpan,
   truncateSpan,
 } from '../../text/spans';
 import { MEETING_SERVICES } from '../platform/platforms';
 import * as terms from './addressTerms';
-
-/** Chinese messages often omit the colon: `地址朝阳区望京SOHO` */
-const LABELED_LOCATION = regex`
-  (?:${createLabelPattern(LOCATION_LABELS)}|地[址点][是在为系]? ?(?=[${HAN}]{2,6}[市区县镇路街]))${LABEL_VALUE}`;
 
 /** `Unit 6, `, `3rd Floor, ` */
 const UNIT = regex`(?:${terms.UNIT_TYPES}\.? \w{1,4}|\d\d?(?:st|nd|rd|th) floor),? `;
@@ -60,8 +57,12 @@ const CHINESE_ADDRESS = regex`
   (?:[路街道巷弄里段村] ?\d{1,5}(?:-\d{1,4})? ?号(?!线)|(?:大厦|广场|中心|园区?|大楼)[a-z\d一二三四五六七八九十]{1,4}(?:[座栋幢楼层期]|号楼))
   (?:(?!面试|参加|进行|举行|[的从]|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
 
+/** Chinese messages often omit the colon: `地址朝阳区望京SOHO` */
+const LABELED_LOCATION = regex`
+  (?:${createLabelPattern(LOCATION_LABELS)}|地[址点](?=${CHINESE_NAME_CHARACTER}{2,4}[市区县]))${LABEL_VALUE}`;
+
 /** Where a labelled address ends and directions begin. */
-const LOCATION_END = regex`[。;<|]|(?<=[${HAN}\d]) ?[,(](?=[${HAN}])| ?\(|https?:|(?<=\w{4})\. `;
+const LOCATION_END = regex`[。;<|]|,(?=[${HAN}])|(?<=[号楼室层库]) (?=[${HAN}]{4})| ?\(|https?:|(?<=\w{4})\. `;
 
 const VIRTUAL_LOCATION = regex`
   ${terms.VIRTUAL_LOCATION_TERMS}|${MEETING_SERVICES.flatMap(({ names }) => names)}|@|\.com|^电话|^[\d+() -]*$`;
@@ -82,6 +83,8 @@ const LOCATION_RULES: ContextRules = {
     before: regex`(?:\b(?:job|work|role|position|registered|mailing|e-?mail|web|your) (?:location|address|office)|(?:工作|上班|注册|邮寄|邮箱|下载|链接)(?:地点|地址))\]?[:\s]{0,4}`,
     weight: WEIGHT.improbable,
   },
+  /** `Where: ‹Interview room› <https://…>` */
+  linkTitle: { after: regex` ?<${LINK_MASK}`, weight: WEIGHT.unlikely },
   /** `Please don't drive to ‹…›`, `Parking is at ‹…›` */
   notTheVenue: {
     before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage|hotel(?=:| is)|staying|booked you|dinner)\b${IN_SENTENCE}{0,50}`,

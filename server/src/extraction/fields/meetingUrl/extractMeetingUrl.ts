@@ -9,7 +9,7 @@ import {
 import { preferRecent } from '../../ranking/preferRecent';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import type { Link } from '../../text/findLinks';
-import { IN_CLAUSE, regex } from '../../text/patterns';
+import { HAN, IN_CLAUSE, regex } from '../../text/patterns';
 import { LINK_MASK } from '../../text/spans';
 import { isHostedBy, parseMeetingLink } from '../platform/meetingLinks';
 import { INTERVIEW_TOOL_HOSTS, MEETING_SERVICES } from '../platform/platforms';
@@ -28,7 +28,7 @@ const UNKNOWN_LINK_RULES: ContextRules = {
   afterJoinTerm: { before: regex`${JOIN_TERMS}${LINK_GAP}`, weight: WEIGHT.strong },
   /** `Zoom: ‹https://bit.ly/x›` */
   afterServiceName: {
-    before: regex`${MEETING_SERVICES.flatMap(({ names }) => names)}${LINK_GAP}`,
+    before: regex`${MEETING_SERVICES.flatMap(({ names }) => names)}[^,.!。\n]{0,16}\n?`,
     weight: WEIGHT.weak,
   },
   /** `Link: ‹…›` */
@@ -40,6 +40,11 @@ const UNKNOWN_LINK_RULES: ContextRules = {
   beforeJoinTerm: {
     after: regex`>? ?(?:to (?:join|enter)|进入|加入|入会|参加面试)`,
     weight: WEIGHT.strong,
+  },
+  /** `登录‹…›预约场次` */
+  beforeOtherPurpose: {
+    after: regex`>? ?(?:to |[${HAN}]{0,3})${OTHER_PURPOSE_TERMS}`,
+    weight: WEIGHT.doubtful,
   },
   /** `Download the app: ‹…›` */
   afterOtherPurpose: {

@@ -30,7 +30,7 @@ export const VISIT = regex`
   \b(?:come|pop|stop|swing|drop|call) (?:on )?(?:in|by|into|round|over|down)\b(?! \(| using| number| by)
   |\b(?:at|to|in) (?:our|the|their) (?:\w+ ){0,2}(?:offices?|store|shop|clinic|site|campus|headquarters|hq|branch|restaurant|warehouse|plant|works|factory|facility|premises
   |depot|yard|salon|studio|reception|front desk|lobby|gate)\b
-  |\bask for\b|\btrial shift|\bon site\b|\bvisitor (?:badge|pass|parking)
+  |\bask for\b|\bsame (?:place|address|venue)|\b(?:drive|travel) (?:through|out|down|over|in|up)\b|\btrial shift|\bon site\b|\bvisitor (?:badge|pass|parking)
   |[来到](?:我们?)?(?:公司|我?司|店|门店|厂|园|学?校|医?院|前台|办公室|总部|现场)|过来|上嚟|前来|携带|带上|带好|带备`;
 
 /** `video interview`, `线上面试` */
@@ -83,7 +83,7 @@ export const PLATFORM_RULES: ContextRules = {
   },
   /** `Following your ‹phone screen›` */
   earlierStep: {
-    before: regex`(?:\b(?:following|after|passed|passing|enjoyed|further to|as per|as discussed|during|since|completing|thanks? (?:you )?for)\b|通过了|经过|刚才?|上次|上一?轮|此前)${IN_CLAUSE}{0,20}`,
+    before: regex`(?:\b(?:following|after|passed|passing|enjoyed|further to|as per|as discussed|during|since|tried to|completing|thanks? (?:you )?for)\b|通过了|经[过与和]?(?=[你您电])|如|刚才?|上次|上一?轮|此前)${IN_CLAUSE}{0,20}`,
     weight: WEIGHT.unlikely,
   },
 };

@@ -37,7 +37,13 @@ export const ENGLISH_TITLE_HEADS = splitTerms(`
   trader, trainee, trainer, translator, treasurer, tutor, underwriter, usher, valet, valuer, vet,
   veterinarian, videographer, waiter, waitress, warden, welder, winemaker, worker, writer, ceo, cfo,
   cio, ciso, cmo, coo, cto, vp, svp, avp, ae, bdr, sdr, csm, csr, pm, tpm, swe, sde, sdet, sre, dba,
-  rn, lpn, lvn, cna, hca, psw, emt, rbt, bcba, crna
+  rn, lpn, lvn, cna, hca, psw, emt, rbt, bcba, crna, agronomist, anaesthetist, marshal, originator,
+  holder, sergeant, constable, trooper, cadet, grader, greeter, expeditor, fixer, glazier, tiler,
+  cutter, presser, seamstress, shopper, stockperson, storeperson, storeman, tradesperson,
+  groundworker, farmhand, herdsperson, cabinetmaker, upholsterer, beautician, masseur, chiropractor,
+  podiatrist, orthodontist, hospitalist, doula, compositor, colorist, retoucher, composer, musician,
+  actor, dancer, cataloguer, abstractor, biller, canvasser, campaigner, chauffeur, skipper, bosun,
+  seaman, purser, graduate
 `);
 
 /** Words that follow a job title: `the Data Engineer ‹role›`. */
@@ -49,7 +55,8 @@ export const JOB_NOUNS = splitTerms(`
 /** These make a title only with another word: `Crew Member`, `Vet Tech`. */
 export const DEPENDENT_HEADS = splitTerms(`
   member, head, hand, lead, staff, crew, tech, student, owner, partner, master, mate, guide,
-  professional, organizer, organiser, admin, resident, expert, maker, faculty, principal, deputy
+  professional, organizer, organiser, admin, resident, expert, maker, faculty, principal, deputy,
+  holder, graduate
 `);
 
 /** The titles of the people who send invitations. */

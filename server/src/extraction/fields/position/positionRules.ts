@@ -3,13 +3,18 @@ import { createLabelPattern, LINE_START } from '../../text/labels';
 import { PERSON_LABELS } from '../../text/labelTerms';
 import { casedRegex, HAN, IN_SENTENCE, LETTER, regex, UPPERCASE } from '../../text/patterns';
 import { ROUND_MASK } from '../../text/spans';
-import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
+import { QUOTE } from '../company/ruleFragments';
+import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 
 const ARTICLE = '(?:(?:the|an?|our|their|your) )?(?:(?:first|next|new|open|experienced) )?"?';
-const QUOTE = '[ "\\[\\]]{0,2}';
 
 /** `, Metrics Storage`, ` (m/f/d)`, `-电商履约` between a title and the word `role` */
-const QUALIFIER = '(?:(?:,| -) [^.,!?\\n]{2,40}| ?\\([^()\\n]{1,30}\\)|-[^\\s,。]{1,10})?';
+const QUALIFIER = regex`
+  (?:(?:,| -)(?: (?!(?:the|our|an?|for|about|to|your|this)\b)[\w&/-]{1,20}){1,4}| ?\([^()\n]{1,30}\)|-[^\s,。]{1,10})?`;
+
+/** `投‹了我们的›` */
+const CHINESE_DETERMINER = /[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那?个|一[位名个])?的?/;
+const PREVIOUS_TITLE_HEAD = regex`(?<=${CHINESE_TITLE_HEAD}|[a-z] [a-z]+)`;
 
 /** The text says that this is the job, whether or not it has a known head word. */
 export const VACANCY_RULES: ContextRules = {
@@ -20,7 +25,7 @@ export const VACANCY_RULES: ContextRules = {
   },
   /** `the position of ‹Data Engineer›` */
   afterJobNoun: {
-    before: regex`${JOB_NOUN} (?:of|as|for) ${ARTICLE}|${JOB_NOUN}(?: profile| title)? (?:"|- |is (?:for )?${ARTICLE}(?=.{1,40}${ENGLISH_TITLE_HEAD}))`,
+    before: regex`${JOB_NOUN} (?:of|as|for) ${ARTICLE}|${JOB_NOUN}(?: profile| title)? (?:"|- |(?:is (?:for )?${ARTICLE})?(?=[\w ]{1,40}${ENGLISH_TITLE_HEAD}))`,
     weight: WEIGHT.strong,
   },
   /** `your application for ‹Front of House›` */
@@ -32,7 +37,7 @@ export const VACANCY_RULES: ContextRules = {
   },
   /** `‹后端开发›岗位` */
   beforeJobNounChinese: {
-    after: regex`${QUALIFIER}${QUOTE}(?:这个|的|呢个)?(?:岗位|职位|一职|职缺|职务|个位)(?!:)`,
+    after: regex`${QUALIFIER}${QUOTE}(?:[这那呢]个|的)?(?:岗位|职位|一职|职缺|职务|个位|(?<=个)[岗坑])(?!:)`,
     weight: WEIGHT.good,
   },
   /** `‹无人机飞手›的面试` */
@@ -43,14 +48,25 @@ export const VACANCY_RULES: ContextRules = {
   },
   /** `您应聘的‹后端开发›`, `岗位是‹食品检验员›` */
   afterApplicationChinese: {
-    before: regex`(?:(?:应聘|应征|投递|申请|报考|报名|在招|在找|(?<!校园)招聘|增聘|诚聘|[投报招缺]|找(?=一?[个位名]))[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那?个|一[位名个])?的?
-      |(?:岗位|职位)[是为])${QUOTE}`,
-    after: regex`(?!的(?:地方|环境|时间|房间))`,
+    before: regex`(?:(?:应聘|应征|投递|申请|报考|在招|[你您](?:投|报名?)(?=的))(?![人者信表])${CHINESE_DETERMINER}|(?:岗位|职位)[是为])${QUOTE}`,
+    after: regex`${QUOTE}(?:[,。!(的一嘛啊-]|$|[岗职已这]|面试|${ROUND_MASK})|${PREVIOUS_TITLE_HEAD}| `,
     weight: WEIGHT.good,
+  },
+  /** `我们在招‹数据库工程师›`: these verbs also have other objects, so the head word is required. */
+  afterHiringVerbChinese: {
+    before: regex`(?:报名|在找|[增诚]聘|招聘(?!负责|小|系统|工作|项目)|(?<![汇校社秋春])[投报招缺]|找(?=一?[个位名]))${CHINESE_DETERMINER}${QUOTE}`,
+    after: PREVIOUS_TITLE_HEAD,
+    weight: WEIGHT.good,
+  },
+  /** `‹资深文案› 15-22K`, as on a job board's card */
+  beforeSalary: {
+    before: regex`^`,
+    after: regex`${QUALIFIER} {1,3}\d{1,3}k?-\d{1,3}(?:k|元)`,
+    weight: WEIGHT.strong,
   },
 };
 
-/** For a phrase with a known head word. */
+/** Contexts in which a job title often stands, but so do other phrases. */
 export const TITLE_RULES: ContextRules = {
   /** `your application for ‹Data Engineer›`, `we are hiring a ‹Line Cook›` */
   afterPreposition: {
@@ -70,7 +86,7 @@ export const TITLE_RULES: ContextRules = {
     weight: WEIGHT.weak,
   },
   /** `the ‹Process Engineer› opening has been filled` */
-  filled: { after: regex`${IN_SENTENCE}{0,60}(?:been filled|招满)`, weight: WEIGHT.doubtful },
+  filled: { after: regex`${IN_SENTENCE}{0,60}been filled`, weight: WEIGHT.doubtful },
   /** A line of its own, as on a job board's card */
   ownLine: { before: LINE_START, after: regex`${QUALIFIER}$`, weight: WEIGHT.weak },
 };
@@ -95,6 +111,14 @@ export const STAFF_TITLE_RULES: ContextRules = {
     before: regex`(?:\bhere|\b(?:this is|it'?s|i'?m|i am|my name is)(?: \w+){1,2}), (?:the |an? )?|\bthis is |我[是系][^,。! \n]{0,20}`,
     weight: WEIGHT.improbable,
   },
+  /** `算澈科技·‹技术合伙人›` above a chat */
+  chatHeadline: {
+    before: regex`^[^·\n]{2,16}[${HAN}] ?· ?`,
+    after: regex`\)|$`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `‹技术支持›:010-5555` */
+  asLabel: { before: regex`^[^\w]{0,2}`, after: regex`(?<=[${HAN}]):`, weight: WEIGHT.unlikely },
   /** `at ‹Norte Executive›`: a company */
   afterAt: { before: /\b(?:at|from) /, weight: WEIGHT.improbable },
   /** `our ‹nurse manager› would like`, `ask for the ‹manager›` */

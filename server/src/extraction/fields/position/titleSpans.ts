@@ -3,7 +3,8 @@ import { areSameName } from '../../phrases/areSameName';
 import type { Phrase } from '../../phrases/findPhrases';
 import { casedRegex, HAN_CHARACTER, matchAt, regex } from '../../text/patterns';
 import { CHINESE_ORGANIZATION_TYPES } from '../company/chineseCompanyTerms';
-import { findCompanyPrefix, isPlaceName } from '../company/companyNames';
+import { findCompanyPrefix } from '../company/companySpans';
+import { isPlaceName } from '../company/nameForms';
 import { SKILL_WORDS } from './chineseTitleTerms';
 import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 
@@ -11,8 +12,9 @@ import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 const SKILL_PREFIX = regex`(?:高级|资深|初级|中级)? ?${SKILL_WORDS} (?![^])`;
 
 /** `HGV `, `class 2 ` before a lower-case title; `3rd ` before `Grade Teacher` */
-const LOWERCASE_TITLE_PREFIX =
-  /\b(?:[A-Z][A-Z\d/-]{1,6}|(?:class|level|grade|band|tier|year) \d|(?:head|director|vp|front) of|video|office|team|call|evening|day) $/;
+const LOWERCASE_TITLE_PREFIX = casedRegex`
+  \b(?:(?:senior|junior|founding|lead|staff|principal|trainee|[js]r) )?
+  (?:[a-z]?[A-Z][\w+#/-]{1,8}|(?:class|level|grade|band|tier|year) \d|(?:head|director|vp|front) of|video|office|team|call|evening|day) (?![^])`;
 const ORDINAL_PREFIX = /\b\d\d?(?:st|nd|rd|th) $/;
 
 /** A rank that says nothing without its field: `‹Deputy Manager› - Quality` */
@@ -30,7 +32,7 @@ const FIELD_QUALIFIER = casedRegex`
 const UP_TO_LAST_HEAD = regex`.*${ENGLISH_TITLE_HEAD}(?: de \w+)?`;
 
 const NAME_SEPARATOR = /(?:'s)? /;
-const MAX_TITLE_PREFIX_LENGTH = 16;
+const MAX_TITLE_PREFIX_LENGTH = 24;
 
 /** `争议解决部` before `律师助理` */
 const DEPARTMENT_PREFIX = regex`

@@ -32,7 +32,7 @@ const ENGLISH_ROUND = regex`
 const CHINESE_ROUND = regex`
   (?:第[一二三四五1-5]|[首终二三]|最后一)轮(?:${CHINESE_ROUND_TOPICS}?面[试谈]?)?|第[一二三]阶段面[试谈]|最终面试
   |(?:技术|业务|专业)?(?:(?<![见周期拜统第])[一二三四初复终群加]面(?![试谈议])|[初复终]试)
-  |${CHINESE_ROUND_TOPICS} ?面(?![试谈])|(?:技术|业务|专业|综合|半?结构化|合伙人|高管|\bhr ?)面[试谈](?!官)|电话(?:初筛|面[试谈])|无领导小组(?:讨论|面试)`;
+  |${CHINESE_ROUND_TOPICS} ?面(?![试谈])|(?:技术|业务|专业|综合|半?结构化|合伙人|高管|部门|(?<![${HAN}])主管|第[一二三]次|\bhr ?)面[试谈](?!官)|电话初筛|无领导小组(?:讨论|面试)`;
 
 const ROUND_RULES: ContextRules = {
   /** `Your ‹second interview› is on Monday` */

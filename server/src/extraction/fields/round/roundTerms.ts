@@ -17,7 +17,7 @@ export const ROUND_NAMES = splitTerms(`
   superday, super day, assessment centre, assessment center, assessment day, selection day,
   technical deep dive, technical discussion, hr discussion, trial shift, teaching demonstration,
   demo lesson, oral board, audition, campus visit, job talk, pair programming, live coding,
-  phone interview, telephone interview, pairing session
+  pairing session
 `);
 
 export const CHINESE_ROUND_TOPICS = splitTerms(`

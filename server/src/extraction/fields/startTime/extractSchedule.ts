@@ -37,7 +37,7 @@ export interface ScoredSlot extends Slot, Candidate {
 }
 
 /** The first time in a message leads unless a later one is better by more than these ratios. */
-const MAX_ERROR_RATIO = 6;
+const MAX_ERROR_RATIO = 5;
 const MIN_SCORE_RATIO = 0.75;
 
 /** Without a meridiem, both readings of a time from 6:00 to 7:59 are plausible. */
@@ -78,6 +78,7 @@ function scoreSlot(
 const NEGOTIATING_REPLY = regex`
   \n(?!.*(?:\b(?:if|should|we)\b|[如若请]))(?=.{0,100}$).{0,60}
   (?:${UNAVAILABLE_TERMS}|\b(?:sorry|later|earlier|how about|what about|any chance|at work|working)\b|能不能|能否|换|[早晚]一?点|上班|不好意思)
+  |\n.*\b(?:could|can) (?:we|i) (?:do|make|come)\b.*\?\n(?!\n)
   |\n(?:(?:ok|okay|sure|perfect|great|done|yes|yep|yeah|cool|no problem|no worries|np)\b(?! news)|好的|行[, ]|没问题|可以[, 的]).{0,60}(?![^])`;
 
 /** A chat that was copied without timestamps reads as one message, so its replies mark the revisions. */

@@ -80,6 +80,11 @@ export const REVISION_RULES: ContextRules = {
     after: regex`${TIME_TAIL}(?:work )?(?:instead(?! of)|it is\b|then\b(?! \w))`,
     weight: WEIGHT.strong,
   },
+  /** `Instead we will meet on ‹31 March›` */
+  afterInstead: {
+    before: regex`(?:^|[.,;] )instead,? (?!of)[^.!?${CLOCK_MASK}]{0,160}`,
+    weight: WEIGHT.strong,
+  },
   /** `‹Thursday› works for me`, `‹周四›可以的` */
   accepted: {
     before: regex`^|[.,!:。] ?`,
@@ -128,6 +133,11 @@ export const DISTRACTOR_RULES: ContextRules = {
     before: regex`^(?!.*${INTERVIEW_TERMS})[^\n${CLOCK_MASK}]{0,20}(?:${terms.OTHER_EVENT_TERMS}|${terms.ARRIVAL_TERMS}|deadline|截止)${HEADING_END}`,
     weight: WEIGHT.unlikely,
   },
+  /** `I'll ring you on ‹Monday at 5pm› for a quick run-through` */
+  beforePreparation: {
+    after: regex`${NEAR}{0,40}\b(?:run[- ]through|prep|briefing|tech check|debrief|with feedback|beforehand)\b|[${HAN}]{0,8}(?:辅导|先给[你您])`,
+    weight: WEIGHT.unlikely,
+  },
   /** `‹20:00›直播课` */
   beforeOtherEvent: {
     after: regex`(?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,6})${terms.OTHER_EVENT_TERMS}`,
@@ -156,6 +166,16 @@ export const WITHDRAWAL_RULES: ContextRules = {
   changedFrom: {
     before: regex`(?:${terms.CHANGE_VERBS}${IN_CLAUSE}{0,80} from|[由从](?=${IN_CLAUSE}{1,50}[改调推延挪提变]))${TIME_HEAD}`,
     weight: WEIGHT.improbable,
+  },
+  /** `We need to reschedule your interview on ‹Monday at 2pm›` */
+  objectOfChange: {
+    before: regex`\b(?:move|reschedule|postpone|rearrange) (?:your|the|our)(?:(?! to )${NEAR}){0,80}`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `‹周一14:00›的面试需要改期`, `‹Monday at 2pm› has been postponed` */
+  subjectOfChange: {
+    after: regex`${TIME_TAIL}(?:(?:interview )?(?:has been|has to be|needs to be|is being) (?:postponed|rescheduled|moved)|的${NEAR}{0,16}(?:改期|延期|推迟|调整))`,
+    weight: WEIGHT.unlikely,
   },
   /** `I can't do ‹1pm›` */
   afterRefusal: {

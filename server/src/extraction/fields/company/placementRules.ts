@@ -1,0 +1,103 @@
+import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { createLabelPattern } from '../../text/labels';
+import { LOCATION_LABELS } from '../../text/labelTerms';
+import { HAN, IN_CLAUSE, regex } from '../../text/patterns';
+import { SKILL_WORDS } from '../position/chineseTitleTerms';
+import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
+import { DEPARTMENT_WORDS } from './englishCompanyTerms';
+import { MEETING_NOUN, QUOTE, THE } from './ruleFragments';
+
+/** Contexts in which a company name often stands, but so do the names of people and places. */
+export const PLACEMENT_RULES: ContextRules = {
+  /** `your interview with ‹Acme›` */
+  afterInterviewWith: {
+    before: regex`(?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?) (?:with|w\/)|you're meeting|heard back from) ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `your interview with ‹Acme› (Data Engineer)` */
+  beforeJob: {
+    before: regex`\b(?:with|at) ${THE}`,
+    after: regex` (?:\(|- |for (?:the |an? )?)[\w ]{0,40}(?:${ENGLISH_TITLE_HEAD}|${JOB_NOUN})`,
+    weight: WEIGHT.weak,
+  },
+  /** `the team at ‹Acme›` */
+  afterAt: { before: regex`(?:\bat| @) ${THE}`, weight: WEIGHT.weak },
+  /** `the 2028 intake at ‹Acme›.` */
+  endsClauseAfterAt: { before: /\bat /, after: /[.!]| and | for /, weight: WEIGHT.slight },
+  /** `a message from ‹Acme›` */
+  afterPreposition: {
+    before: regex`\b(?:from|with|of|for|join|joining) ${THE}`,
+    weight: WEIGHT.slight,
+  },
+  /** `Greetings from ‹Acme›`, `the HR department of ‹Acme›` */
+  afterOrigin: {
+    before: regex`(?:\b(?:greetings|holidays|hello|news|reminder|update|invitation|message) from|${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
+      |(?:founder|owner|ceo|cto|principal) of|\bi (?:run|own|manage)) ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `‹Acme› has decided` */
+  sentenceSubject: { after: regex` (?:is|has|have|invites|requires)\b`, weight: WEIGHT.slight },
+  /** `the ‹Acme› team` */
+  beforeTeam: { before: regex`\bthe `, after: regex` (?:team|crew|family)\b`, weight: WEIGHT.weak },
+  /** `here at ‹Acme›` */
+  afterTeamAt: {
+    before: regex`\b(?:team|here|us|everyone|work|working|having you) at ${THE}`,
+    weight: WEIGHT.medium,
+  },
+  /** `欢迎参加‹骋越汽车›`, `与‹远岫新材料›的面试` */
+  afterVerbChinese: {
+    before: regex`(?:参加|进入|通过|[与和来在])了?${QUOTE}`,
+    weight: WEIGHT.slight,
+  },
+  /** `你和「‹鹿鸣›」约的面试` */
+  quotedPartnerChinese: { before: /[与和]"/, after: /"/, weight: WEIGHT.good },
+  /** `Your six years at ‹Honeywell›` */
+  formerEmployer: {
+    before: regex`
+      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
+      |\b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\w+ )?(?:work|experience|background|internship|placement)
+      |your (?:\d+|two|three|four|five) \w+s)${IN_CLAUSE}{0,30} at
+      |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
+    weight: WEIGHT.improbable,
+  },
+  /** `Staff Nurse (‹Acute Medicine›)` */
+  titleQualifier: {
+    before: regex`${ENGLISH_TITLE_HEAD}(?:[ -]\w{1,3})? \(`,
+    weight: WEIGHT.doubtful,
+  },
+  /** `‹Java›开发工程师` */
+  skillInChineseTitle: {
+    after: regex`(?<=${SKILL_WORDS}|\b[a-z]{2,3}) ?(?![的招人])[${HAN}]{0,6}${CHINESE_TITLE_HEAD}`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `I have a similar role with ‹Acme›` */
+  otherVacancy: {
+    before: regex`\b(?:similar|another|other|different) (?:\w+ ){1,2}(?:at|with) `,
+    weight: WEIGHT.unlikely,
+  },
+  /** `Venue: ‹Hilton Hotel›` */
+  venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
+  /** `Powered by ‹Acme›` */
+  toolCredit: {
+    before: regex`(?:\b(?:(?:powered|sent) by|outside(?: of)?(?: the)?|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
+    weight: WEIGHT.improbable,
+  },
+};
+
+/** For a whole part of a subject line. */
+export const SUBJECT_RULES: ContextRules = {
+  /** `‹Acme› | Data Engineer` */
+  beforeJobTitle: {
+    before: regex`(?:^|[-|/·:_\]]|<>| x) ?`,
+    after: regex` ?[-|/·:_(] ?[^-|/·:_\n]{0,40}(?:${ENGLISH_TITLE_HEAD}|${CHINESE_TITLE_HEAD})`,
+    weight: WEIGHT.slight,
+  },
+  /** `Software Engineer, ‹Backend›` */
+  afterTitleComma: { before: regex`${ENGLISH_TITLE_HEAD}, `, weight: WEIGHT.doubtful },
+  /** `仓储主管(‹谷雨鲜生›)`, `Data Engineer | ‹Acme›` */
+  afterJobTitle: {
+    before: regex`(?:${ENGLISH_TITLE_HEAD}(?: \w{1,3})?|${CHINESE_TITLE_HEAD}) ?[@|/-] ?|[${HAN}]\(`,
+    after: regex`\)|$| ?[|@(/-]`,
+    weight: WEIGHT.slight,
+  },
+};

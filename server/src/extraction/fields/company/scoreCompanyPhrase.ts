@@ -1,0 +1,138 @@
+import type { SourceSpan } from '../../../../../contract';
+import { createTextCandidate, type Invitation } from '../../invitation';
+import { startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import type { Phrase } from '../../phrases/findPhrases';
+import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
+import type { Candidate } from '../../ranking/rankCandidates';
+import { getLineAt } from '../../segmentation/lines';
+import { HAN_CHARACTER, isFollowedBy, isPrecededBy, regex } from '../../text/patterns';
+import { areOverlapping, sliceSpan } from '../../text/spans';
+import { isJobTitle, JOB_NOUN } from '../position/jobTitles';
+import { CHINESE_AGENCY_WORDS } from './chineseCompanyTerms';
+import { getCompanySpan } from './companySpans';
+import { getDomainWeight } from './domains';
+import { EMPLOYER_RULES } from './employerRules';
+import { AGENCY_WORDS } from './englishCompanyTerms';
+import { getNameForm, isOrganizationForm, type NameForm } from './nameForms';
+import type { PersonIndex } from './personNames';
+import { PLACEMENT_RULES, SUBJECT_RULES } from './placementRules';
+import { SENDER_RULES } from './senderRules';
+
+/** What the whole text contributes to the score of each phrase. */
+export interface CompanyEvidence {
+  invitation: Invitation;
+  text: string;
+  domainLabels: string[];
+  personIndex: PersonIndex;
+  isFromAgency: boolean;
+  addressSpans: SourceSpan[];
+}
+
+/** `stated` applies when the context alone says that the name is a company. */
+const WEIGHTS_BY_FORM: Record<NameForm, { unstated: number; stated: number }> = {
+  legal: { unstated: WEIGHT.good, stated: WEIGHT.good },
+  trade: { unstated: WEIGHT.medium, stated: WEIGHT.medium },
+  brand: { unstated: WEIGHT.slight, stated: WEIGHT.slight },
+  unknown: { unstated: WEIGHT.none, stated: WEIGHT.none },
+  vendor: { unstated: WEIGHT.none, stated: WEIGHT.none },
+  person: { unstated: WEIGHT.unlikely, stated: WEIGHT.secondary },
+  givenName: { unstated: WEIGHT.doubtful, stated: WEIGHT.none },
+  noun: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
+  title: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
+  place: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
+  prose: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
+  generic: { unstated: WEIGHT.excluded, stated: WEIGHT.excluded },
+};
+
+const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
+
+/** `Forge Recruitment` is more often an agency than a department of Forge. */
+const AGENCY_SUFFIX = / recruitment(?: ltd| limited| group)?$/i;
+
+/** A person is never the object of `at`. */
+const PLACE_PREPOSITION = /\bat /;
+const JOB_NOUN_AFTER = regex`"? ?(?:${JOB_NOUN}|岗位|职位|一职)`;
+const SENTENCE_START = regex`^|[.!?] `;
+
+function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
+  const { invitation, text, domainLabels, isFromAgency } = evidence;
+  const employerWeights = getContextWeights(text, span, EMPLOYER_RULES);
+  const placementWeights = getContextWeights(text, span, PLACEMENT_RULES);
+  if (form === 'vendor') {
+    // A vendor signs, titles and hosts other companies' invitations, so only a sentence counts.
+    return placementWeights.some(weight => weight > 0)
+      ? [...employerWeights, ...placementWeights]
+      : [];
+  }
+  const { kind } = getLineAt(invitation.lines, span.startIndex);
+  const senderWeights = getContextWeights(text, span, SENDER_RULES);
+  const isSender =
+    kind === 'signature' || combineWeights(senderWeights) > combineWeights(employerWeights);
+  return [
+    ...employerWeights,
+    ...placementWeights,
+    ...senderWeights,
+    ...(kind === 'subject' ? [WEIGHT.weak, ...getContextWeights(text, span, SUBJECT_RULES)] : []),
+    getDomainWeight(sliceSpan(text, span), domainLabels),
+    kind === 'signature' && WEIGHT.slight,
+    kind === 'footer' && WEIGHT.doubtful,
+    isSender && (isFromAgency ? WEIGHT.improbable : WEIGHT.secondary),
+  ];
+}
+
+/** Capitals mark a name only in the middle of a Latin sentence. */
+function getSpellingWeight(
+  text: string,
+  phrase: Phrase,
+  isStated: boolean,
+  form: NameForm,
+): number {
+  const isNameLike = isStated || isOrganizationForm(form) || !startsWithOrdinaryWord(phrase.text);
+  if (phrase.isLowercase) {
+    return isNameLike ? WEIGHT.doubtful : WEIGHT.unlikely;
+  }
+  const isUnmarked = HAN_CHARACTER.test(phrase.text)
+    ? form === 'unknown' && !isStated
+    : !isNameLike &&
+      !phrase.text.includes(' ') &&
+      isPrecededBy(text, phrase.span.startIndex, SENTENCE_START);
+  return isUnmarked ? WEIGHT.doubtful : WEIGHT.none;
+}
+
+/** Evidence that the phrase is a person, a part of an address or the job. */
+function getOtherRoleWeights(
+  { text, personIndex, addressSpans }: CompanyEvidence,
+  span: SourceSpan,
+) {
+  return [
+    ...personIndex.getWeights(sliceSpan(text, span)),
+    addressSpans.some(addressSpan => areOverlapping(addressSpan, span)) && WEIGHT.improbable,
+    isFollowedBy(text, span.endIndex, JOB_NOUN_AFTER) && WEIGHT.unlikely,
+  ];
+}
+
+export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate {
+  const { invitation, text } = evidence;
+  const span = getCompanySpan(text, phrase);
+  const name = sliceSpan(text, span);
+  const form = getNameForm(name);
+  const contextWeights = getContextEvidence(evidence, span, form);
+  const contextScore = combineWeights(contextWeights.filter(weight => Number(weight) > 0));
+  const isStated =
+    contextWeights.some(weight => Number(weight) >= WEIGHT.good) ||
+    (form === 'person' && isPrecededBy(text, span.startIndex, PLACE_PREPOSITION));
+  const isPartOfPhrase = name.length < phrase.text.length;
+
+  return createTextCandidate(invitation, span, [
+    ...contextWeights,
+    WEIGHTS_BY_FORM[form][isStated ? 'stated' : 'unstated'],
+    getSpellingWeight(text, phrase, isStated, form),
+    contextScore === 0 && WEIGHT.doubtful,
+    contextScore === 0 && form === 'trade' && startsWithOrdinaryWord(name) && WEIGHT.doubtful,
+    contextScore < WEIGHT.weak && phrase.isLowercase && WEIGHT.improbable,
+    isPartOfPhrase && isJobTitle(phrase.text) && WEIGHT.doubtful,
+    isPartOfPhrase && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.unlikely,
+    AGENCY_NAME.test(name) && WEIGHT.improbable,
+    ...(isOrganizationForm(form) ? [] : getOtherRoleWeights(evidence, span)),
+  ]);
+}
