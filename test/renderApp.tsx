@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../App';
 import type { LocalePreferences } from '../src/services/DeviceLocale';
 import { createFakeServices, type FakeServices } from './createFakeServices';
@@ -8,6 +9,7 @@ import { flushUpdates } from './userActions';
 
 type RenderOptions = Parameters<typeof seedStorage>[1] & {
   locale?: Partial<LocalePreferences>;
+  fontScale?: number;
   /** Pass services to change a fake before the launch. */
   services?: FakeServices;
 };
@@ -17,8 +19,10 @@ export async function renderApp({
   interviews,
   settings,
   locale,
+  fontScale = 1,
   services = createFakeServices(),
 }: RenderOptions = {}): Promise<FakeServices> {
+  Dimensions.set({ window: { ...PHONE_METRICS.frame, scale: 3, fontScale } });
   Object.assign(services.deviceLocale.preferences, locale);
   if (interviews || settings) {
     await seedStorage(services.keyValueStore, { interviews, settings });

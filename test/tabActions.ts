@@ -1,13 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { PHONE_METRICS } from './phoneMetrics';
 import { flushUpdates } from './userActions';
-
-/** Call it before rendering. React Native's Jest preset starts with a `fontScale` of 2. */
-export function setFontScale(fontScale: number): void {
-  const { width, height } = PHONE_METRICS.frame;
-  Dimensions.set({ window: { width, height, scale: 3, fontScale } });
-}
 
 export function getCard(company: string) {
   return screen.getByRole('button', { name: company });

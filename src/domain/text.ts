@@ -9,3 +9,8 @@ export function truncateText(text: string, maxLength: number): string {
 export function appendParagraph(text: string, paragraph: string): string {
   return text.includes(paragraph) ? text : [text, paragraph].filter(Boolean).join('\n\n');
 }
+
+/** "Frontend Engineer · Round 2". Omits the labels that are empty. */
+export function joinLabels(...labels: (string | null)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}

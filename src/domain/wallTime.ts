@@ -6,7 +6,7 @@ export type WallTime = string;
 
 const WALL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
-export interface ResolvedWallTime {
+interface ResolvedWallTime {
   instantMs: number;
   /** Set when a daylight-saving change skips or repeats the wall time. */
   transition: 'skipped' | 'repeated' | null;

@@ -8,7 +8,8 @@ import { parseWallTimeAsUtc, type WallTime } from '../domain/wallTime';
 const MOMENT_FORMATS = {
   en: {
     locale: 'en',
-    time12Hour: 'h:mm A',
+    // The no-break space keeps "PM" on the line of its time.
+    time12Hour: 'h:mm\u00a0A',
     date: 'ddd, D MMM',
     dateWithYear: 'ddd, D MMM YYYY',
     monthDay: 'D MMM',

@@ -98,7 +98,7 @@ describe('Check reminders', () => {
     [{}, /Ready$/],
     [{ areNotificationsAllowed: false }, /Off$/],
     [{ areExactAlarmsAllowed: false }, /Check$/],
-    [{ isBatteryRestricted: true }, /Check$/],
+    [{ isBatteryRestricted: true }, /Ready$/],
   ])('summarizes %j as %s', async (permissions, expectedStatus) => {
     Object.assign(services.notificationScheduler.permissions, permissions);
 

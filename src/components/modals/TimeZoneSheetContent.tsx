@@ -9,7 +9,7 @@ import {
   getCanonicalTimeZone,
   getTimeZoneCity,
   getTimeZoneRegion,
-  loadTimeZoneSearchIndex,
+  preloadTimeZones,
 } from '../../domain/timeZones';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useInterviews } from '../../hooks/useInterviews';
@@ -71,7 +71,7 @@ export function TimeZoneSheetContent({
   ]);
 
   useEffect(() => {
-    loadTimeZoneSearchIndex();
+    preloadTimeZones();
   }, []);
 
   function handleChangeQuery(nextQuery: string) {

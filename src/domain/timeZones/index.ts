@@ -1,3 +1,4 @@
 export { getCanonicalTimeZone, getTimeZoneCity, getTimeZoneRegion, listTimeZones } from './names';
-export { loadTimeZoneSearchIndex, searchTimeZones } from './search';
+export { preloadTimeZones } from './preload';
+export { searchTimeZones } from './search';
 export { formatUtcOffset } from './utcOffset';

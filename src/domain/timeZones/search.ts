@@ -36,8 +36,7 @@ function buildIndexEntries(zone: CatalogZone): IndexEntry[] {
   ];
 }
 
-/** Builds the index once. Call it when a search field appears, so that no keystroke waits for it. */
-export function loadTimeZoneSearchIndex(): IndexEntry[] {
+export function loadSearchIndex(): IndexEntry[] {
   searchIndex ??= catalog.zones.flatMap(buildIndexEntries);
   return searchIndex;
 }
@@ -51,7 +50,7 @@ function searchByName(query: string, language: Language): TimeZoneMatch[] {
   // Chinese has no spaces, so a word can start anywhere.
   const wordStart = CHINESE_CHARACTER_PATTERN.test(query) ? query : ` ${query}`;
   const substrings = [`|${query}|`, `|${query}`, wordStart];
-  const candidates = loadTimeZoneSearchIndex().filter(entry => entry.searchText.includes(query));
+  const candidates = loadSearchIndex().filter(entry => entry.searchText.includes(query));
 
   const matches = new Map<string, TimeZoneMatch>();
   for (const substring of substrings) {

@@ -15,12 +15,11 @@ export function selectReminderProblem(state: AppState): ReminderProblem | null {
   return state.reminderPermissions?.areExactAlarmsAllowed === false ? 'exact_alarms_denied' : null;
 }
 
+/** Ignores the battery restriction, which is Android's default and does not stop exact alarms. */
 export function selectReminderStatus(state: AppState): ReminderStatus {
   const problem = selectReminderProblem(state);
   if (problem === 'notifications_denied') {
     return 'off';
   }
-  return problem !== null || state.reminderPermissions?.isBatteryRestricted
-    ? 'needs_check'
-    : 'ready';
+  return problem === null ? 'ready' : 'needs_check';
 }

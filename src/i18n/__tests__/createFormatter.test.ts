@@ -10,7 +10,7 @@ function buildFormatter(language = 'en', uses24HourClock = true) {
 
 it.each([
   ['en', true, 'Wed, 12 May · 15:00'],
-  ['en', false, 'Wed, 12 May · 3:00 PM'],
+  ['en', false, 'Wed, 12 May · 3:00\u00a0PM'],
   ['zh', true, '5月12日 周三 · 15:00'],
   ['zh', false, '5月12日 周三 · 下午3:00'],
 ])('formats a start in %s with uses24HourClock %s', (language, uses24HourClock, expectedText) => {

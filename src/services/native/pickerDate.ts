@@ -1,4 +1,4 @@
-import { getWallTime, resolveWallTime, type WallTime } from '../../domain/wallTime';
+import { getWallTime, parseWallTimeAsUtc, type WallTime } from '../../domain/wallTime';
 
 /**
  * The system pickers edit an instant. UTC has no daylight-saving changes, so in it every wall time
@@ -7,7 +7,7 @@ import { getWallTime, resolveWallTime, type WallTime } from '../../domain/wallTi
 export const PICKER_TIME_ZONE = 'UTC';
 
 export function convertToPickerDate(wallTime: WallTime): Date {
-  return new Date(resolveWallTime(wallTime, PICKER_TIME_ZONE).instantMs);
+  return new Date(parseWallTimeAsUtc(wallTime));
 }
 
 export function convertFromPickerDate(date: Date): WallTime {

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/modals/ToastHost';
@@ -6,6 +5,7 @@ import { useDialog } from '../../../contexts/DialogContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useStorage } from '../../../contexts/StorageContext';
 import type { Interview } from '../../../domain/interview';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useUpdateSettings } from '../../../hooks/useSettings';
 import type { WritableCalendar } from '../../../services/SystemCalendar';
 import { findOwnEventId, removeOwnEvent } from '../calendarEvents';
@@ -33,16 +33,9 @@ export function useCalendarExport() {
   const runWithCalendarAccess = useCalendarAccess();
   const saveEvent = useSaveEvent();
   const removeEvents = useRemoveEvents();
-  const [exportMutex] = useState(() => new Mutex());
+  const runExport = useExclusiveAction(runWithCalendarAccess);
   const [pendingExport, setPendingExport] = useState<PendingExport | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  /** Ignores the second tap of a double tap, which would add a duplicate event. */
-  async function runExport(operation: () => Promise<void>) {
-    if (!exportMutex.isLocked()) {
-      await exportMutex.runExclusive(() => runWithCalendarAccess(operation));
-    }
-  }
 
   async function saveEventOrOpenSheet(interviewId: string) {
     const result = await saveEvent(interviewId);

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { rowStyles } from '../../../components/ui/rowStyles';
 import { WrapRow } from '../../../components/ui/WrapRow';
+import { joinLabels } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -24,7 +25,7 @@ export function MatchCard({ match, displayTimeZone }: MatchCardProps) {
   const { formatDateTime } = useFormatter();
   const { kind, oldValues, newValues } = match;
   const changedFields = kind === 'cancellation' ? [] : match.changedFields;
-  const subtitle = [oldValues.position, oldValues.round].filter(Boolean).join(' · ');
+  const subtitle = joinLabels(oldValues.position, oldValues.round);
 
   function formatValue(values: FormValues, field: ComparedField): string {
     switch (field) {

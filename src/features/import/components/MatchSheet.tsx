@@ -6,6 +6,7 @@ import { Button } from '../../../components/ui/Button';
 import { OptionRow } from '../../../components/ui/OptionRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import type { Interview } from '../../../domain/interview';
+import { joinLabels } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { InterviewMatch } from '../matchInterviews';
 import { MatchCard } from './MatchCard';
@@ -78,7 +79,7 @@ export function MatchSheet({
             <OptionRow
               key={id}
               leading={<CompanyAvatar company={company} />}
-              title={[company, round || position].filter(Boolean).join(' · ')}
+              title={joinLabels(company, round || position)}
               subtitle={formatDateTime(Date.parse(startUtc), displayTimeZone)}
               isSelected={id === selectedId}
               onPress={() => setSelectedId(id)}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/modals/ToastHost';
 import { useServices } from '../../../contexts/ServicesContext';
 import { appendParagraph } from '../../../domain/text';
-import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import type { Screenshot } from '../../../services/ScreenshotPicker';
 
 /** A screenshot takes precedence. The text is kept, and shows again when it is removed. */
@@ -36,14 +35,14 @@ export function useInvitationInput(onChange: () => void) {
     }
   }
 
-  const pickScreenshot = useExclusiveAction(async () => {
+  async function pickScreenshot() {
     const pickResult = await screenshotPicker.pickScreenshot();
     if (pickResult.status === 'selected') {
       updateInput({ screenshot: pickResult.screenshot });
     } else if (pickResult.status !== 'cancelled') {
       setPickFailure(pickResult.status);
     }
-  });
+  }
 
   return { input, pickFailure, updateInput, pasteText, pickScreenshot };
 }

@@ -15,6 +15,7 @@ import type { Interview } from '../../../domain/interview';
 import { HOUR_MS } from '../../../domain/timeRange';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMeetingActions } from '../../../hooks/useMeetingActions';
+import { buildCalendarDialog } from '../../calendarExport/dialogs';
 import { MissingInterview } from '../components/detail/MissingInterview';
 import { OutcomeSheet } from '../components/OutcomeSheet';
 import { buildDeleteDialog } from '../dialogs';
@@ -25,7 +26,7 @@ interface DetailStoryProps {
   sampleName?: SampleName;
   overrides?: Partial<Interview>;
   nowMs?: number;
-  overlay?: 'outcomeSheet' | 'deleteDialog';
+  overlay?: 'outcomeSheet' | 'deleteDialog' | 'calendarDenied';
 }
 
 function DetailStory({
@@ -68,6 +69,9 @@ function DetailStory({
       {overlay === 'deleteDialog' && (
         <Dialog {...buildDeleteDialog(t, interview, dateTime)} onClose={action('onClose')} />
       )}
+      {overlay === 'calendarDenied' && (
+        <Dialog {...buildCalendarDialog(t, 'denied')} onClose={action('onClose')} />
+      )}
     </>
   );
 }
@@ -93,6 +97,7 @@ export const PastWithOutcome: Story = { args: { sampleName: 'passed' } };
 export const AddedToCalendar: Story = {
   args: { sampleName: 'otherZone', overrides: { calendarEventId: '1' } },
 };
+export const CalendarDenied: Story = { args: { overlay: 'calendarDenied' } };
 export const LongNamesAndTwelveHourClock: Story = {
   args: {
     overrides: {

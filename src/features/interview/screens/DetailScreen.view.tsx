@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import MapIcon from 'lucide-react-native/icons/map';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
@@ -167,7 +167,7 @@ function useDetailActions({
   if (location) {
     actions.push({
       name: 'openMap',
-      icon: MapIcon,
+      icon: Navigation,
       label: t('common.openMap'),
       onPress: () => meetingActions.openMap(location),
     });

@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useLocalePreferences } from '../../../contexts/LocaleContext';
 import { getTimeRange } from '../../../domain/timeRange';
 import { getTimeZoneCity } from '../../../domain/timeZones';
+import { joinLabels } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useDisplayTimeZone } from '../../../hooks/useSettings';
 import type { NotificationText } from '../syncReminders';
-
-function joinParts(parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function useNotificationText(): NotificationText {
   const { t } = useTranslation();
@@ -26,16 +23,16 @@ export function useNotificationText(): NotificationText {
       // The time is absolute and names its zone: a notification can be late, or be read abroad.
       getContent: interview => ({
         title: t('reminders.notification.title', {
-          name: joinParts([interview.company, interview.round]),
+          name: joinLabels(interview.company, interview.round),
         }),
-        body: joinParts([
+        body: joinLabels(
           t('reminders.notification.time', {
             dateTime: formatDateTime(getTimeRange(interview).startMs, displayTimeZone),
             city: getTimeZoneCity(displayTimeZone, language),
           }),
           interview.platform === 'other' ? null : t(`common.platforms.${interview.platform}`),
           interview.location,
-        ]),
+        ),
       }),
     }),
     [t, language, formatDateTime, displayTimeZone],

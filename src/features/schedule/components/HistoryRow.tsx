@@ -15,7 +15,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { listRecordActions } from './cardActions';
 import type { CardProps } from './cardProps';
-import { joinLabels } from './joinLabels';
+import { joinLabels } from '../../../domain/text';
 import { SwipeableCard } from './SwipeableCard';
 
 /** In points at the default text size. On a narrower screen the outcome goes below the text. */

@@ -15,7 +15,7 @@ import { listRecordActions } from './cardActions';
 import type { CardProps } from './cardProps';
 import { ConflictBadge } from './ConflictBadge';
 import { EventZoneBadge } from './EventZoneBadge';
-import { joinLabels } from './joinLabels';
+import { joinLabels } from '../../../domain/text';
 import { NextInterviewFooter } from './NextInterviewFooter';
 import { SwipeableCard } from './SwipeableCard';
 

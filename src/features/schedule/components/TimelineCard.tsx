@@ -14,7 +14,7 @@ import { listJoinActions, listRecordActions } from './cardActions';
 import type { CardProps } from './cardProps';
 import { ConflictBadge } from './ConflictBadge';
 import { EventZoneBadge } from './EventZoneBadge';
-import { joinLabels } from './joinLabels';
+import { joinLabels } from '../../../domain/text';
 import { SwipeableCard } from './SwipeableCard';
 
 interface TimelineCardProps extends CardProps {

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { buildInterview } from '../../../../../test/buildInterview';
 import { renderApp } from '../../../../../test/renderApp';
 import { readStoredInterviews } from '../../../../../test/seedStorage';
-import { getCard, listTexts, runCardAction, setFontScale } from '../../../../../test/tabActions';
+import { getCard, listTexts, runCardAction } from '../../../../../test/tabActions';
 import { pressButton, returnToForeground } from '../../../../../test/userActions';
 
 const FERNWAY = buildInterview({ company: 'Fernway', startUtc: '2027-05-12T13:00:00.000Z' });
@@ -17,8 +17,6 @@ const HALDEN = buildInterview({
   notes: 'Ask about on-call.',
 });
 const TESSEL = buildInterview({ company: 'Tessel', startUtc: '2027-05-17T07:30:00.000Z' });
-
-beforeEach(() => setFontScale(1));
 
 describe('the timeline', () => {
   it('groups interviews under Today, Tomorrow and dates, earliest first', async () => {
@@ -73,8 +71,7 @@ describe('the timeline', () => {
   });
 
   it('moves the times into the card when the system text is large', async () => {
-    setFontScale(2);
-    await renderApp({ interviews: [FERNWAY, HALDEN] });
+    await renderApp({ fontScale: 2, interviews: [FERNWAY, HALDEN] });
 
     expect(getCard('Halden')).toHaveTextContent(/10:00 – 11:00/);
   });
