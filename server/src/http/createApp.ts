@@ -34,6 +34,12 @@ export async function createApp(
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ code: 'not_found', message: 'Expected POST /extract or GET /health' }),
   );
+  // A connection that stays alive after its last reply would block the shutdown.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
+  });
   await app.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',

@@ -17,11 +17,14 @@ const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
 
 const CHROME_LABEL_KEYS = new Set(CHROME_LABELS.map(label => label.replace(NON_ALPHANUMERIC, '')));
 
-/** The status bar is a first row with a clock, and icons to the right of that. */
-function removeStatusBar(lines: RecognizedLine[]): RecognizedLine[] {
+/** The status bar is a first row with a clock, and with icons in its right half. */
+function removeStatusBar(lines: RecognizedLine[], page: PageMetrics): RecognizedLine[] {
   const firstRow = lines.filter(line => isSameRow(lines[0], line));
-  const hasClock = firstRow.slice(0, -1).some(line => STATUS_BAR_CLOCK.test(line.text));
-  return hasClock ? lines.filter(line => !firstRow.includes(line)) : lines;
+  const hasClock = firstRow.some(line => STATUS_BAR_CLOCK.test(line.text));
+  const hasIcons = firstRow.some(
+    line => line.left > page.width / 2 && !STATUS_BAR_CLOCK.test(line.text),
+  );
+  return hasClock && hasIcons ? lines.filter(line => !firstRow.includes(line)) : lines;
 }
 
 function continuesParagraph(
@@ -45,7 +48,7 @@ function isIcon(line: RecognizedLine): boolean {
 
 /** Keeps the lines of the message, without what the phone and the app drew around it. */
 export function removeChrome(lines: RecognizedLine[], page: PageMetrics): RecognizedLine[] {
-  return removeStatusBar(lines)
+  return removeStatusBar(lines, page)
     .filter(line => line.text !== '')
     .filter((line, index, allLines) => {
       const isChromeLabel = CHROME_LABEL_KEYS.has(line.text.replace(NON_ALPHANUMERIC, ''));

@@ -1,0 +1,17 @@
+/* eslint-env es2020 */
+const { BroadcastChannel, threadId } = require('node:worker_threads');
+
+const HANGING_IMAGE_HEIGHT = 2;
+const CRASHING_IMAGE_HEIGHT = 3;
+
+/** Recognizes every image as the ID of its thread, except that two heights select a failure. */
+module.exports = function recognizeImage({ height }) {
+  if (height === HANGING_IMAGE_HEIGHT) {
+    new BroadcastChannel('hang').postMessage(threadId);
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
+  }
+  if (height === CRASHING_IMAGE_HEIGHT) {
+    process.exit(1);
+  }
+  return { text: String(threadId), uncertainWords: [] };
+};

@@ -1,0 +1,128 @@
+import { reconstructMessage } from '../reconstructMessage';
+
+const FULL_WIDTH = { right: 700 };
+const GRAY = { textLevel: 140 };
+const CENTERED_GRAY = { ...GRAY, left: 280, right: 460 };
+const RIGHT_ALIGNED = { left: 600, right: 700 };
+const BODY_TEXT = 'We look forward to meeting you at the interview.';
+
+function buildLine(rowIndex, text, { confidence = 95, ...overrides } = {}) {
+  const words = [...text.matchAll(/\S+/g)].map(match => ({
+    text: match[0],
+    confidence,
+    left: match.index * 14,
+  }));
+  const top = rowIndex * 42;
+  return {
+    text,
+    words,
+    left: 30,
+    right: 30 + text.length * 14,
+    top,
+    bottom: top + 28,
+    textLevel: 0,
+    ...overrides,
+  };
+}
+
+function reconstructText(...lines) {
+  return reconstructMessage(lines, 739).text;
+}
+
+it('returns no text for no lines', () => {
+  expect(reconstructText()).toBe('');
+});
+
+describe('after a line that fills its column', () => {
+  it.each([
+    ['a sentence', 'for the Staff Content', ' ', 'Designer role is:'],
+    ['a Chinese word', '邀请你参加后', '', '端开发的面试'],
+    ['a hyphenated word', 'a 45-', '', 'minute call'],
+    ['a meeting ID', '会议号 736 209', ' ', '481 记得准时'],
+    ['a link', 'https://meeting.tencent.com/s/tB', '', '7qMx4EoHc1'],
+    ['a Meet code', 'https://meet.google.com/gyo-', '', 'pzcn-ebu'],
+  ])('rejoins %s', (_name, firstText, separator, secondText) => {
+    const text = reconstructText(buildLine(0, firstText, FULL_WIDTH), buildLine(1, secondText));
+
+    expect(text).toBe(firstText + separator + secondText);
+  });
+
+  it.each([
+    ['a label', 'Role: Engineer', 'Meeting ID: 123'],
+    ['a list item', 'Bring these', '- Passport'],
+    ['prose that follows a link', 'https://zoom.us/j/81234567890', 'Please be on time'],
+    ['a message under its sender', '王丽 2027/04/15 15:02', '明天见'],
+  ])('starts a line for %s', (_name, firstText, secondText) => {
+    const text = reconstructText(buildLine(0, firstText, FULL_WIDTH), buildLine(1, secondText));
+
+    expect(text).toBe(`${firstText}\n${secondText}`);
+  });
+});
+
+it('keeps the line breaks and blank lines that the sender typed', () => {
+  const text = reconstructText(buildLine(0, 'Thanks'), buildLine(2, 'Dana'), buildLine(3, 'Acme'));
+
+  expect(text).toBe('Thanks\n\nDana\nAcme');
+});
+
+describe('app chrome', () => {
+  it.each([
+    ['the status bar', [buildLine(0, '9:41'), buildLine(0, 'all 5G', RIGHT_ALIGNED)]],
+    ['a navigation button', [buildLine(0, '< Inbox')]],
+    ['an avatar initial', [buildLine(0, 'T')]],
+    ['an icon', [buildLine(0, 'GB Q', { confidence: 30 })]],
+    ['a chat time stamp', [buildLine(0, 'Mon 4:18 PM', GRAY)]],
+    ['a dated chat time stamp', [buildLine(0, '3月5日 下午4:18', CENTERED_GRAY)]],
+  ])('drops %s', (_name, lines) => {
+    expect(reconstructText(...lines, buildLine(4, BODY_TEXT))).toBe(BODY_TEXT);
+  });
+
+  it.each([
+    ['a message that is only a time', [buildLine(0, 'Monday 14:00')]],
+    [
+      'a first row with a start and an end',
+      [buildLine(0, '14:00'), buildLine(0, '15:00', RIGHT_ALIGNED)],
+    ],
+    [
+      'a gray value beside its label',
+      [buildLine(0, 'Starts'), buildLine(0, '14:00', { ...GRAY, ...RIGHT_ALIGNED })],
+    ],
+    [
+      'a gray time under a gray date',
+      [buildLine(0, 'May 26, 2027', GRAY), buildLine(1, '14:00', GRAY)],
+    ],
+  ])('keeps %s', (_name, lines) => {
+    expect(reconstructText(...lines, buildLine(4, BODY_TEXT))).toContain('14:00');
+  });
+
+  it('keeps a line of a paragraph that reads like a button', () => {
+    expect(reconstructText(buildLine(0, 'Dana Lee'), buildLine(1, 'Forward'))).toBe(
+      'Dana Lee\nForward',
+    );
+  });
+});
+
+describe('misread characters', () => {
+  it.each([
+    ['https:/usO2web.zoom.us/j/812345678902pwd=a', 'https://us02web.zoom.us/j/81234567890?pwd=a'],
+    ['meet.google.com/hrt-bcxo-Ifa', 'meet.google.com/hrt-bcxo-lfa'],
+    ['ve.feishu.cn/j/740216593', 'vc.feishu.cn/j/740216593'],
+    ['teams.microsoft.com/I/meetup-join', 'teams.microsoft.com/l/meetup-join'],
+    ['Could | phone you', 'Could I phone you'],
+    ['Al Engineer Il, i0S', 'AI Engineer II, iOS'],
+    ['Meeting 1D: 386', 'Meeting ID: 386'],
+    ['19:00一19:40', '19:00—19:40'],
+    ['用 Zoomo', '用 Zoom。'],
+    ['你和「鹿鸣文化J约的', '你和「鹿鸣文化」约的'],
+    ['[猎聘】公司 : 星河 (深圳) 科技', '【猎聘】公司：星河（深圳）科技'],
+  ])('repairs %s', (text, expectedText) => {
+    expect(reconstructText(buildLine(0, text))).toBe(expectedText);
+  });
+
+  it.each(['Acme | Engineer | Berlin', 'Ask for Al at the desk', '周一14:00'])(
+    'leaves %s as it is',
+    text => {
+      expect(reconstructText(buildLine(0, text))).toBe(text);
+    },
+  );
+});

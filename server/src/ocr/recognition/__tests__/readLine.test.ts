@@ -1,0 +1,54 @@
+import { readLine } from '../readLine';
+
+const LINE_IMAGE = { width: 400, height: 20, pixels: new Uint8Array(400 * 20) };
+
+function createReader(text, confidence) {
+  const words = text
+    .split(' ')
+    .map((word, index) => ({ text: word, confidence, left: index * 100 }));
+  return jest.fn(async () => ({ text, words }));
+}
+
+it('does not run the Chinese model on a certain English line', async () => {
+  const readers = { eng: createReader('Hello', 95), chi_sim: createReader('He11o', 60) };
+
+  await readLine(readers, LINE_IMAGE, false);
+
+  expect(readers.chi_sim).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['switches to Chinese when English is unsure', ['EBM', 20], ['面试', 95], false, '面试'],
+  [
+    'switches to English for a line without Chinese',
+    ['Thanks!', 95],
+    ['Thanksl!', 45],
+    true,
+    'Thanks!',
+  ],
+  [
+    'takes a q from the Chinese model',
+    ['ksz-ivhg-dmy', 60],
+    ['KSZ-ivhq-dmy', 50],
+    false,
+    'ksz-ivhq-dmy',
+  ],
+  [
+    'rereads a code in a Chinese line',
+    ['Rk7wUe £', 60],
+    ['密码 RK7WUe 见', 90],
+    true,
+    '密码 Rk7wUe 见',
+  ],
+  [
+    'discards a rereading that lost its start',
+    ['k7wUe', 90],
+    ['密码 Rk7wUe', 90],
+    true,
+    '密码 Rk7wUe',
+  ],
+])('%s', async (_title, english, chinese, isChineseExpected, expectedText) => {
+  const readers = { eng: createReader(...english), chi_sim: createReader(...chinese) };
+
+  expect((await readLine(readers, LINE_IMAGE, isChineseExpected)).text).toBe(expectedText);
+});
