@@ -22,7 +22,7 @@ const AGREEMENT_SHARE = 0.6;
 
 /** A runner-up lowers the confidence in proportion to how far it comes within this margin. */
 const CLEAR_MARGIN = 0.25;
-const MARGIN_PENALTY = 1.4;
+const MARGIN_PENALTY = 2;
 
 const MAX_RANKED_CANDIDATES = 40;
 

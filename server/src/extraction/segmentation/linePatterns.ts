@@ -1,3 +1,4 @@
+import { ROUND_NAMES } from '../fields/round/roundTerms';
 import { createLabelPattern, LINE_START } from '../text/labels';
 import { RECIPIENT_LABELS, SENDER_LABELS, SENT_LABELS, SUBJECT_LABELS } from '../text/labelTerms';
 import { LETTER, regex, splitTerms } from '../text/patterns';
@@ -46,7 +47,7 @@ export const ADVERTISEMENT_HEADING = regex`^.{0,20}${ADVERTISEMENT_HEADINGS}.{0,
 export const SIGNATURE_END = regex`^(?:p\.? ?s\b|_{8}|.{0,60}(?:inviting you|invites you|邀请您参加))`;
 
 /** `Acme | Data Engineer`, `Interview with Acme`, `美团 视频面试邀请函` */
-export const TITLE_MARKER = regex`${INTERVIEW_TERMS}| [-|/·x] |[|·]|<>|\b(?:call|meeting) with\b`;
+export const TITLE_MARKER = regex`${INTERVIEW_TERMS}|${ROUND_NAMES}| [-|/·x] |[|·]|<>|\b(?:call|meeting) with\b`;
 
 /** Makes a line a sentence instead of a title. */
 export const SENTENCE_MARKER = regex`

@@ -1,3 +1,4 @@
+import { STREET_TYPES } from '../fields/location/addressTerms';
 import { HAN, regex, splitTerms } from '../text/patterns';
 import { CHINESE_NUMBER, ENGLISH_NUMBER } from './numerals';
 import {
@@ -34,6 +35,15 @@ const QUANTITY_UNIT = regex` ?(?:[%k万千元]|\/ ?h|ph\b|p\/h|per\b|an hour|mil
 /** `March ` before a day of the month, unless the day came first. */
 const DAY_OF_MONTH_PREFIX = regex`(?<!\d(?:st|nd|rd|th)? (?:of )?)${MONTH_NAMES}\.? |[/-]|round |option `;
 
+const AFTER_TIME_PREPOSITION = regex`(?<=(?:\bat|@|\btime:|${WEEKDAY_NAMES}) )`;
+
+/** `1200 Market Street` */
+const HOUSE_NUMBER = regex`\d{4}(?: [\w.]{1,20}){1,3} ${STREET_TYPES}`;
+
+/** Either end of `1300-1500` */
+const MILITARY_TIME = /(?:[01]\d|2[0-3])[0-5][05]\b/;
+const MILITARY_RANGE_PART = regex`(?<![\d-] ?)(?=${MILITARY_TIME}-${MILITARY_TIME}(?!-))|(?<=(?<![\d-] ?)${MILITARY_TIME}-)`;
+
 const WORDS_BEFORE_BARE_HOUR = splitTerms(`
   at, @, around, about, say, for, do, make it, from, to, till, until, between, or, tomorrow, today,
   tmrw, tmr
@@ -68,7 +78,8 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   dotSeparated: {
     pattern: regex`
       ${NUMBER_START}\b(?<hour>${HOUR})[.h](?<minute>[0-5][05]|59|${MINUTE}(?= ?[ap]m))
-      (?!\d|\.\d|\.?,? \d\d?:|${QUANTITY_UNIT}| ?\(?[${HAN}])${TRAILING_MERIDIEM}${HOUR_UNIT}?(?![a-hj-z])`,
+      (?!\d|\.\d|\.?,? \d\d?:|${QUANTITY_UNIT}|(?<!(?:[日号)]|周.) ?[\d.]+) ?\(?[${HAN}])
+      ${TRAILING_MERIDIEM}${HOUR_UNIT}?(?![a-hj-z])`,
   },
   /** `half past two`, `quarter to 3`, `half ten` */
   spokenFraction: {
@@ -79,7 +90,8 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   /** `9am`, `630pm`, `10 in the morning` */
   withMeridiem: {
     pattern: regex`
-      ${NUMBER_START}\b(?<hour>${HOUR_OF_12})(?<minute>${MINUTE})?(?!a\b(?!\.m)) ?(?<meridiem>(?![上下])${MERIDIEM})`,
+      ${NUMBER_START}\b(?<hour>${HOUR_OF_12})(?:(?:[ ,](?=[134][05]))?(?<minute>${MINUTE}))?
+      (?!a\b(?!\.m)) ?(?<meridiem>(?![上下])${MERIDIEM})`,
   },
   /** `ten o'clock`, `two thirty pm`, `nine in the morning` */
   spoken: {
@@ -90,8 +102,9 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   /** `1530 hrs`, `at 0900` */
   military: {
     pattern: regex`
-      ${NUMBER_START}\b(?:(?=\d{4}${HOUR_UNIT})|(?<=(?:\bat|@|\btime:|${WEEKDAY_NAMES}) )(?!\d{4}(?: [\w.]+){1,3} (?:st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|way|lane|ln|parkway|pkwy|highway|hwy|court|place)\b)|(?=\d{4} [a-z]{1,2}[sd]?t\b))
-      (?<hour>[01]\d|2[0-3])(?<minute>[0-5][05])(?![-\d])${HOUR_UNIT}?`,
+      ${NUMBER_START}\b(?:(?=\d{4}${HOUR_UNIT})|${AFTER_TIME_PREPOSITION}(?!${HOUSE_NUMBER})
+      |(?=\d{4} [a-z]{1,2}[sd]?t\b)|${MILITARY_RANGE_PART})
+      (?<hour>[01]\d|2[0-3])(?<minute>[0-5][05])(?!\d|-(?!${MILITARY_TIME}))${HOUR_UNIT}?`,
   },
   /** `14h`, `14 Uhr` */
   continental: { pattern: regex`${NUMBER_START}\b(?<hour>1\d|0?9)(?:h| uhr)\b`, needsDate: true },
@@ -116,7 +129,7 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   bareHour: {
     pattern: regex`
       \b(?:(?<=(?:${WORDS_BEFORE_BARE_HOUR}|${WEEKDAY_NAMES}) |@)|(?=\d\d?-?ish))(?<hour>${SPOKEN_HOUR})
-      (?:-?ish|(?=[,.!?)](?!\d)| ?$| - |-\d\d?(?![-\d])| ${WORDS_AFTER_BARE_HOUR}| ${WEEKDAY_NAMES}))`,
+      (?!,? (?:at |from |@ ?)?\d\d?(?:[:.]\d|[ap]m)|\ntime)(?:-?ish|(?=[,.!?)](?!\d)| ?$| - |-\d\d?(?![-\d])| ${WORDS_AFTER_BARE_HOUR}| ${WEEKDAY_NAMES}))`,
     needsDate: true,
   },
 };

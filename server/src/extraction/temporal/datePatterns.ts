@@ -8,6 +8,7 @@ import { RELATIVE_DAYS, WEEKDAY_NAMES } from './temporalTerms';
 const NUMBER_START = /(?<![\w$£€#+]|\d[-./])/;
 const NUMBER_END = /(?!\d|[-./]\d)/;
 
+const DATE_LABEL = /(?:\bdate|日期): ?/;
 const WEEK = /周|星期|礼拜/;
 
 /** What makes `3.15` or `15号` a date: ` 14:00`, `下午`, `(周三)` */
@@ -30,12 +31,12 @@ export const DATE_PATTERNS = {
     ${NUMBER_START}(?!24\/7|1\/2 (?:an )?h)(?<first>\d\d?)\/(?<second>\d\d?)(?![\d/])[日号]?`,
   /** `3.15下午`, `09-21 11:00`, `3.15号` */
   beforeTime: regex`
-    ${NUMBER_START}(?<first>\d\d?)[-.](?<second>\d\d?)(?:[日号]|\.?(?=${TIME_CONTEXT}))`,
+    ${NUMBER_START}(?<first>\d\d?)[-.](?<second>\d\d?)(?:[日号]|\.?(?=${TIME_CONTEXT})|(?<=${DATE_LABEL}[\d.-]+)${NUMBER_END})`,
   /** `下个月4号`, `本月20日` */
   relativeMonth: regex`(?<monthModifier>[本这下])个?月的? ?(?<day>${CHINESE_NUMBER}) ?[日号]`,
   /** `15号晚上`, `周三(15号)`; not the house number in `中山路15号` */
   chineseDayOfMonth: regex`
-    (?<![\d路街道巷弄里段村附-])(?<day>${CHINESE_NUMBER}) ?[日号](?=${TIME_CONTEXT}|\)|的面试|那天|当天)`,
+    (?<![\d路街道巷弄里段村附-])(?<day>${CHINESE_NUMBER}) ?[日号](?=${TIME_CONTEXT}|\)|的面试|那天|当天|(?<=${DATE_LABEL}.{2,4}))`,
   /** `下周三`, `这个礼拜五` */
   chineseWeekday: regex`
     (?:(?<weekModifier>下下|(?<![一线])下|(?<![早晚线马])上|[本这今])个?)?${WEEK}(?<weekday>[一二三四五六日天]|[1-6](?![\d月.]))`,

@@ -115,9 +115,9 @@ export const WELL_KNOWN_EMPLOYERS = splitTerms(`
 export const HIRING_VERBS = splitTerms(`
   would like to, would love to, would like a, wants to, want to, wants you, want you, keen, hiring,
   recruiting for, pleased to, excited to, delighted to, interested in, impressed, looking for,
-  come back, came back, got back, invited you for, invites you for, requested, shortlisted,
-  selected you, liked your, loved your, like your, reviewed your, filled, frozen, put the, paused,
-  pulled the
+  come back, came back, got back, requested, shortlisted, selected you, liked your, loved your,
+  like your, reviewed your, filled, frozen, put the, paused, pulled the, invited you, invites you,
+  scheduled your, rescheduled your, cancelled your, canceled your
 `);
 
 /** Subdomains that name a function of a site instead of a customer. */

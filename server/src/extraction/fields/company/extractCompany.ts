@@ -2,13 +2,9 @@ import { MAX_COMPANY_LENGTH, type SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { areSameName } from '../../phrases/areSameName';
 import type { PhraseIndex } from '../../phrases/findPhrases';
+import { rankNames } from '../../phrases/rankNames';
 import { WEIGHT } from '../../ranking/contextRules';
-import {
-  MIN_CANDIDATE_SCORE,
-  rankCandidates,
-  sortByScore,
-  type Candidate,
-} from '../../ranking/rankCandidates';
+import { MIN_CANDIDATE_SCORE, sortByScore, type Candidate } from '../../ranking/rankCandidates';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { COMPANY_LABELS } from '../../text/labelTerms';
 import { HAN, regex } from '../../text/patterns';
@@ -65,6 +61,6 @@ export function extractCompany(
     ...findLabeledCandidates(invitation, text),
     ...phrases.map(phrase => scoreCompanyPhrase(evidence, phrase)),
   ].filter(({ value }) => value.length <= MAX_COMPANY_LENGTH);
-  const winner = rankCandidates(candidates, areSameName);
+  const winner = rankNames(text, candidates);
   return winner && expandName(text, winner, candidates);
 }

@@ -48,7 +48,7 @@ const LEADING_ORGANIZATION_WORD = regex`
 
 const TRADE_NAME = regex`
   . ${ORGANIZATION_WORD}|^${LEADING_ORGANIZATION_WORD}|. [a-z]{3,}(?:ics|ologies|tech|ware|works|ables|devices)$
-  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$)(?!${CHINESE_TITLE_HEAD}))|.{3}${INSTITUTION_ENDING}$
+  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$(?<!${CHINESE_TITLE_HEAD})))|.{3}${INSTITUTION_ENDING}$
   |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 
 /** `Guest Services`, `Asset Management` */
@@ -72,7 +72,7 @@ const QUANTITY_OR_CODE = /\d{4}|\d[a-z]+\d|\d[fk]$|\d[位个名份人分张号�
 const MAX_PERSON_NAME_PARTS = 3;
 const MAX_CHINESE_BRAND_LENGTH = 7;
 
-export function isPlaceName(name: string): boolean {
+function isPlaceName(name: string): boolean {
   return isCityOrCountry(name) || CITY_NAMES.includes(name.toLowerCase());
 }
 

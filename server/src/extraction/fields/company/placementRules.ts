@@ -55,7 +55,7 @@ export const PLACEMENT_RULES: ContextRules = {
   formerEmployer: {
     before: regex`
       \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
-      |\b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\w+ )?(?:work|experience|background|internship|placement)
+      |\b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\w+ ){0,3}(?:work|experience|background|internship|placement)
       |your (?:\d+|two|three|four|five) \w+s)${IN_CLAUSE}{0,30} at
       |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
     weight: WEIGHT.improbable,
@@ -73,6 +73,11 @@ export const PLACEMENT_RULES: ContextRules = {
   /** `I have a similar role with ‹Acme›` */
   otherVacancy: {
     before: regex`\b(?:similar|another|other|different) (?:\w+ ){1,2}(?:at|with) `,
+    weight: WEIGHT.unlikely,
+  },
+  /** `与‹北方大学›建立了合作` */
+  businessPartner: {
+    after: regex`[^,。\n]{0,20}(?:合作|的.{0,2}供应商|领投)`,
     weight: WEIGHT.unlikely,
   },
   /** `Venue: ‹Hilton Hotel›` */

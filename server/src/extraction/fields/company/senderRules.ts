@@ -85,7 +85,7 @@ export const SENDER_RULES: ContextRules = {
   copyright: { before: regex`(?:©|copyright) ?(?:20\d\d )?`, weight: WEIGHT.weak },
   /** `‹Acme› is an equal opportunity employer`, `About ‹Acme›` */
   selfDescription: {
-    after: regex` is (?:an equal|committed|proud|a (?:leading|limited|registered|company))`,
+    after: regex` is (?:an equal|committed|proud|a (?:leading|limited|registered|company))|[成创]立于|始建于|是一家`,
     weight: WEIGHT.medium,
   },
   /** A Chinese letter ends with the sender's organization. */

@@ -29,7 +29,8 @@ export const RESCHEDULING = regex`
   |\b(?:time|date|schedule) changed?\b|\bchange (?:of|in|to) (?:your |the )?(?:interview|time|date|schedule|plans?)\b|\boriginally\b
   |改期|改约|改时间|延期|顺延|推迟|延后|另约|重新(?:安排|约)|原[定订]|原(?:面试)?时间|新的?(?:面试)?时间|往后[挪推延]|换个时间
   |(?:[改挪换推调延移]|调整|变更|提前|更新)[到至为成在]了?(?=[ :]{0,2}[${TIME_MASKS}])|改(?=[${TIME_MASKS}])
-  |(?:时间|日程|会议|面试|安排)(?:已经?|有所?|需要?|[作做]了)?被?(?:变更|调整|更改|修改|更新|变动|变化|有变)`;
+  |(?:时间|日程|会议|面试|安排)(?:已经?|有所?|需要?|[作做]了)?被?(?:变更|调整|更改|修改|更新|变动|变化|有变)
+  |(?:修改|更新|调整|更改)了.{0,2}(?:日程|会议|面试|时间)|\b(?:changed|updated|moved) (?:the|your|this) (?:\w+ )?(?:event|interview|meeting|time)\b`;
 
 /** `I'll call you Thursday instead`: a reschedule when the sender apologizes for it. */
 export const IMPLIED_RESCHEDULING = regex`

@@ -2,7 +2,7 @@ import type { MeetingPlatform } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
-import { MIN_CANDIDATE_SCORE, rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { findMatches, regex } from '../../text/patterns';
 import { parseMeetingLink } from './meetingLinks';
@@ -71,7 +71,7 @@ export function extractPlatform(
   const serviceMentions = SERVICE_SOURCES.flatMap(source => findMentions(invitation, source));
   const linkPlatform = meetingUrl && parseMeetingLink(meetingUrl.value)?.service.platform;
   const isServiceNamed =
-    linkPlatform !== undefined || serviceMentions.some(({ score }) => score >= MIN_CANDIDATE_SCORE);
+    linkPlatform !== undefined || serviceMentions.some(({ score }) => score >= WEIGHT.medium);
   const mentions: PlatformCandidate[] = [
     ...serviceMentions,
     ...(isServiceNamed ? [] : findMentions(invitation, UNNAMED_VIDEO_SOURCE)),

@@ -81,6 +81,11 @@ export const PLATFORM_RULES: ContextRules = {
     before: regex`(?:\b(?:if|should (?:you|your|the|there)|in case|backup|fallback|otherwise)\b|如果|如遇|如有|若|万一|连不上|备用)${IN_SENTENCE}{0,80}`,
     weight: WEIGHT.unlikely,
   },
+  /** `I'll ‹ring you› about other openings` */
+  otherPurpose: {
+    after: regex`${IN_CLAUSE}{0,40}\b(?:other|feedback|outcome|decision|afterwards|beforehand|prep)\b`,
+    weight: WEIGHT.unlikely,
+  },
   /** `Following your ‹phone screen›` */
   earlierStep: {
     before: regex`(?:\b(?:following|after|passed|passing|enjoyed|further to|as per|as discussed|during|since|tried to|completing|thanks? (?:you )?for)\b|通过了|经[过与和]?(?=[你您电])|如|刚才?|上次|上一?轮|此前)${IN_CLAUSE}{0,20}`,

@@ -1,9 +1,9 @@
 import { MAX_POSITION_LENGTH, type SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
-import { areSameName } from '../../phrases/areSameName';
 import type { PhraseIndex } from '../../phrases/findPhrases';
+import { rankNames } from '../../phrases/rankNames';
 import { WEIGHT } from '../../ranking/contextRules';
-import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import type { Candidate } from '../../ranking/rankCandidates';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { POSITION_LABELS } from '../../text/labelTerms';
 import { HAN, regex } from '../../text/patterns';
@@ -41,8 +41,8 @@ export function extractPosition(
       .filter(phrase => !labeledSpans.some(span => areOverlapping(span, phrase.span)))
       .flatMap(phrase => scoreTitlePhrase(invitation, text, phrase, companyName)),
   ];
-  return rankCandidates(
+  return rankNames(
+    text,
     candidates.filter(({ value }) => value !== '' && value.length <= MAX_POSITION_LENGTH),
-    areSameName,
   );
 }

@@ -44,7 +44,11 @@ function isDescriptive(title: string, form: NameForm): boolean {
   const titleWords = title.split(' ');
   const isOrdinary = HAN_CHARACTER.test(title)
     ? title.length >= 4 && startsWithOrdinaryWord(title)
-    : titleWords.length > 1 && /^[A-Z]/.test(title) && titleWords.every(isEnglishWord);
+    : titleWords.length > 1 &&
+      /^[A-Z]/.test(title) &&
+      titleWords.every(
+        (word, index) => isEnglishWord(word) || (index > 0 && AGENT_NOUN.test(word)),
+      );
   return isOrdinary && (form === 'brand' || form === 'unknown');
 }
 
@@ -55,7 +59,7 @@ function getUnlistedTitleWeights(text: string, span: SourceSpan, title: string, 
     : getContextWeights(text, span, VACANCY_RULES);
   const placementWeights = [
     ...getContextWeights(text, span, TITLE_RULES),
-    ...(isInterviewSubject(text, line) ? [WEIGHT.medium] : []),
+    ...(line.kind === 'subject' ? [WEIGHT.medium] : []),
   ];
   if (vacancyWeights.length + placementWeights.length === 0) {
     return [];

@@ -4,7 +4,7 @@ import type { Phrase } from '../../phrases/findPhrases';
 import { casedRegex, HAN_CHARACTER, matchAt, regex } from '../../text/patterns';
 import { CHINESE_ORGANIZATION_TYPES } from '../company/chineseCompanyTerms';
 import { findCompanyPrefix } from '../company/companySpans';
-import { isPlaceName } from '../company/nameForms';
+import { getNameForm } from '../company/nameForms';
 import { SKILL_WORDS } from './chineseTitleTerms';
 import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
 
@@ -50,8 +50,10 @@ function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
 
 function getQualifierLength(text: string, titleEndIndex: number, companyName: string): number {
   const qualifier = matchAt(text, titleEndIndex, FIELD_QUALIFIER) ?? '';
+  const qualifierWords = qualifier.replace(/^\W+/, '');
   const isOtherName =
-    areSameName(qualifier, companyName) || isPlaceName(qualifier.replace(/^\W+/, ''));
+    areSameName(qualifier, companyName) ||
+    ['place', 'person', 'legal'].includes(getNameForm(qualifierWords));
   return isOtherName ? 0 : qualifier.length;
 }
 

@@ -62,14 +62,17 @@ const ENGLISH_NAMED_TIME = regex`
 const CHINESE_NAMED_TIME = regex`
   (?=时间|(?<=令)时)(?<=(?<name>[${HAN}]{2,7})(?<!标准|[夏冬]令|[当本]地)(?<qualifier>标准|[夏冬]令|[当本]地|))时间?`;
 
+/** `‹美东›3月2日晚8点` */
+const CHINESE_US_REGION = regex`美[东西中](?= ?[${DATE_MASK}${CLOCK_MASK}])`;
+
 /** `9am New York`, `(GMT+03:00) Athens`, `Mountain Time - Denver` */
 const POSITIONED_PLACE = regex`
-  (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])(?<=${ZONE_POSITION}|(?: time|时间) (?:- |\()|\((?=(?:eastern|central|mountain|pacific)\)))
-  (?:[${LETTER}]{2,20}(?: [${LETTER}]{2,20}){0,2}|[${HAN}]{2,6}(?![${HAN}]))`;
+  (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])(?<=${ZONE_POSITION}|(?: time|时间)(?: - | ?\()|\((?=(?:eastern|central|mountain|pacific)\)))
+  (?!(?:all|both) )(?:[${LETTER}]{2,20}(?: [${LETTER}]{2,20}){0,2}|[${HAN}]{2,6}(?![${HAN}]))`;
 
 /** `2pm London Road`, `10:00 Berlin office`: the place is not a zone. */
 const PLACE_NAME_CONTINUATION =
-  /(?: (?!Join|Meeting)[A-Z][a-z]| (?:office|branch|store|campus|site))/;
+  /(?: (?!Join|Meeting|Standard|Daylight)[A-Z][a-z]| (?:office|branch|store|campus|site))/;
 
 /** Between the parts of `(GMT+08:00) China Standard Time - Beijing` */
 const ZONE_PART_GAP = /[ ,()/-]{1,4}/;
@@ -132,6 +135,7 @@ export function findZoneMentions(text: string): ZoneMention[] {
     ...findMatches(ENGLISH_NAMED_TIME, text).flatMap(match => parseNamedTime(match, ' ')),
     ...findMatches(CHINESE_NAMED_TIME, text).flatMap(match => parseNamedTime(match, '')),
     ...findMatches(POSITIONED_PLACE, text).flatMap(match => parsePlace(text, match)),
+    ...findMatches(CHINESE_US_REGION, text).flatMap(match => parsePlace(text, match)),
     ...findMatches(POSITIONED_ABBREVIATION, text).map(parseAbbreviation),
     ...findMatches(STANDALONE_ABBREVIATION, text).map(parseAbbreviation),
   ]);

@@ -92,12 +92,13 @@ export const ALIASES_BY_ZONE = {
   'America/Chicago': `
     central, us central, texas, austin, minneapolis, nashville, 美中, 美国中部, 中部, 芝加哥, 休斯顿,
     休斯敦, 达拉斯, 德州`,
-  'America/Denver':
-    'mountain, us mountain, colorado, utah, salt lake city, alberta, 山地, 山区, 丹佛',
+  'America/Denver': 'mountain, us mountain, colorado, utah, salt lake city, 山地, 山区, 丹佛',
   'America/Phoenix': 'arizona, az, 亚利桑那, 凤凰城',
   'America/Los_Angeles': `
     pacific, us pacific, west coast, california, la, sf, san francisco, bay area, seattle, portland,
-    美西, 美国西部, 西部, 西岸, 太平洋, 美国太平洋, 加州, 湾区, 硅谷, 旧金山, 洛杉矶, 西雅图, 温哥华`,
+    美西, 美国西部, 西部, 西岸, 太平洋, 美国太平洋, 加州, 湾区, 硅谷, 旧金山, 洛杉矶, 西雅图`,
+  'America/Vancouver': 'british columbia, bc, 温哥华',
+  'America/Edmonton': 'alberta, 卡尔加里',
   'America/Anchorage': 'alaska',
   'America/Halifax': 'atlantic',
   'America/Regina': 'saskatchewan',
@@ -114,6 +115,11 @@ export const ALIASES_BY_ZONE = {
     慕尼黑, 法兰克福, 汉堡`,
   'Europe/Paris': 'french, 巴黎',
   'Europe/Amsterdam': 'dutch, netherlands, 阿姆斯特丹',
+  'Europe/Brussels': 'belgian, 布鲁塞尔',
+  'Europe/Vienna': 'austrian, 维也纳',
+  'Europe/Prague': 'czech, 布拉格',
+  'Europe/Kyiv': 'ukraine, ukrainian, 乌克兰, 基辅',
+  'Europe/Bucharest': 'romanian',
   'Europe/Rome': 'italian, 罗马, 米兰',
   'Europe/Zurich': 'swiss, geneva, 苏黎世, 日内瓦',
   'Europe/Stockholm': 'swedish, 斯德哥尔摩',
@@ -149,7 +155,7 @@ export const ALIASES_BY_ZONE = {
     'australian eastern, nsw, 澳东, 澳洲东部, 澳大利亚东部, 悉尼, 雪梨, 墨尔本, 堪培拉',
   'Australia/Brisbane': 'queensland, qld, 布里斯班',
   'Australia/Adelaide': 'australian central, 阿德莱德',
-  'Australia/Perth': 'australian western, wa, 珀斯, 西澳',
+  'Australia/Perth': 'australian western, western australia, western australian, wa, 珀斯, 西澳',
   'Pacific/Auckland': 'nz, new zealand, 新西兰, 纽西兰, 奥克兰, 惠灵顿',
 };
 
