@@ -26,6 +26,7 @@ const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|\d{2,4} ?(?:届|年度?)(?:[
 const PROTECTED_TERM = regex`${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}|(?<=[["@])[${HAN}]{2,6}(?=[\]" ])`;
 const HAN_RUN = regex`[${HAN}]{1,60}`;
 const MAX_RUN_COUNT = 400;
+const MAX_PHRASE_LENGTH = 40;
 
 /** What follows the first or second character of a two-character brand: `‹和›润医药` */
 const BRAND_REMAINDER = regex`[${HAN}]?${[...CHINESE_INDUSTRY_WORDS, ...CHINESE_ORGANIZATION_TYPES]}(?<!公司)`;
@@ -35,27 +36,36 @@ const NAME_OPENER = /[我里边]是|[["@]/;
 
 /** `Java开发工程师`, `星槎智航(深圳)科技有限公司` */
 const PHRASE = regex`
-  (?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,40}
+  (?<![a-z])(?:[${HAN}a-z\d+#&]|(?<=[a-z+])[./](?=[a-z])|\([${HAN}]{2,4}\)(?=[${HAN}]{0,10}公司)){2,}
   (?<![a-z](?= ?[a-z]))`;
 
 /** A word that only ends a name, so that a verb after it starts the predicate: `总监‹临时›出差` */
 const FINAL_WORD = regex`[师员岗]|经理|主管|总监|助理|顾问|专家|实习生|有限公司`;
 const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
 
+function startsBrand(text: string, span: SourceSpan): boolean {
+  return (
+    isFollowedBy(text, span.endIndex, BRAND_REMAINDER) ||
+    isPrecededBy(text, span.startIndex, NAME_OPENER)
+  );
+}
+
 function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
   const word = sliceSpan(text, span);
-  const startsBrand =
-    isFollowedBy(text, span.endIndex, BRAND_REMAINDER) ||
-    isPrecededBy(text, span.startIndex, NAME_OPENER);
   if (PREDICATE_TAG.test(tag) && isPrecededBy(text, span.startIndex, FINAL_WORD)) {
     return true;
   }
-  return word.length === 1
-    ? terms.BOUNDARY_CHARACTERS.includes(word) &&
-        !(startsBrand && terms.BRAND_CHARACTERS.includes(word))
-    : terms.FUNCTION_WORD_TAGS.includes(tag) &&
-        !startsBrand &&
-        !CHINESE_INDUSTRY_WORDS.includes(word);
+  if (word.length > 1) {
+    return (
+      terms.FUNCTION_WORD_TAGS.includes(tag) &&
+      !CHINESE_INDUSTRY_WORDS.includes(word) &&
+      !startsBrand(text, span)
+    );
+  }
+  return (
+    terms.BOUNDARY_CHARACTERS.includes(word) &&
+    !(terms.BRAND_CHARACTERS.includes(word) && startsBrand(text, span))
+  );
 }
 
 function findFunctionWords(text: string): { span: SourceSpan }[] {
@@ -90,7 +100,7 @@ export function findChinesePhrases(text: string): PhraseSpan[] {
     ({ span }) => !protectedTerms.some(term => areOverlapping(term.span, span)),
   );
   return findMatches(PHRASE, maskSpans(contentText, functionWords, BOUNDARY_MASK), MAX_RUN_COUNT)
-    .filter(({ value }) => HAN_CHARACTER.test(value))
+    .filter(({ value }) => HAN_CHARACTER.test(value) && value.length <= MAX_PHRASE_LENGTH)
     .map(({ value, span }) => ({
       span: { ...span, startIndex: span.startIndex + (startsWithVerb(value) ? 1 : 0) },
       isLowercase: false,

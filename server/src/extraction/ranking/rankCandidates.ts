@@ -24,7 +24,7 @@ const AGREEMENT_SHARE = 0.6;
 const CLEAR_MARGIN = 0.25;
 const MARGIN_PENALTY = 2;
 
-const MAX_RANKED_CANDIDATES = 40;
+const MAX_RANKED_CANDIDATES = 16;
 
 export function sortByScore<Item extends { score: number }>(items: Item[]): Item[] {
   return items.toSorted((first, second) => second.score - first.score);
@@ -47,8 +47,9 @@ export function rankCandidates<Value>(
   candidates: Candidate<Value>[],
   areEquivalent: (first: Value, second: Value) => boolean = Object.is,
 ): Candidate<Value> | undefined {
+  const scoredCandidates = candidates.filter(({ score }) => score > 0);
   const groups: Candidate<Value>[][] = [];
-  for (const candidate of sortByScore(candidates).slice(0, MAX_RANKED_CANDIDATES)) {
+  for (const candidate of sortByScore(scoredCandidates).slice(0, MAX_RANKED_CANDIDATES)) {
     const group = groups.find(([leader]) => areEquivalent(leader.value, candidate.value));
     if (!group) {
       groups.push([candidate]);

@@ -28,6 +28,9 @@ export interface RawLine {
   pastDay?: EpochDay;
 }
 
+/** Bounds the work on repetitive input. Later text counts as part of the last line. */
+const MAX_LINE_COUNT = 600;
+
 const TOP_LINE_COUNT = 6;
 const QUOTE_PREFIX = /^[>\s]*/;
 
@@ -46,7 +49,7 @@ function describeDate(mention: DateMention | undefined, dateContext: DateContext
 export function splitLines(input: SegmentationInput): RawLine[] {
   const lines: RawLine[] = [];
   let startIndex = 0;
-  for (const quotedText of input.maskedText.split('\n')) {
+  for (const quotedText of input.maskedText.split('\n', MAX_LINE_COUNT)) {
     const text = quotedText.replace(QUOTE_PREFIX, '');
     const prefix = quotedText.slice(0, quotedText.length - text.length);
     const span = createSpan(startIndex + prefix.length, text.length);

@@ -34,5 +34,12 @@ function foldCharacter(character: string): string {
  * Simplified, so that a pattern needs one spelling. Every character keeps its index.
  */
 export function foldText(text: string): string {
-  return text.replace(NON_ASCII_CHARACTER, foldCharacter);
+  const characters = [...new Set(text.match(NON_ASCII_CHARACTER))];
+  const foldedByCharacter = new Map(
+    characters.map(character => [character, foldCharacter(character)]),
+  );
+  return text.replace(
+    NON_ASCII_CHARACTER,
+    character => foldedByCharacter.get(character) ?? character,
+  );
 }

@@ -1,4 +1,5 @@
 import type { SourceSpan } from '../../../../contract';
+import { createTermSource } from './createTermSource';
 
 /** A string is inserted as regular expression source; an array is a list of literal terms. */
 type PatternPart = RegExp | string | readonly string[];
@@ -20,18 +21,6 @@ export function splitTerms(list: string): string[] {
     .split(',')
     .map(term => term.trim())
     .filter(Boolean);
-}
-
-/** Matches the longest term. A Latin term matches only as a whole word. */
-function createTermSource(terms: readonly string[]): string {
-  const sources = terms
-    .toSorted((first, second) => second.length - first.length)
-    .map(term => term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  const latinSource = sources.filter(source => /^\w/.test(source)).join('|');
-  const otherSources = sources.filter(source => /^\W/.test(source));
-  return [latinSource && `\\b(?:${latinSource})(?![${LETTER}])`, ...otherSources]
-    .filter(Boolean)
-    .join('|');
 }
 
 function getPartSource(part: PatternPart): string {
