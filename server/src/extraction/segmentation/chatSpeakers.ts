@@ -4,6 +4,8 @@ import type { RawLine } from './splitLines';
 /** `Cindy: `, `王经理:` */
 const SPEAKER_PREFIX = /^[^:,.\d\ue000-\ue00f]{1,24}(?=:.)/;
 const MIN_TURN_COUNT = 3;
+const MIN_TURN_SHARE = 0.4;
+const MAX_SPEAKER_COUNT = 3;
 
 export function getSpeaker(lineText: string): string {
   const prefix = SPEAKER_PREFIX.exec(lineText)?.[0] ?? '';
@@ -15,8 +17,8 @@ export function findSpeakers(lines: RawLine[]): Set<string> {
   const turns = lines.map(line => getSpeaker(line.text)).filter(Boolean);
   const speakers = new Set(turns);
   const isTranscript =
-    turns.length >= Math.max(MIN_TURN_COUNT, lines.length / 2) &&
+    turns.length >= Math.max(MIN_TURN_COUNT, lines.length * MIN_TURN_SHARE) &&
     speakers.size < turns.length &&
-    speakers.size <= MIN_TURN_COUNT;
+    speakers.size <= MAX_SPEAKER_COUNT;
   return isTranscript ? speakers : new Set();
 }

@@ -1,7 +1,7 @@
 import { ROUND_NAMES } from '../fields/round/roundTerms';
 import { createLabelPattern, LINE_START } from '../text/labels';
 import { RECIPIENT_LABELS, SENDER_LABELS, SENT_LABELS, SUBJECT_LABELS } from '../text/labelTerms';
-import { LETTER, regex, splitTerms } from '../text/patterns';
+import { HAN, LETTER, regex, splitTerms } from '../text/patterns';
 import { CLOCK_MASK, DATE_MASK, EMAIL_MASK, TIME_MASKS } from '../text/spans';
 import {
   ADVERTISEMENT_HEADINGS,
@@ -51,7 +51,8 @@ export const TITLE_MARKER = regex`${INTERVIEW_TERMS}|${ROUND_NAMES}| [-|/·x] |[
 
 /** Makes a line a sentence instead of a title. */
 export const SENTENCE_MARKER = regex`
-  [!?。,:]$|[!?。]|[a-z]{4}\.(?: |$)|\b(?:hi|hey|hello|dear|we|i|you|u|ur|is|are|will)\b|[我你]|您[^的参]`;
+  [!?。,:]$|[!?。]|[a-z]{4}\.(?: |$)|\b(?:hi|hey|hello|dear|we|i|you|u|ur|is|are|will)\b
+  |[我你]|您[^的参]|(?<![邀申])请|[${HAN}],[${HAN}]|^[-·*] `;
 
 const SENT_TIME = regex`(?:${DATE},? ?(?:at )?)?${CLOCK}(?:, ${DATE})?`;
 
@@ -60,13 +61,13 @@ export const INLINE_TIMESTAMP = regex`
   ^(?:\[${SENT_TIME}\]|${DATE},? ${CLOCK}(?= (?:- )?[^:${TIME_MASKS}]{1,40}:)|[^:,${TIME_MASKS}]{1,40}[(\[]${SENT_TIME}[)\]]:)`;
 
 /** `17:32 小艾 哈啰`: a LINE export, when it follows a past date. */
-export const LEADING_TIMESTAMP = regex`^${CLOCK}(?=[ \t]\S[^\t]{0,24}[ \t]\S)`;
+export const LEADING_TIMESTAMP = regex`^${CLOCK}(?=\t[^\t]{1,24}\t| [${HAN}]{1,6} \S)`;
 
 /** `Dana Lee  9:14 AM`, `快手HR 2027/04/15 15:02`, `Ansel, [21.01.2027 18:02]`, `Today 12:41` */
 export const TIMESTAMP_LINE = regex`^(?<sender>[^${TIME_MASKS}]{0,70}?)[ ,(\[·-]*${SENT_TIME}[ \])✓✔-]*$`;
 
 /** `9:41 5G 87%` */
-export const STATUS_BAR_LINE = regex`^(?:中国.{2} )?${CLOCK}(?:[^a-z\u4e00-\u9fff${TIME_MASKS}]|[345]G|LTE|wi-?fi|\b[a-z]{1,3}\b){0,20}$`;
+export const STATUS_BAR_LINE = regex`^(?:中国.{2} )?${CLOCK}(?:[^a-z${HAN}${TIME_MASKS}]|[345]G|LTE|wi-?fi|\b[a-z]{1,3}\b){0,20}$`;
 
 /** `OCT 11`, `----- 2027-09-06 -----` */
 export const DAY_SEPARATOR_LINE = regex`^[-_=─ \[]*${DATE}[-_=─ \]]*$`;
@@ -81,4 +82,4 @@ const SCHEDULING_WORDS = splitTerms(`
 `);
 
 /** Shows that the words before a time are a statement, not the name of a sender. */
-export const NOT_A_SENDER = regex`[:?!。]|^\W*\w[.)]|^[-*·] |^[^\w\u4e00-\u9fff]+$|${SCHEDULING_WORDS}|${INTERVIEW_TERMS}(?!官)`;
+export const NOT_A_SENDER = regex`[:?!。]|^\W*\w[.)]|^[-*·] |^[^\w${HAN}]+$|${SCHEDULING_WORDS}|${INTERVIEW_TERMS}(?!官)`;

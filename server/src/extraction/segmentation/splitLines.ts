@@ -31,7 +31,7 @@ export interface RawLine {
 /** Bounds the work on repetitive input. Later text counts as part of the last line. */
 const MAX_LINE_COUNT = 600;
 
-const TOP_LINE_COUNT = 6;
+const TOP_LINE_COUNT = 8;
 const QUOTE_PREFIX = /^[>\s]*/;
 
 function describeDate(mention: DateMention | undefined, dateContext: DateContext) {

@@ -1,20 +1,23 @@
 import { casedRegex, isPrecededBy, splitTerms } from './patterns';
 
-/** Mail clients wrap plain text at about 72 columns. */
-const MIN_WRAPPED_LINE_LENGTH = 58;
-const MAX_WRAPPED_LINE_LENGTH = 82;
-
 const QUOTE_PREFIX = /^[> ]*/;
-const CONTINUATION_WORDS = splitTerms('a, an, the, our, your, of, with, at, for, and, &');
+
+/** Plain-text mail is wrapped at about 72 columns, and a phone screen at about 40. */
+const MIN_WRAP_WIDTH = 30;
+const MAX_WRAP_WIDTH = 100;
+const MIN_FULL_LINE_SHARE = 0.85;
+const MIN_WRAPPED_URL_LINE_LENGTH = 58;
 
 /** `We would like to invite you for the` */
-const UNFINISHED_CLAUSE_END = casedRegex` ${CONTINUATION_WORDS}`;
+const UNFINISHED_CLAUSE_END = casedRegex` ${splitTerms('a, an, the, our, your, of, with, at, for, and, &')}`;
 const UNPUNCTUATED_END = /[A-Za-z\d,]|[ap]\.m\./;
 
-/** `Passcode: 1234`, `- Bring ID`, `2. Sign in`, `https://…` */
-const BLOCK_START = /^(?:[A-Z][\w /]{0,24}:(?!\d)|[^\w(]|\d{1,2}[.)] |https?:|$)/;
+/** Three lower-case words, and no label or sender name before them */
+const PROSE = /^(?!.{0,30}: ).* [a-z].* [a-z].* [a-z]/;
 
-const SENTENCE_OPENER = /^(?:Hi|Hey|Hello|Dear|I|We|You|Your|The|It|Please|Thanks?|If)\b/;
+/** `Passcode: 1234`, `- Bring ID`, `2. Sign in`, `https://…`, `Dear Sam` */
+const BLOCK_START =
+  /^(?:[A-Z][\w /]{0,24}:(?!\d)|[^\w(]|\d{1,2}[.)] |https?:|(?:Hi|Hey|Hello|Dear)\b|$)/;
 
 const TRAILING_URL = /(?<bracket><)?https?:\/\/[!#-;=?-~]*$/;
 const URL_DELIMITER = /[-?&=%_]|\/(?:j|dm|l|meet|meetup-join)\//;
@@ -23,50 +26,69 @@ const URL_DELIMITER = /[-?&=%_]|\/(?:j|dm|l|meet|meetup-join)\//;
 const URL_REMAINDER = /^(?!https?:|www\.)(?=\S*(?:[\d%=&]|[a-z][A-Z]))[\w%=&?/.~+-]+(?:>|$)/;
 const BRACKETED_URL_REMAINDER = /^[^\s<>]+(?:>|$)/;
 
-/** Returns the text that replaces the line break, or `undefined` when the break is intended. */
-function getLineJoiner(paragraph: string, lastLine: string, nextLine: string): string | undefined {
-  const isFullLine = lastLine.length >= MIN_WRAPPED_LINE_LENGTH;
-  const lastWord = paragraph.slice(paragraph.lastIndexOf(' ') + 1);
-  const trailingUrl = TRAILING_URL.exec(lastWord.slice(Math.max(0, lastWord.lastIndexOf('<'))));
-  if (trailingUrl) {
-    const isWrapped = trailingUrl.groups?.bracket
-      ? BRACKETED_URL_REMAINDER.test(nextLine)
-      : URL_REMAINDER.test(nextLine) &&
-        (isFullLine || isPrecededBy(lastLine, lastLine.length, URL_DELIMITER));
-    return isWrapped ? '' : undefined;
-  }
-  const isWrappedProse =
-    isFullLine &&
-    lastLine.length <= MAX_WRAPPED_LINE_LENGTH &&
-    isPrecededBy(lastLine, lastLine.length, UNPUNCTUATED_END) &&
-    isProse(lastLine) &&
-    (/^[a-z(]/.test(nextLine) ||
-      /^[a-z]/.test(lastWord) ||
-      (isProse(nextLine) && !SENTENCE_OPENER.test(nextLine)));
-  const isUnfinished = isPrecededBy(lastLine, lastLine.length, UNFINISHED_CLAUSE_END);
-  const isSentencePart = nextLine.length >= MIN_WRAPPED_LINE_LENGTH || /\.(?: |$)/.test(nextLine);
-  return (isUnfinished || (isWrappedProse && isSentencePart)) && !BLOCK_START.test(nextLine)
-    ? ' '
-    : undefined;
+/** A wrapped line of prose stops in mid-sentence because the next word would not fit. */
+function isFullLine(line: string, nextLine: string, wrapWidth: number): boolean {
+  const [nextWord] = nextLine.split(' ', 1);
+  return (
+    line.length <= wrapWidth &&
+    line.length + nextWord.length >= wrapWidth * MIN_FULL_LINE_SHARE &&
+    isPrecededBy(line, line.length, UNPUNCTUATED_END) &&
+    PROSE.test(line) &&
+    !BLOCK_START.test(nextLine)
+  );
 }
 
-/** A labelled line or a chat message with its sender is complete at any length. */
-function isProse(line: string): boolean {
-  return !line.includes(': ') && / [a-z].* [a-z].* [a-z]/.test(line);
+/** Returns the width at which a paragraph is wrapped, or 0 when its line breaks are intended. */
+function findWrapWidth(lines: string[]): number {
+  const proseLines = lines.filter(line => !line.includes('://'));
+  const width = Math.max(...proseLines.map(line => line.length));
+  // Chat messages are short unpunctuated lines too, but they lack sentence ends.
+  const hasSentenceEnd = proseLines.some(line => /[\w)][.:](?: [A-Z]|$)/.test(line));
+  return hasSentenceEnd && width >= MIN_WRAP_WIDTH && width <= MAX_WRAP_WIDTH ? width : 0;
+}
+
+function continuesUrl(joinedText: string, lastLine: string, nextLine: string): boolean {
+  const lastWord = joinedText.slice(joinedText.lastIndexOf(' ') + 1);
+  const trailingUrl = TRAILING_URL.exec(lastWord.slice(Math.max(0, lastWord.lastIndexOf('<'))));
+  if (trailingUrl?.groups?.bracket) {
+    return BRACKETED_URL_REMAINDER.test(nextLine);
+  }
+  const isCutOff =
+    lastLine.length >= MIN_WRAPPED_URL_LINE_LENGTH ||
+    isPrecededBy(lastLine, lastLine.length, URL_DELIMITER);
+  return trailingUrl !== null && isCutOff && URL_REMAINDER.test(nextLine);
+}
+
+function unwrapParagraph(paragraph: string): string {
+  const [firstLine, ...laterLines] = paragraph.split('\n');
+  const wrapWidth = findWrapWidth([firstLine, ...laterLines]);
+  const joinedLines = [firstLine];
+  let lastLine = firstLine;
+  for (const line of laterLines) {
+    const content = line.replace(QUOTE_PREFIX, '');
+    const lastIndex = joinedLines.length - 1;
+    const continuesSentence =
+      line.startsWith('>') === lastLine.startsWith('>') &&
+      !lastLine.includes('://') &&
+      (isFullLine(lastLine, content, wrapWidth) ||
+        (isPrecededBy(lastLine, lastLine.length, UNFINISHED_CLAUSE_END) &&
+          !BLOCK_START.test(content)));
+    if (continuesUrl(joinedLines[lastIndex], lastLine, content)) {
+      joinedLines[lastIndex] += content;
+    } else if (continuesSentence) {
+      joinedLines[lastIndex] += ` ${content}`;
+    } else {
+      joinedLines.push(line);
+    }
+    lastLine = line;
+  }
+  return joinedLines.join('\n');
 }
 
 /** Joins the sentences and links that a mail client or a narrow screen broke across lines. */
 export function unwrapLines(text: string): string {
-  const paragraphs: string[] = [];
-  let lastLine = '';
-  for (const line of text.split('\n')) {
-    const content = line.replace(QUOTE_PREFIX, '');
-    const joiner =
-      line.startsWith('>') === lastLine.startsWith('>')
-        ? getLineJoiner(paragraphs.at(-1) ?? '', lastLine, content)
-        : undefined;
-    paragraphs.push(joiner === undefined ? line : paragraphs.pop() + joiner + content);
-    lastLine = line;
-  }
-  return paragraphs.join('\n');
+  return text
+    .split(/(\n>*\n)/)
+    .map(unwrapParagraph)
+    .join('');
 }

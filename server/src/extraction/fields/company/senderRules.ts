@@ -68,11 +68,15 @@ export const SENDER_RULES: ContextRules = {
   /** `【‹南方航空›】` */
   smsSignature: {
     before: regex`(?:^|[:。.!] ?|(?=.{2,20}\]$))\[`,
-    after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?![:\n])(?:(?<=[${HAN}]\])|(?= ?[${HAN}]))`,
+    after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:)(?:(?!\n)|(?<!^\[.*))(?:(?<=[${HAN}]\])|(?= ?[${HAN}]))`,
     weight: WEIGHT.good,
   },
   /** `‹Pinecrest Hardware›: Good news` */
-  messagePrefix: { before: regex`(?<![^])`, after: regex`: \S+ \S+ \S+`, weight: WEIGHT.medium },
+  messagePrefix: {
+    before: regex`(?<![^])|^(?=[^:\n]{1,50}: (?:reminder|good news))`,
+    after: regex`: \S+ \S+ \S+`,
+    weight: WEIGHT.medium,
+  },
   /** `From: ‹Bosch Group›` */
   senderHeader: { before: regex`${createLabelPattern(SENDER_LABELS)}"?`, weight: WEIGHT.weak },
   /** `Forklift Operator - Nights⏎‹Acme›`, as on a job board's card */

@@ -102,7 +102,7 @@ export const STAFF_TITLE_RULES: ContextRules = {
   },
   /** `Dana Lee⏎‹Engineering Manager› at Acme` */
   profileHeadline: {
-    before: casedRegex`^${PERSON_NAME}\n`,
+    before: casedRegex`^${PERSON_NAME}\n\n?`,
     after: / (?:at|@) /,
     weight: WEIGHT.unlikely,
   },

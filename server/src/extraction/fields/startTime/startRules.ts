@@ -16,7 +16,7 @@ const TIME_TAIL = regex`(?:[ ${TIME_MASKS}]|\(${ZONE_MASK}+\)?|[上下]午| at |
 const TIME_HEAD = regex`(?:[ :${DATE_MASK}${ZONE_MASK}]|\b(?:at|on|the|for)\b){0,50}`;
 
 /** From the keyword of a heading to the value on the next line: `时间:⏎`, ` time⏎Date: ` */
-const HEADING_END = regex`(?:时间| time)?[\]:]?\n.{0,8}`;
+const HEADING_END = regex`(?:时间| time)?[\]:]?\n\n?.{0,8}`;
 
 /** Evidence that a date or time is the start of the interview. */
 export const START_RULES: ContextRules = {
