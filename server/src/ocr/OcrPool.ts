@@ -2,10 +2,13 @@ import { Piscina } from 'piscina';
 import { RequestError } from '../RequestError';
 import { decodeImage } from './image/decodeImage';
 import type { GrayImage } from './image/geometry';
-import type { RecognizedMessage } from './message/reconstructMessage';
+import { reconstructMessage, type RecognizedMessage } from './message/reconstructMessage';
+import type { RecognitionTask, RecognizedLine } from './recognition/recognizeLines';
 
 /** One running job and three waiting ones, so that the last one starts well before its deadline. */
 const MAX_JOBS_PER_WORKER = 4;
+
+const MAX_WORKERS_PER_JOB = 2;
 
 const BLANK_IMAGE: GrayImage = { pixels: new Uint8Array(1), width: 1, height: 1 };
 
@@ -22,7 +25,7 @@ interface OcrPoolOptions {
 
 /** Tesseract cannot cancel a job, so the worker of an aborted job is terminated and replaced. */
 export class OcrPool {
-  private readonly threads: Piscina<GrayImage, RecognizedMessage>;
+  private readonly threads: Piscina<RecognitionTask, RecognizedLine[]>;
 
   /** Piscina's `maxQueue` does not count jobs that have an abort signal. */
   private jobCount = 0;
@@ -39,7 +42,7 @@ export class OcrPool {
 
   /** Resolves when every worker has loaded its models, and rejects when one cannot. */
   async waitUntilReady(): Promise<void> {
-    await Promise.all(this.threads.threads.map(() => this.threads.run(BLANK_IMAGE)));
+    await this.runTasks(BLANK_IMAGE, this.options.workerCount);
   }
 
   async recognizeText(jpeg: Buffer, clientSignal: AbortSignal): Promise<Recognition> {
@@ -53,7 +56,13 @@ export class OcrPool {
     this.jobCount++;
     try {
       const { image, originalWidth } = await decodeImage(jpeg);
-      return { ...(await this.threads.run(image, { signal })), originalWidth };
+      // A lone job is divided between workers. Under load that would only repeat its layout analysis.
+      const lines = await this.runTasks(
+        image,
+        this.jobCount === 1 ? Math.min(workerCount, MAX_WORKERS_PER_JOB) : 1,
+        signal,
+      );
+      return { ...reconstructMessage(lines, image.width), originalWidth };
     } catch (error) {
       throw signal.aborted
         ? new RequestError('server_busy', `Recognition did not finish in ${jobTimeoutMs} ms`)
@@ -66,5 +75,16 @@ export class OcrPool {
 
   terminateWorkers(): Promise<void> {
     return this.threads.destroy();
+  }
+
+  private async runTasks(
+    image: GrayImage,
+    count: number,
+    signal?: AbortSignal,
+  ): Promise<RecognizedLine[]> {
+    const tasks = Array.from({ length: count }, (_, index) =>
+      this.threads.run({ image, partition: { index, count } }, { signal }),
+    );
+    return (await Promise.all(tasks)).flat();
   }
 }

@@ -1,13 +1,10 @@
-import type { GrayImage } from './image/geometry';
-import { reconstructMessage, type RecognizedMessage } from './message/reconstructMessage';
 import { createLineReader } from './recognition/createLineReader';
-import { recognizeLines } from './recognition/recognizeLines';
+import { recognizeLines, type RecognitionTask } from './recognition/recognizeLines';
 
-async function createJobHandler(): Promise<(image: GrayImage) => Promise<RecognizedMessage>> {
+async function createTaskHandler() {
   const [eng, chi_sim] = await Promise.all([createLineReader('eng'), createLineReader('chi_sim')]);
-  return async image =>
-    reconstructMessage(await recognizeLines({ eng, chi_sim }, image), image.width);
+  return (task: RecognitionTask) => recognizeLines({ eng, chi_sim }, task);
 }
 
-// The entry point of a pool thread. Piscina runs no job on it until this promise resolves.
-export default createJobHandler();
+// The entry point of a pool thread. Piscina runs no task on it until this promise resolves.
+export default createTaskHandler();

@@ -11,9 +11,10 @@ let readableJpeg;
 let hangingJpeg;
 let crashingJpeg;
 
-function createPool(workerFileName) {
-  const workerFilePath = join(__dirname, workerFileName);
-  return new OcrPool({ workerFilePath, workerCount: 1, jobTimeoutMs: JOB_TIMEOUT_MS });
+async function startPool(workerCount) {
+  const workerFilePath = join(__dirname, 'fakeWorker.js');
+  pool = new OcrPool({ workerFilePath, workerCount, jobTimeoutMs: JOB_TIMEOUT_MS });
+  await pool.waitUntilReady();
 }
 
 /** `outcome` resolves to the job's result or error. */
@@ -31,7 +32,7 @@ async function startHangingJob() {
 }
 
 async function getNextThreadId() {
-  return Number((await submitJob(readableJpeg).outcome).text);
+  return Number((await submitJob(readableJpeg).outcome).text.replace('Thread ', ''));
 }
 
 beforeAll(async () => {
@@ -41,10 +42,7 @@ beforeAll(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 });
 
-beforeEach(async () => {
-  pool = createPool('fakeWorker.js');
-  await pool.waitUntilReady();
-});
+beforeEach(() => startPool(1));
 
 afterEach(() => pool.terminateWorkers());
 
@@ -102,4 +100,13 @@ it('never runs a queued job whose client has disconnected', async () => {
   runningJob.client.abort();
 
   expect(await getNextThreadId()).toBe(runningJob.threadId + 1);
+});
+
+it('divides a lone job between two workers', async () => {
+  await pool.terminateWorkers();
+  await startPool(2);
+
+  const { text } = await submitJob(readableJpeg).outcome;
+
+  expect(new Set(text.match(/Thread \d+/g)).size).toBe(2);
 });

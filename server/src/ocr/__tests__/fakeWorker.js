@@ -5,7 +5,7 @@ const HANGING_IMAGE_HEIGHT = 2;
 const CRASHING_IMAGE_HEIGHT = 3;
 
 /** Recognizes every image as the ID of its thread, except that two heights select a failure. */
-module.exports = function recognizeImage({ height }) {
+module.exports = function recognizeImage({ image: { height }, partition }) {
   if (height === HANGING_IMAGE_HEIGHT) {
     new BroadcastChannel('hang').postMessage(threadId);
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
@@ -13,5 +13,17 @@ module.exports = function recognizeImage({ height }) {
   if (height === CRASHING_IMAGE_HEIGHT) {
     process.exit(1);
   }
-  return { text: String(threadId), uncertainWords: [] };
+  const text = `Thread ${threadId}`;
+  const top = partition.index * 100;
+  return [
+    {
+      text,
+      words: [{ text, confidence: 95, left: 0 }],
+      left: 0,
+      top,
+      right: 90,
+      bottom: top + 20,
+      textLevel: 0,
+    },
+  ];
 };

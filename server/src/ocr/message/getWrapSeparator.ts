@@ -8,7 +8,7 @@ const LABEL_START =
 const LONG_LABEL_START = /^[A-Z][A-Za-z]*(?: [A-Za-z]+){0,2} ?:(?: |$)/;
 
 /** A paragraph that has no label and stops after a word. */
-const UNFINISHED_PROSE = /(?:^|\n)[^:\n]*[a-z]$/;
+const UNFINISHED_PROSE = /^[^:]*[a-z]$/;
 
 /** `- `, `2. `, `[岗位]`, `> ` */
 const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|>|\d[.)] |[[【][^\]】]+[\]】])/;
@@ -16,7 +16,7 @@ const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|>|\d[.)] |[[【][^\]】]+[\]】])/;
 const SENTENCE_END = /[。!]$/;
 
 /** `王丽 2027/04/15 15:02` on a line of its own. */
-const CHAT_HEADER_END = /(?:^|\n)[^\s:：]+ \d{4}[/-]\d+[/-]\d+ \d+:\d\d(?::\d\d)?$/;
+const CHAT_HEADER_END = /^[^\s:：]+ \d{4}[/-]\d+[/-]\d+ \d+:\d\d(?::\d\d)?$/;
 
 /** `https://acme.zo`, `meet.google.com/abc-` */
 const TRAILING_LINK = /(?:https?:|\w\.[a-z]{2,3}\/)[!-~]*$/;
@@ -29,26 +29,26 @@ const PROSE_START = /^(?:[A-Za-z][a-z]*,? |\(|\p{Script=Han})/u;
 /** `follow-`, `10:00–` */
 const TRAILING_HYPHEN = /\S[-–]$/;
 
-function startsParagraph(text: string, nextText: string): boolean {
+function startsParagraph(paragraph: string, nextText: string): boolean {
   return (
     [LABEL_START, LIST_ITEM_START, LINK_START].some(pattern => pattern.test(nextText)) ||
-    [SENTENCE_END, CHAT_HEADER_END].some(pattern => pattern.test(text)) ||
-    (LONG_LABEL_START.test(nextText) && !UNFINISHED_PROSE.test(text))
+    [SENTENCE_END, CHAT_HEADER_END].some(pattern => pattern.test(paragraph)) ||
+    (LONG_LABEL_START.test(nextText) && !UNFINISHED_PROSE.test(paragraph))
   );
 }
 
-/** The separator between `text` and a next line whose first word had no room after `text`. */
-export function getWrapSeparator(text: string, nextText: string, isLineFull: boolean): string {
-  if (startsParagraph(text, nextText)) {
+/** The separator between `paragraph` and a next line whose first word had no room after `paragraph`. */
+export function getWrapSeparator(paragraph: string, nextText: string, isLineFull: boolean): string {
+  if (startsParagraph(paragraph, nextText)) {
     return '\n';
   }
-  if (TRAILING_LINK.test(text)) {
+  if (TRAILING_LINK.test(paragraph)) {
     const isLinkWrapped =
-      text.endsWith('-') ||
+      paragraph.endsWith('-') ||
       LINK_REMAINDER.test(nextText) ||
       (isLineFull && !PROSE_START.test(nextText));
     return isLinkWrapped ? '' : '\n';
   }
-  const isChineseBreak = HAN_CHARACTER.test(text.slice(-1) + nextText[0]);
-  return isChineseBreak || TRAILING_HYPHEN.test(text) ? '' : ' ';
+  const isChineseBreak = HAN_CHARACTER.test(paragraph.slice(-1) + nextText[0]);
+  return isChineseBreak || TRAILING_HYPHEN.test(paragraph) ? '' : ' ';
 }

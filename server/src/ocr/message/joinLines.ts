@@ -48,7 +48,7 @@ export function joinLines(lines: RecognizedLine[], page: PageMetrics): string {
     }
     const freeWidth = getRemainingWidth(line, lines, page) - page.textHeight * WRAP_TOLERANCE;
     return freeWidth < getFirstWordWidth(nextLine)
-      ? getWrapSeparator(text, nextLine.text, freeWidth < 0)
+      ? getWrapSeparator(text.slice(text.lastIndexOf('\n') + 1), nextLine.text, freeWidth < 0)
       : '\n';
   }
 

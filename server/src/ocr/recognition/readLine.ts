@@ -1,11 +1,15 @@
 import { cropImage } from '../image/cropText';
 import type { GrayImage } from '../image/geometry';
 import type { Language, LineReader } from './createLineReader';
-import { findUncertainWords, getMeanConfidence, HAN_CHARACTER, type Reading } from './reading';
+import { getMeanConfidence, HAN_CHARACTER, type Reading } from './reading';
 
 export type LineReaders = Record<Language, LineReader>;
 
 const MIN_HAN_CONFIDENCE = 70;
+
+// A reading that reaches both is accepted without the other model.
+const MIN_LINE_CONFIDENCE = 82;
+const MIN_WORD_CONFIDENCE = 50;
 
 /** `https://a.cn/Kd82xQ`, `Rk7wUe`: the Chinese model confuses their letter case and slashes. */
 const LINK_OR_CODE = /^(?=.*[a-z])(?=.*\/|.*[A-Z].*\d|.*\d.*[A-Z])[\w<][!-~]{3,}[A-Za-z\d/]/;
@@ -21,7 +25,10 @@ function isChinese({ words }: Reading): boolean {
 }
 
 function isCertain(reading: Reading): boolean {
-  return reading.text !== '' && findUncertainWords(reading).length === 0;
+  return (
+    getMeanConfidence(reading) >= MIN_LINE_CONFIDENCE &&
+    reading.words.every(word => word.confidence >= MIN_WORD_CONFIDENCE)
+  );
 }
 
 /** Takes a `q` or `0` that the Chinese model read between the same neighbors. */
