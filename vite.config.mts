@@ -1,23 +1,25 @@
 import { transformAsync } from '@babel/core';
+import path from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
 
 const SERVER_PORT = process.env.PORT ?? 8787;
+const PAGE_PATHS = ['index', 'app', 'stories'].map(name => path.resolve(`dev/${name}.html`));
 
 /** Without this Babel pass, animated styles never update. */
 const workletsPlugin = {
   name: 'worklets',
   transform: {
-    filter: { id: /\.[jt]sx?$/, code: /worklet|react-native-reanimated/ },
+    filter: { id: /\.[jt]sx?$/, code: /['"](worklet|react-native-reanimated)['"]/ },
     async handler(code, id) {
       const result = await transformAsync(code, {
         filename: id,
         configFile: false,
         compact: false,
-        sourceMaps: true,
+        retainLines: true,
         parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       });
-      return { code: result?.code ?? code, map: result?.map };
+      return { code: result?.code ?? code, map: null };
     },
   },
 } satisfies Plugin;
@@ -46,6 +48,6 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: ['dev/index.html', 'dev/app.html', 'dev/stories.html'], moduleTypes },
+    rolldownOptions: { input: PAGE_PATHS, moduleTypes },
   },
 }));

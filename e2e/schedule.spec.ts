@@ -23,6 +23,8 @@ async function launchApp(page: Page, interviews: Interview[]): Promise<void> {
   const keyValueStore = new FakeKeyValueStore();
   await seedStorage(keyValueStore, { interviews });
   await openApp(page);
+  // While it loads, the app removes keys that are not part of its current generation.
+  await page.getByText('No upcoming interviews').waitFor();
   await page.evaluate(
     entries => window.previewServices.keyValueStore.setMany(entries),
     Object.fromEntries(keyValueStore.entries),

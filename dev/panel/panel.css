@@ -19,10 +19,10 @@
 }
 
 .phone {
-  width: 390px;
-  padding: 24px 0;
+  width: 410px;
   overflow: hidden;
-  border-radius: 40px;
+  border: 10px solid #05060a;
+  border-radius: 34px;
 }
 
 .phone iframe {

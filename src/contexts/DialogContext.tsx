@@ -13,6 +13,7 @@ interface DialogControls {
 }
 
 const DialogContext = createContext<DialogControls | null>(null);
+const CancelDialogsContext = createContext<(() => void) | null>(null);
 
 export function DialogProvider({ children }: PropsWithChildren) {
   const [requests, setRequests] = useState<DialogRequest[]>([]);
@@ -30,9 +31,14 @@ export function DialogProvider({ children }: PropsWithChildren) {
     currentRequest?.resolve(result);
   }
 
+  function cancelDialogs() {
+    setRequests([]);
+    requests.forEach(request => request.resolve({ isConfirmed: false, isChecked: false }));
+  }
+
   return (
     <DialogContext value={controls}>
-      {children}
+      <CancelDialogsContext value={cancelDialogs}>{children}</CancelDialogsContext>
       {currentRequest && (
         <Dialog
           key={currentRequest.options.title}
@@ -46,4 +52,9 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
 export function useDialog(): DialogControls {
   return useRequiredContext(DialogContext, 'DialogProvider');
+}
+
+/** Apart from `useDialog`, whose callers must not render again for each dialog. */
+export function useCancelDialogs(): () => void {
+  return useRequiredContext(CancelDialogsContext, 'DialogProvider');
 }

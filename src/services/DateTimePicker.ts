@@ -1,10 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
-import type { Language } from '../domain/language';
 import type { WallTime } from '../domain/wallTime';
 
 export interface DateTimePickerProps {
   value: WallTime;
-  language: Language;
   uses24HourClock: boolean;
   firstWeekday: number;
   onConfirm(value: WallTime): void;

@@ -4,7 +4,7 @@ import { buildInterview } from '../buildInterview';
 import { createFakeServices } from '../createFakeServices';
 import { renderApp } from '../renderApp';
 import { readStoredInterviews, readStoredSettings } from '../seedStorage';
-import { pressButton, pressByRole, typeText } from '../userActions';
+import { pressButton, pressByRole, returnToForeground, typeText } from '../userActions';
 
 const interview = buildInterview({
   company: 'Quill & Rowe',
@@ -46,7 +46,36 @@ async function readStoredInterview() {
   return storedInterview;
 }
 
+it('offers no update after an edit that leaves the event unchanged', async () => {
+  await addToCalendar();
+  await pressButton('Edit');
+  await typeText('Notes', 'Ask for 95k');
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('Not now')).toBeNull();
+});
+
 describe('adding', () => {
+  it('asks for permission on first use', async () => {
+    calendar.isPermissionGranted = false;
+    calendar.grantsPermissionOnRequest = true;
+
+    await addToCalendar();
+
+    expect(calendar.events).toHaveLength(1);
+  });
+
+  it('shows "Added" only while the event exists', async () => {
+    await addToCalendar();
+    expect(screen.getByText('Added')).toBeOnTheScreen();
+
+    calendar.events = [];
+    await returnToForeground();
+
+    expect(screen.queryByText('Added')).toBeNull();
+  });
+
   it('creates the event at the right time, with the link and the meeting ID', async () => {
     await addToCalendar();
 
@@ -113,7 +142,7 @@ describe('adding', () => {
     expect(await readStoredInterview()).toEqual(interview);
   });
 
-  it('takes the event back when its id cannot be stored', async () => {
+  it('removes the event when its id cannot be stored', async () => {
     await openDetail();
     services.keyValueStore.failsWrites = true;
 

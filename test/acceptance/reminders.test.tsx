@@ -149,6 +149,20 @@ describe('without notification permission', () => {
     expect(screen.queryByText('Reminders are off')).toBeNull();
   });
 
+  it('reports no failure for reminders that iOS rejected before the user allowed them', async () => {
+    scheduler.requiresPermissionToSchedule = true;
+    await saveFirstInterview();
+    // A native call takes long enough for the new permission to render before the sync ends.
+    jest
+      .spyOn(scheduler, 'getPendingIds')
+      .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 20, [])));
+
+    scheduler.permissions.areNotificationsAllowed = true;
+    await returnToForeground();
+
+    expect(screen.queryByText(/Couldn't set your reminders/)).toBeNull();
+  });
+
   it('saves anyway and shows the banner on Upcoming', async () => {
     await saveFirstInterview();
     await pressButton('Back');

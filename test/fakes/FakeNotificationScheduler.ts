@@ -27,6 +27,8 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   /** The user's answer to the system prompt. False leaves `permissions` as they are. */
   grantsPermissionOnRequest = false;
   failsScheduling = false;
+  /** iOS rejects a reminder while notifications are not allowed; Android accepts it. */
+  requiresPermissionToSchedule = false;
   labels: NotificationLabels | null = null;
   pendingReminders: PendingReminder[] = [];
   /** The id of every `scheduleReminder` call that resolved, in order. */
@@ -124,6 +126,9 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   private assertAvailable(): void {
     if (this.failsScheduling) {
       throw new Error('The notification service is unavailable');
+    }
+    if (this.requiresPermissionToSchedule && !this.permissions.areNotificationsAllowed) {
+      throw new Error('Notifications are not allowed for this application');
     }
     if (this.labels === null) {
       throw new Error('The channel does not exist: registerLabels was not called');

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinLabels } from '../../domain/text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
@@ -16,9 +18,10 @@ interface BannerProps extends PropsWithChildren {
 
 export function Banner({ tone, icon: Icon, title, message, action, children }: BannerProps) {
   const { foreground, background } = useTheme().tones[tone];
+  useAnnouncement(joinLabels(title, message ?? null));
 
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: background }]}>
+    <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
       <Icon size={20} color={foreground} />
       <View style={styles.content}>
         <View style={styles.text}>
@@ -43,6 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   // The action moves below the text when the text would be narrower than its flexBasis.
+  // Yoga ignores that flexBasis if the text also has flexShrink.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -50,5 +54,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.s,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: spacing.xxs },
+  text: { flexGrow: 1, flexBasis: 200, gap: spacing.xxs },
 });

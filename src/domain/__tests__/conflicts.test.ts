@@ -85,6 +85,7 @@ describe('findConflictingIds', () => {
 
         expect(findConflictingIds(interviews)).toEqual(new Set(expectedIds));
       }),
+      { seed: 2027 },
     );
   });
 });

@@ -3,6 +3,7 @@ import { getCompanyKey } from '../../domain/company';
 import type { Interview } from '../../domain/interview';
 import { normalizeMeetingId } from '../../domain/meeting';
 import { getInterviewStatus } from '../../domain/status';
+import { DAY_MS } from '../../domain/timeRange';
 import { applyExtraction, getFormValues, getStartMs, type FormValues } from '../interview';
 
 /** `related` is most likely another round: those often reuse the company and the meeting room. */
@@ -66,7 +67,15 @@ function compareInterview(interview: Interview, result: ExtractionResult): Inter
   };
 }
 
-function isAboutInterview(result: ExtractionResult, { changedFields }: InterviewMatch): boolean {
+function isAboutInterview(result: ExtractionResult, match: InterviewMatch): boolean {
+  const { kind, oldValues, newValues, changedFields } = match;
+  // A smaller difference can come from a zone that the cancellation does not name.
+  if (
+    kind === 'cancellation' &&
+    Math.abs(getStartMs(newValues) - getStartMs(oldValues)) >= DAY_MS
+  ) {
+    return false;
+  }
   const identifyingFields = IDENTIFYING_FIELDS.filter(field => result[field]);
   // A chat message such as "Can we move it to Friday?" could be about any saved interview.
   if (identifyingFields.length === 0) {

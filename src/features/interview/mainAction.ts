@@ -1,3 +1,4 @@
+import { getAddress } from '../../domain/address';
 import type { Interview } from '../../domain/interview';
 import { getInterviewStatus } from '../../domain/status';
 
@@ -5,14 +6,14 @@ export type DetailActionName = 'openLink' | 'openMap' | 'addNextRound' | 'markOu
 
 /** The user's most likely next step, which Detail pins to the bottom. */
 export function getMainActionName(interview: Interview, nowMs: number): DetailActionName | null {
-  const { outcome, platform, meetingUrl, location } = interview;
+  const { outcome, meetingUrl } = interview;
   if (outcome === 'passed') {
     return 'addNextRound';
   }
   if (getInterviewStatus(interview, nowMs) === 'past') {
     return outcome === 'pending' ? 'markOutcome' : null;
   }
-  if (location && (platform === 'onsite' || !meetingUrl)) {
+  if (getAddress(interview)) {
     return 'openMap';
   }
   return meetingUrl ? 'openLink' : null;

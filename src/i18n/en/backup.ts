@@ -1,6 +1,4 @@
 export const backup = {
-  interviewCount_one: '{{count}} interview',
-  interviewCount_other: '{{count}} interviews',
   sheetTitle: 'Merge or replace?',
   contentsWithDate: '{{contents}}, exported {{date}}',
   modes: {

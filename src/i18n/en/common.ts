@@ -22,6 +22,8 @@ export const common = {
   saveFailed: "Couldn't save. Nothing was changed.",
   conflict: 'Conflict',
   inProgress: 'In progress',
+  interviewCount_one: '{{count}} interview',
+  interviewCount_other: '{{count}} interviews',
   listSeparator: ', ',
   lastListSeparator: ' and ',
   tabs: { upcoming: 'Upcoming', calendar: 'Calendar', history: 'History' },

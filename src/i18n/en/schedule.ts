@@ -5,8 +5,6 @@ export const schedule = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   endsNextDay: '+1 day',
-  interviewCount_one: '{{count}} interview',
-  interviewCount_other: '{{count}} interviews',
   loadError: {
     title: "Couldn't load your interviews",
     message: 'Nothing was deleted. Try again, or restart the app if this keeps happening.',
@@ -19,7 +17,7 @@ export const schedule = {
   upcoming: {
     add: 'Add',
     upNext: 'Up next',
-    phoneHint: 'Keep your phone nearby and off silent.',
+    phoneHint: 'Keep your phone nearby, with the ringer on.',
     addLocation: 'Add the location',
     addMeetingDetails: 'Add a link or ID',
     emptyTitle: 'No upcoming interviews',

@@ -1,6 +1,4 @@
 export const backup = {
-  interviewCount_one: '{{count}} 场面试',
-  interviewCount_other: '{{count}} 场面试',
   sheetTitle: '合并还是替换？',
   contentsWithDate: '{{contents}}，导出于 {{date}}',
   modes: {

@@ -22,6 +22,8 @@ export const common = {
   saveFailed: '保存失败，数据没有改动。',
   conflict: '时间冲突',
   inProgress: '进行中',
+  interviewCount_one: '{{count}} 场面试',
+  interviewCount_other: '{{count}} 场面试',
   listSeparator: '、',
   lastListSeparator: '和 ',
   tabs: { upcoming: '待面试', calendar: '日历', history: '历史' },

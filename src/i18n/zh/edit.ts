@@ -47,7 +47,7 @@ export const edit = {
   },
   customDuration: '其他时长（分钟）',
   conflict: {
-    singleTitle: '与「{{company}}」时间冲突',
+    singleTitle: '与“{{company}}”时间冲突',
     multipleTitle: '与 {{conflictCount}} 场面试时间冲突',
     canSave: '仍然可以保存。',
   },

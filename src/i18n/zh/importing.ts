@@ -21,7 +21,7 @@ export const importing = {
     title: '这张截图太长了',
     message: '文字可能太小，难以识别。请裁剪到邀请部分，或直接粘贴文字。',
   },
-  inputKept: { text: '文字还在。', screenshot: '截图还在。' },
+  inputKept: { text: '文字已保留。', screenshot: '截图已保留。' },
   failures: {
     offline: { title: '没有网络', message: '{{inputKept}}请联网后重试，或手动填写。' },
     unreachable: { title: '连接不上服务器', message: '{{inputKept}}请检查网络，或手动填写。' },

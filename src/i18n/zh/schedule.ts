@@ -5,8 +5,6 @@ export const schedule = {
   today: '今天',
   tomorrow: '明天',
   endsNextDay: '次日',
-  interviewCount_one: '{{count}} 场面试',
-  interviewCount_other: '{{count}} 场面试',
   loadError: {
     title: '无法加载面试记录',
     message: '记录没有被删除。\n请重试，或重新打开应用。',

@@ -15,8 +15,8 @@ const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/export`;
 
 const LOCAL_COPY_FILE_NAME = 'backup.json';
 
-/** A video can be under maxBytes and still exhaust memory while it is decoded as text. */
-const MEDIA_MIME_TYPE_PATTERN = /^(audio|image|video)\//;
+/** A video or an archive can be under maxBytes and still exhaust memory while it is decoded. */
+const MAX_BYTES_WITHOUT_JSON_EXTENSION = 10 * 1024 * 1024;
 
 /** IN_PROGRESS is a second tap while the picker is open; the first call still gets the file. */
 function isCancellation(error: unknown): boolean {
@@ -66,13 +66,14 @@ export const nativeBackupFileSystem: BackupFileSystem = {
     try {
       // Android can type a .json file as binary or plain text, and a JSON filter then disables it.
       const [pickedFile] = await pick({ mode: 'import', type: [types.allFiles] });
-      if (MEDIA_MIME_TYPE_PATTERN.test(pickedFile.type ?? '')) {
-        return { status: 'unreadable' };
-      }
-      if (pickedFile.size !== null && pickedFile.size > maxBytes) {
+      const hasJsonExtension = pickedFile.name?.toLowerCase().endsWith('.json');
+      const limitBytes = hasJsonExtension
+        ? maxBytes
+        : Math.min(maxBytes, MAX_BYTES_WITHOUT_JSON_EXTENSION);
+      if (pickedFile.size !== null && pickedFile.size > limitBytes) {
         return { status: 'too_large' };
       }
-      return await readDocument(pickedFile.uri, maxBytes);
+      return await readDocument(pickedFile.uri, limitBytes);
     } catch (error) {
       return { status: isCancellation(error) ? 'cancelled' : 'unreadable' };
     }

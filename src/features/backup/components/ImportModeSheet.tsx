@@ -17,7 +17,7 @@ export function ImportModeSheet({ isOpen, preview, onSelect, onClose }: ImportMo
   const { formatDate } = useFormatter();
   const displayTimeZone = useDisplayTimeZone();
   const { backup, plans } = preview;
-  const contents = t('backup.interviewCount', { count: backup.interviews.length });
+  const contents = t('common.interviewCount', { count: backup.interviews.length });
   const subtitle =
     backup.exportedAt === null
       ? contents

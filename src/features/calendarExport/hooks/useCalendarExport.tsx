@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { showToast } from '../../../components/modals/ToastHost';
 import { useDialog } from '../../../contexts/DialogContext';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -8,7 +9,7 @@ import type { Interview } from '../../../domain/interview';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useUpdateSettings } from '../../../hooks/useSettings';
 import type { WritableCalendar } from '../../../services/SystemCalendar';
-import { findOwnEventId, removeOwnEvent } from '../calendarEvents';
+import { buildEventDetails, findOwnEventId, removeOwnEvent } from '../calendarEvents';
 import { CalendarSheet } from '../components/CalendarSheet';
 import { buildCalendarDialog } from '../dialogs';
 import { useCalendarAccess } from './useCalendarAccess';
@@ -69,8 +70,12 @@ export function useCalendarExport() {
     );
   }
 
-  async function offerEventUpdate(interview: Interview) {
-    if (await confirmEventChange(interview, 'updateAfterEdit')) {
+  async function offerEventUpdate(previousInterview: Interview, interview: Interview) {
+    const isUnchanged = shallow(
+      buildEventDetails(previousInterview, t),
+      buildEventDetails(interview, t),
+    );
+    if (!isUnchanged && (await confirmEventChange(interview, 'updateAfterEdit'))) {
       await runWithCalendarAccess(async () => {
         if ((await saveEvent(interview.id)).status === 'needs_calendar') {
           await interviewRepository.setCalendarEventId(interview.id, null);

@@ -158,7 +158,7 @@ describe('screenshot', () => {
     });
   });
 
-  it('gives way to the text again when it is removed', async () => {
+  it('restores the text when it is removed', async () => {
     await typeText('Invitation text', 'Invitation');
     await chooseScreenshot();
 

@@ -61,3 +61,9 @@ it('treats new details with the same start as an update', () => {
     getMatchKinds({ company: 'Acme', startLocal: '2027-05-13T10:00', passcode: '4321' }),
   ).toEqual(['update']);
 });
+
+it('does not match a cancellation that names another day', () => {
+  expect(
+    getMatchKinds({ messageType: 'cancellation', company: 'Acme', startLocal: '2027-05-20T10:00' }),
+  ).toEqual([]);
+});

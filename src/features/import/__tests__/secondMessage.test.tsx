@@ -128,13 +128,35 @@ describe('with one saved interview', () => {
   });
 });
 
-it('updates the interview that the user picks among several matches', async () => {
-  const finalRound = buildInterview({ round: 'Final', startUtc: '2027-05-20T08:00:00.000Z' });
-  const services = await renderApp({ interviews: [SAVED_INTERVIEW, finalRound] });
-  await importInvitation(services, RESCHEDULE);
+describe('with several matches', () => {
+  beforeEach(async () => {
+    const finalRound = buildInterview({ round: 'Final', startUtc: '2027-05-20T08:00:00.000Z' });
+    const services = await renderApp({ interviews: [SAVED_INTERVIEW, finalRound] });
+    await importInvitation(services, RESCHEDULE);
+    await pressByRole('radio', 'Acme · Final');
+  });
 
-  await pressByRole('radio', 'Acme · Final');
+  it('updates the interview that the user picks', async () => {
+    await pressButton('Update saved interview');
+
+    expect(screen.getByLabelText('Round')).toHaveDisplayValue('Final');
+  });
+
+  it('starts the next message without a selection', async () => {
+    await pressButton('Close');
+
+    await pressButton('Extract');
+
+    expect(screen.getByRole('radio', { name: 'Acme · Final' })).not.toBeChecked();
+  });
+});
+
+it('flags the old address when an on-site interview moves online', async () => {
+  const onsiteInterview = buildInterview({ platform: 'onsite', location: '1 Main Street' });
+  const services = await renderApp({ interviews: [onsiteInterview] });
+  await importInvitation(services, { ...RESCHEDULE, platform: 'zoom' });
+
   await pressButton('Update saved interview');
 
-  expect(screen.getByLabelText('Round')).toHaveDisplayValue('Final');
+  expect(screen.getByRole('button', { name: 'Location looks right' })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -14,6 +15,7 @@ export function ExtractionProgress({ text, screenshot }: InvitationInput) {
   const styles = useStyles();
   const { colors } = useTheme();
   const title = screenshot ? t('importing.readingScreenshot') : t('importing.readingText');
+  useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
@@ -29,7 +31,7 @@ export function ExtractionProgress({ text, screenshot }: InvitationInput) {
           <ScanLine />
         </View>
       )}
-      <View role="status" aria-live="polite" style={styles.status}>
+      <View role="status" style={styles.status}>
         <View style={styles.titleRow}>
           <ActivityIndicator aria-hidden color={colors.primaryText} />
           <AppText variant="heading" style={styles.title}>

@@ -45,12 +45,25 @@ export function MatchSheet({
 }: MatchSheetProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedMatch, setSelectedMatch] = useState<InterviewMatch | null>(null);
+  // A selection that was made for an earlier message is not among `matches`.
   const match =
-    matches.length === 1
-      ? matches[0]
-      : matches.find(({ interview }) => interview.id === selectedId);
+    matches.length === 1 ? matches[0] : matches.find(option => option === selectedMatch);
   const handlers = { add: onAdd, update: onUpdate, open: onOpen, markCancelled: onMarkCancelled };
+
+  function renderOption(option: InterviewMatch) {
+    const { id, company, position, round, startUtc } = option.interview;
+    return (
+      <OptionRow
+        key={id}
+        leading={<CompanyAvatar company={company} />}
+        title={joinLabels(company, round || position)}
+        subtitle={formatDateTime(Date.parse(startUtc), displayTimeZone)}
+        isSelected={option === match}
+        onPress={() => setSelectedMatch(option)}
+      />
+    );
+  }
 
   function renderButton(action: MatchAction, isMain: boolean, onPress: () => void) {
     return (
@@ -73,20 +86,7 @@ export function MatchSheet({
       subtitle={match?.kind === 'related' ? t('importing.match.relatedHint') : undefined}
       onClose={onClose}
     >
-      {matches.length > 1 && (
-        <RowGroup>
-          {matches.map(({ interview: { id, company, position, round, startUtc } }) => (
-            <OptionRow
-              key={id}
-              leading={<CompanyAvatar company={company} />}
-              title={joinLabels(company, round || position)}
-              subtitle={formatDateTime(Date.parse(startUtc), displayTimeZone)}
-              isSelected={id === selectedId}
-              onPress={() => setSelectedId(id)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {matches.length > 1 && <RowGroup>{matches.map(renderOption)}</RowGroup>}
       {match && <MatchCard match={match} displayTimeZone={displayTimeZone} />}
       {match
         ? ACTIONS_BY_KIND[match.kind].map((action, index) =>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildInterview } from '../../../../test/buildInterview';
 import { submitInvitation } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
@@ -61,6 +61,12 @@ describe('joining', () => {
     expect(screen.getByText("Couldn't open the link")).toBeOnTheScreen();
   });
 
+  it('offers no map for the location of a call', async () => {
+    await openDetail({ platform: 'phone', location: '+1 415 555 0134' });
+
+    expect(screen.queryByText('Open map')).toBeNull();
+  });
+
   it('opens the map for an on-site interview', async () => {
     const { linking } = await openDetail({ platform: 'onsite', location: '1 Main Street' });
 
@@ -121,6 +127,18 @@ describe('Delete', () => {
 
     expect(screen.queryByText('Delete this interview?')).toBeNull();
     expect(await readStoredInterviews(keyValueStore)).toHaveLength(1);
+  });
+
+  it('is cancelled by a press on a reminder', async () => {
+    const otherInterview = buildInterview({ company: 'Globex' });
+    const { notificationScheduler } = await openDetail({}, [otherInterview]);
+    await pressButton('Delete');
+
+    await act(async () =>
+      notificationScheduler.pressNotification({ interviewId: otherInterview.id, action: null }),
+    );
+
+    expect(screen.queryByText('Delete this interview?')).toBeNull();
   });
 
   it('reports a failed write', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildInterview } from '../../../../test/buildInterview';
 import { pickStart, pickTimeZone } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
@@ -215,6 +215,21 @@ describe('a saved interview', () => {
     await typeText('Notes', 'Going well');
 
     expect(await saveAndReadInterviews()).toMatchObject([{ notes: 'Going well' }]);
+  });
+
+  it('keeps a change that was saved from a reminder while the form was open', async () => {
+    const { id } = buildInterview();
+    await openForm({ id });
+    await typeText('Notes', 'First form');
+    act(() => services.notificationScheduler.pressNotification({ interviewId: id, action: null }));
+    await pressButton('Edit');
+    await typeText('Round', 'Second form');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(await saveAndReadInterviews()).toMatchObject([
+      { notes: 'First form', round: 'Second form' },
+    ]);
   });
 
   it('keeps a start in the second occurrence of a repeated hour', async () => {

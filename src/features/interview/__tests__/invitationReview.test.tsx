@@ -79,7 +79,7 @@ describe('offered slots', () => {
 
   it('puts the other slots into Notes', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(
-      'Other offered times: Fri, 14 May · 15:30',
+      'Other offered times: Fri, 14 May · 15:30 (Berlin)',
     );
   });
 
@@ -93,7 +93,7 @@ describe('offered slots', () => {
     await pressByRole('radio', 'Fri 15:30 · free');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(
-      'Other offered times: Thu, 13 May · 10:00',
+      'Other offered times: Thu, 13 May · 10:00 (Berlin)',
     );
   });
 });

@@ -14,7 +14,7 @@ type FieldFlag = FlagReason | 'missing' | 'missing_time_zone' | 'previous_meetin
 export type FieldFlags = Partial<Record<FieldName, FieldFlag>>;
 
 const REQUIRED_FIELDS: ExtractedField[] = ['company', 'startLocal'];
-const MEETING_FIELDS: ExtractedField[] = ['meetingUrl', 'meetingId', 'passcode'];
+const MEETING_FIELDS: ExtractedField[] = ['meetingUrl', 'meetingId', 'passcode', 'location'];
 
 function namesAnotherMeeting(result: ExtractionResult, baseValues: FormValues): boolean {
   if (result.meetingId && baseValues.meetingId) {

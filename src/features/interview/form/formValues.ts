@@ -1,7 +1,9 @@
+import { shallow } from 'zustand/shallow';
 import type { ExtractionResult } from '../../../../contract';
 import {
   DEFAULT_DURATION_MIN,
   type Interview,
+  type InterviewChanges,
   type InterviewFields,
 } from '../../../domain/interview';
 import { getWallTime, isKnownTimeZone, resolveWallTime } from '../../../domain/wallTime';
@@ -64,6 +66,13 @@ export function getInterviewFields(values: FormValues): Omit<InterviewFields, 's
     reminderOffsetsMin: values.reminderOffsetsMin,
     notes: values.notes,
   };
+}
+
+/** Leaves out unchanged fields, so that saving does not revert what was stored in the meantime. */
+export function getChangedFields(oldValues: FormValues, newValues: FormValues): InterviewChanges {
+  const oldFields: Record<string, unknown> = getInterviewFields(oldValues);
+  const newEntries = Object.entries(getInterviewFields(newValues));
+  return Object.fromEntries(newEntries.filter(([key, value]) => !shallow(oldFields[key], value)));
 }
 
 /** Null also when the server names a zone that is newer than this app's zone data. */

@@ -2,13 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, type PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { ExtractionResult } from '../../../../contract';
+import { useLocalePreferences } from '../../../contexts/LocaleContext';
 import { appendParagraph } from '../../../domain/text';
+import { getTimeZoneCity } from '../../../domain/timeZones';
 import type { WallTime } from '../../../domain/wallTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getFieldFlags, type FieldFlags } from './fieldFlags';
 import { createFormSchema, type FieldName, type FormValues } from './formSchema';
-import { applyExtraction } from './formValues';
+import { applyExtraction, getExtractedTimeZone } from './formValues';
 import { useFieldScroller } from './useFieldScroller';
 
 export type InterviewForm = ReturnType<typeof useInterviewForm>;
@@ -16,6 +19,7 @@ export type InterviewForm = ReturnType<typeof useInterviewForm>;
 /** The form starts with `result`, when there is one, applied to `baseValues`. */
 export function useInterviewForm(baseValues: FormValues, result?: ExtractionResult) {
   const { t } = useTranslation();
+  const { language } = useLocalePreferences();
   const { formatWallTime } = useFormatter();
   const schema = useMemo(() => createFormSchema(t), [t]);
   const scroller = useFieldScroller();
@@ -34,8 +38,10 @@ export function useInterviewForm(baseValues: FormValues, result?: ExtractionResu
   const { isDirty, isSubmitted } = formState;
 
   function describeOtherSlots(selectedSlot: WallTime): string {
+    const timeZone = result && getExtractedTimeZone(result);
+    const zoneSuffix = timeZone ? ` (${getTimeZoneCity(timeZone, language)})` : '';
     const slots = offeredSlots.filter(slot => slot !== selectedSlot).map(formatWallTime);
-    return slots.length > 0 ? t('edit.otherSlots', { slots: slots.join('; ') }) : '';
+    return slots.length > 0 ? t('edit.otherSlots', { slots: slots.join('; ') + zoneSuffix }) : '';
   }
 
   function getDefaultValues(): FormValues {
@@ -66,14 +72,14 @@ export function useInterviewForm(baseValues: FormValues, result?: ExtractionResu
     if (oldParagraph) {
       setField('notes', notes.replace(oldParagraph, describeOtherSlots(slot)));
     }
-    // The slots were read by the same rules, so a doubt about the start still applies.
-    setValue('startLocal', slot, { shouldDirty: true });
+    setField('startLocal', slot);
   }
 
   function submitForm(onValid: (values: FormValues) => Promise<void>): Promise<void> {
     return handleSubmit(onValid, errors => {
       const [firstInvalidField] = schema.keyof().options.filter(name => errors[name]);
       scroller.scrollToField(firstInvalidField);
+      AccessibilityInfo.announceForAccessibility(errors[firstInvalidField]?.message ?? '');
     })();
   }
 

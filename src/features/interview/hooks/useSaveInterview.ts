@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../../contexts/DialogContext';
 import type { Interview } from '../../../domain/interview';
@@ -11,7 +12,12 @@ import { useCalendarExport } from '../../calendarExport';
 import { useRequestReminderPermission } from '../../reminders';
 import { buildPastStartDialog, buildSaveFailureDialog } from '../dialogs';
 import type { FormValues } from '../form/formSchema';
-import { getFormValues, getInterviewFields, getStartMs } from '../form/formValues';
+import {
+  getChangedFields,
+  getFormValues,
+  getInterviewFields,
+  getStartMs,
+} from '../form/formValues';
 
 /** Updates `savedInterview`, or creates an interview when there is none, then shows it. */
 export function useSaveInterview(
@@ -26,15 +32,11 @@ export function useSaveInterview(
   const { createInterview, updateInterview } = useInterviewMutations();
   const { offerEventUpdate } = useCalendarExport();
   const requestReminderPermission = useRequestReminderPermission();
-
-  function isStartUnchanged({ startLocal, timeZone }: FormValues): boolean {
-    const savedValues = savedInterview && getFormValues(savedInterview);
-    return savedValues?.startLocal === startLocal && savedValues.timeZone === timeZone;
-  }
+  const [initialValues] = useState(() => savedInterview && getFormValues(savedInterview));
 
   async function confirmStart(values: FormValues): Promise<boolean> {
     const { startMs, endMs } = createTimeRange(getStartMs(values), values.durationMin);
-    if (startMs >= Date.now() || isStartUnchanged(values)) {
+    if (startMs >= Date.now() || (initialValues && startMs === getStartMs(initialValues))) {
       return true;
     }
     const state = endMs > Date.now() ? 'started' : 'ended';
@@ -43,13 +45,9 @@ export function useSaveInterview(
   }
 
   function writeInterview(values: FormValues): Promise<Interview> {
-    const fields = getInterviewFields(values);
-    if (savedInterview === undefined) {
-      return createInterview({ ...fields, source });
-    }
-    // An imported start can be the second occurrence of a repeated wall time.
-    const { startUtc } = isStartUnchanged(values) ? savedInterview : fields;
-    return updateInterview(savedInterview.id, { ...fields, startUtc });
+    return savedInterview && initialValues
+      ? updateInterview(savedInterview.id, getChangedFields(initialValues, values))
+      : createInterview({ ...getInterviewFields(values), source });
   }
 
   return async function saveInterview(values: FormValues): Promise<void> {
@@ -66,6 +64,8 @@ export function useSaveInterview(
     }
     navigation.dispatch(replaceFormWithDetail(interview.id));
     await requestReminderPermission();
-    await offerEventUpdate(interview);
+    if (savedInterview) {
+      await offerEventUpdate(savedInterview, interview);
+    }
   };
 }

@@ -49,6 +49,7 @@ function DetailStory({
         interview={interview}
         conflicts={findConflicts(interview, interviews)}
         otherRounds={findOtherRounds(interview, interviews)}
+        hasCalendarEvent={interview.calendarEventId !== null}
         displayTimeZone={SAMPLE_TIME_ZONE}
         nowMs={nowMs}
         meetingActions={meetingActions}

@@ -5,7 +5,7 @@ import { useInterviews } from '../../../hooks/useInterviews';
 import { useMeetingActions } from '../../../hooks/useMeetingActions';
 import { useDisplayTimeZone } from '../../../hooks/useSettings';
 import type { RootStackScreenProps } from '../../../navigation/types';
-import { useCalendarExport } from '../../calendarExport';
+import { useCalendarExport, useHasCalendarEvent } from '../../calendarExport';
 import { MissingInterview } from '../components/detail/MissingInterview';
 import { useDeleteInterview } from '../hooks/useDeleteInterview';
 import { useOutcomeSheet } from '../hooks/useOutcomeSheet';
@@ -22,6 +22,7 @@ export function DetailScreen({ navigation, route }: RootStackScreenProps<'Detail
   const { exportInterview, calendarSheet } = useCalendarExport();
   const { openOutcomeSheet, outcomeSheet } = useOutcomeSheet();
   const interview = interviews.find(({ id }) => id === interviewId);
+  const hasCalendarEvent = useHasCalendarEvent(interview);
   const otherRounds = useMemo(
     () => (interview ? findOtherRounds(interview, interviews) : []),
     [interview, interviews],
@@ -37,6 +38,7 @@ export function DetailScreen({ navigation, route }: RootStackScreenProps<'Detail
         interview={interview}
         conflicts={findConflicts(interview, interviews)}
         otherRounds={otherRounds}
+        hasCalendarEvent={hasCalendarEvent}
         displayTimeZone={displayTimeZone}
         nowMs={nowMs}
         meetingActions={meetingActions}

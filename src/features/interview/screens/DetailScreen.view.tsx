@@ -3,9 +3,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Navigation from 'lucide-react-native/icons/navigation';
+import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../../components/ui/ActionRow';
 import { AppText } from '../../../components/ui/AppText';
@@ -17,6 +17,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenContent } from '../../../components/ui/ScreenContent';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { getAddress } from '../../../domain/address';
 import type { Interview } from '../../../domain/interview';
 import type { MeetingActions } from '../../../hooks/useMeetingActions';
 import { ConflictBanner } from '../components/detail/ConflictBanner';
@@ -30,6 +31,7 @@ interface DetailScreenViewProps {
   interview: Interview;
   conflicts: readonly Interview[];
   otherRounds: readonly Interview[];
+  hasCalendarEvent: boolean;
   displayTimeZone: string;
   nowMs: number;
   meetingActions: MeetingActions;
@@ -108,7 +110,7 @@ export function DetailScreenView(props: DetailScreenViewProps) {
             tone="neutral"
             title={t('detail.addToCalendar')}
             accessory={
-              interview.calendarEventId !== null && (
+              props.hasCalendarEvent && (
                 <Badge tone="success" icon={Check} label={t('detail.addedToCalendar')} />
               )
             }
@@ -139,7 +141,8 @@ function useDetailActions({
   onAddNextRound,
 }: DetailScreenViewProps): DetailAction[] {
   const { t } = useTranslation();
-  const { meetingUrl, location, outcome } = interview;
+  const { meetingUrl, outcome } = interview;
+  const address = getAddress(interview);
   const actions: DetailAction[] = [
     {
       name: 'markOutcome',
@@ -164,12 +167,12 @@ function useDetailActions({
       onPress: () => meetingActions.openLink(meetingUrl),
     });
   }
-  if (location) {
+  if (address) {
     actions.push({
       name: 'openMap',
-      icon: Navigation,
+      icon: MapIcon,
       label: t('common.openMap'),
-      onPress: () => meetingActions.openMap(location),
+      onPress: () => meetingActions.openMap(address),
     });
   }
   return actions;

@@ -1,6 +1,7 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useCancelDialogs } from '../../../contexts/DialogContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useInterviewsQuery } from '../../../hooks/useInterviews';
 import { useMeetingActions } from '../../../hooks/useMeetingActions';
@@ -10,12 +11,14 @@ import type { NotificationPress } from '../../../services/NotificationScheduler'
 export function useNotificationPresses(): void {
   const navigation = useNavigation();
   const { dismissAll: dismissAllSheets } = useBottomSheetModal();
+  const cancelDialogs = useCancelDialogs();
   const { notificationScheduler } = useServices();
   const { data: snapshot, isSuccess: isLoaded } = useInterviewsQuery();
   const { openLink, copyMeetingId } = useMeetingActions();
 
   const handlePress = useEffectEvent(({ interviewId, action }: NotificationPress) => {
     dismissAllSheets();
+    cancelDialogs();
     // Detail has its own state for an interview that no longer exists.
     navigation.navigate('Detail', { interviewId });
     const interview = snapshot?.interviews.find(({ id }) => id === interviewId);

@@ -42,7 +42,10 @@ export function useReminderSync(): void {
         }
         appStore.setState({ hasReminderSyncFailed: false });
       } catch {
-        appStore.setState({ hasReminderSyncFailed: true });
+        // iOS rejects every reminder while notifications are off, which has a banner of its own.
+        appStore.setState(state => ({
+          hasReminderSyncFailed: selectReminderProblem(state) !== 'notifications_denied',
+        }));
       }
     });
     return () => {

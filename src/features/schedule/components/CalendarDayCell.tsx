@@ -50,7 +50,7 @@ export const CalendarDayCell = memo(function CalendarDayCellContent(props: Calen
   const label = [
     isToday && t('schedule.today'),
     formatDay(dayIndex),
-    markers.length > 0 && t('schedule.interviewCount', { count: markers.length }),
+    markers.length > 0 && t('common.interviewCount', { count: markers.length }),
     markers.includes('conflict') && t('common.conflict'),
   ]
     .filter(Boolean)

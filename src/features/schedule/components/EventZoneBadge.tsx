@@ -4,7 +4,7 @@ import { useLocalePreferences } from '../../../contexts/LocaleContext';
 import type { Interview } from '../../../domain/interview';
 import { getTimeRange } from '../../../domain/timeRange';
 import { getTimeZoneCity } from '../../../domain/timeZones';
-import { getUtcOffsetMin } from '../../../domain/wallTime';
+import { haveSameUtcOffset } from '../../../domain/wallTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ToneName } from '../../../theme/tokens';
 import { getDayIndex } from '../lists/dayIndex';
@@ -22,7 +22,7 @@ export function EventZoneBadge({ interview, displayTimeZone, tone }: EventZoneBa
   const { eventTimeZone } = interview;
   const { startMs } = getTimeRange(interview);
 
-  if (getUtcOffsetMin(startMs, eventTimeZone) === getUtcOffsetMin(startMs, displayTimeZone)) {
+  if (haveSameUtcOffset(startMs, eventTimeZone, displayTimeZone)) {
     return null;
   }
 

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/tokens';
 import { useDayFormatter } from '../hooks/useDayFormatter';
 import type { CalendarDay } from '../lists/calendarMonth';
@@ -39,12 +40,14 @@ export function MonthCard({
   const { formatMonth, formatWeekday } = useDayFormatter();
   const monthIndex = getMonthIndex(selectedDayIndex);
   const isFullWidth = width < MIN_INSET_CARD_SCREEN_WIDTH;
+  const title = formatMonth(selectedDayIndex);
+  useAnnouncement(title);
 
   return (
     <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="heading" style={styles.title}>
-          {formatMonth(selectedDayIndex)}
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
         </AppText>
         <View style={styles.row}>
           <Button

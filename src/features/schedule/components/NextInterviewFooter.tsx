@@ -6,9 +6,10 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { WrapRow } from '../../../components/ui/WrapRow';
+import { getAddress } from '../../../domain/address';
 import type { Interview } from '../../../domain/interview';
 import { spacing } from '../../../theme/tokens';
-import { getAddress, listJoinActions } from './cardActions';
+import { listJoinActions } from './cardActions';
 import type { CardProps } from './cardProps';
 
 /** What the user needs to know in order to attend, when a link does not take them there. */

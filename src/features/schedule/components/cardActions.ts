@@ -5,6 +5,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { getAddress } from '../../../domain/address';
 import type { Interview } from '../../../domain/interview';
 import type { InterviewActions } from '../hooks/useInterviewActions';
 
@@ -13,17 +14,6 @@ export interface CardAction {
   icon: LucideIcon;
   isDestructive?: boolean;
   onPress(): void;
-}
-
-/** The address to travel to. A call's location, such as "Zoom" or a number, is not one. */
-export function getAddress({
-  platform,
-  meetingUrl,
-  meetingId,
-  location,
-}: Interview): string | null {
-  const isInPerson = platform === 'onsite' || (platform === 'other' && !meetingUrl && !meetingId);
-  return isInPerson ? location : null;
 }
 
 /** Up to two ways to get to the interview, the most direct one first. */

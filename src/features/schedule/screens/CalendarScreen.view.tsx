@@ -74,7 +74,7 @@ export function CalendarView({
               title={formatDay(selectedDayIndex)}
               subtitle={
                 interviewCount > 0
-                  ? t('schedule.interviewCount', { count: interviewCount })
+                  ? t('common.interviewCount', { count: interviewCount })
                   : undefined
               }
             />

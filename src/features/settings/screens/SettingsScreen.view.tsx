@@ -98,7 +98,7 @@ export function SettingsScreenView(props: SettingsScreenViewProps) {
             value={
               interviewCount === null || isExporting
                 ? undefined
-                : t('backup.interviewCount', { count: interviewCount })
+                : t('common.interviewCount', { count: interviewCount })
             }
             accessory={isExporting && spinner}
             disabled={isExporting}

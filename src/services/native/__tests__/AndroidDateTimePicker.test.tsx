@@ -8,7 +8,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const props = {
   value: '2027-03-10T14:00',
-  language: 'en',
   uses24HourClock: true,
   firstWeekday: 1,
   onConfirm: jest.fn(),

@@ -50,5 +50,5 @@ export function ValueRow({ icon, label, value, numberOfLines, copyLabel, onCopy 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   // With large system text, the button moves below the value instead of squeezing it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexBasis: 96 },
 });

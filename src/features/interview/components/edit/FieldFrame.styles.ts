@@ -12,5 +12,5 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.m,
   },
   notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.s },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  message: { flexGrow: 1, flexBasis: 150 },
 }));

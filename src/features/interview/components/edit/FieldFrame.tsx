@@ -64,13 +64,7 @@ export function FieldFrame({ form, name, icon, footer, onPress, children }: Fiel
       {footer && <View style={styles.footer}>{footer}</View>}
       {tone && (
         <View style={[styles.footer, styles.notice]}>
-          <AppText
-            role={error && 'alert'}
-            aria-live="polite"
-            variant="secondary"
-            color={tone}
-            style={styles.message}
-          >
+          <AppText role={error && 'alert'} variant="secondary" color={tone} style={styles.message}>
             {message}
           </AppText>
           {!error && flag !== 'missing' && (

@@ -15,7 +15,7 @@ interface StartPickerProps {
 export function StartPicker({ isOpen, value, onSelect, onClose }: StartPickerProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
-  const { language, uses24HourClock, firstWeekday } = useLocalePreferences();
+  const { uses24HourClock, firstWeekday } = useLocalePreferences();
   if (!isOpen) {
     return null;
   }
@@ -23,7 +23,6 @@ export function StartPicker({ isOpen, value, onSelect, onClose }: StartPickerPro
   return (
     <DateTimePicker
       value={value}
-      language={language}
       uses24HourClock={uses24HourClock}
       firstWeekday={firstWeekday}
       onConfirm={onSelect}

@@ -81,7 +81,7 @@ it('shows the location of a phone interview without offering a map', async () =>
 it('advises keeping the phone nearby for a phone interview', async () => {
   await renderNextInterview({ platform: 'phone' });
 
-  expect(screen.getByText('Keep your phone nearby and off silent.')).toBeOnTheScreen();
+  expect(screen.getByText('Keep your phone nearby, with the ringer on.')).toBeOnTheScreen();
 });
 
 it.each([
