@@ -15,6 +15,7 @@ import { extractCancelledSchedule, extractSchedule } from './fields/startTime/ex
 import { extractTimeZone } from './fields/timeZone/extractTimeZone';
 import { parseInvitation, type Invitation } from './invitation';
 import { findPhrases } from './phrases/findPhrases';
+import type { Candidate } from './ranking/rankCandidates';
 
 function extractJobFields(invitation: Invitation, addressSpans: SourceSpan[]): FieldWinners {
   const roundMentions = findRoundMentions(invitation);
@@ -27,11 +28,15 @@ function extractJobFields(invitation: Invitation, addressSpans: SourceSpan[]): F
   };
 }
 
-function extractVenueFields(invitation: Invitation, addressSpans: SourceSpan[]): FieldWinners {
+function extractVenueFields(
+  invitation: Invitation,
+  addressSpans: SourceSpan[],
+  start: Candidate | undefined,
+): FieldWinners {
   const meetingUrl = extractMeetingUrl(invitation);
   const meetingId = extractMeetingId(invitation, meetingUrl);
   const location = extractLocation(invitation, addressSpans);
-  const platform = extractPlatform(invitation, { meetingUrl, meetingId, location });
+  const platform = extractPlatform(invitation, { meetingUrl, meetingId, location, start });
   if (isOnline(platform?.value)) {
     return { platform, meetingUrl, meetingId, passcode: extractPasscode(invitation, meetingUrl) };
   }
@@ -47,7 +52,6 @@ export function extractInvitation(text: string, referenceTime: string): Extracti
   const { sourceText } = invitation;
   const addressSpans = findAddressSpans(invitation);
   const jobFields = extractJobFields(invitation, addressSpans);
-  const venueFields = extractVenueFields(invitation, addressSpans);
   const statedSchedule = extractSchedule(invitation);
   const { messageType, isTimePending } = classifyMessage(invitation, statedSchedule);
   if (messageType === 'invitation' && !isAboutInterview(invitation)) {
@@ -57,6 +61,7 @@ export function extractInvitation(text: string, referenceTime: string): Extracti
   const currentSchedule = isTimePending ? undefined : statedSchedule;
   const schedule =
     messageType === 'cancellation' ? extractCancelledSchedule(invitation) : currentSchedule;
+  const venueFields = extractVenueFields(invitation, addressSpans, schedule?.start);
   const timeFields = {
     startLocal: schedule?.start,
     timeZone: schedule && extractTimeZone(invitation, schedule.start),

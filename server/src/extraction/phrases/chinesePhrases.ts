@@ -41,6 +41,9 @@ const PHRASE = regex`
 
 /** A word that only ends a name, so that a verb after it starts the predicate: `总监‹临时›出差` */
 const FINAL_WORD = regex`[师员岗]|经理|主管|总监|助理|顾问|专家|实习生|有限公司`;
+
+/** `接到`, `发给`: a verb with a complement is never part of a name. */
+const VERB_COMPLEMENT = /[到了过给去于完]$/;
 const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
 
 function startsBrand(text: string, span: SourceSpan): boolean {
@@ -57,7 +60,7 @@ function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
   }
   if (word.length > 1) {
     return (
-      terms.FUNCTION_WORD_TAGS.includes(tag) &&
+      (terms.FUNCTION_WORD_TAGS.includes(tag) || (tag === 'v' && VERB_COMPLEMENT.test(word))) &&
       !CHINESE_INDUSTRY_WORDS.includes(word) &&
       !startsBrand(text, span)
     );

@@ -19,12 +19,12 @@ export const BOUNDARY_TERMS = splitTerms(`
   本次, 谨启, 敬上, 头部, 知名, 某, 自选, 选择, 入职, 没能, 未能, 约定, 个位, 约下, 聊下, 确定,
   咨询下, 了解, 透过, 考虑, 匹配, 合适, 符合, 录用, 录取, 举行, 举办, 开展, 本轮, 下一轮, 新一轮,
   初步, 正式, 准时, 按时, 本所, 本校, 本院, 本行, 本处, 本中心, 携带, 参观, 当面, 谈谈, 聊一聊,
-  谈一谈, 见面
+  谈一谈, 见面, 期间, 含有, 当天, 顺祝, 我会
 `);
 
 /** Boundaries when they are words of their own, as opposed to the 和 in 仁和 or the 想 in 理想. */
 export const BOUNDARY_CHARACTERS =
-  '的了是我他她请想已将在就也都还给把被让跟与和及或向对为于到来去约邀帮找投招缺等因由受经拟很挺该此那这系嘅喺咗吗呢吧啊哈呀啦哦嘛喔唷';
+  '的了是我他她请想已将在就也都还给把被让跟与和及或向对为于到来去约邀帮找投招缺等因由受经拟刚并从其只很挺该此那这系嘅喺咗吗呢吧啊哈呀啦哦嘛喔唷';
 
 /** These also occur in invented brand names: 和润医药, 嘉禾为民, 悦来酒店. */
 export const BRAND_CHARACTERS = '和为来向与于经招';

@@ -49,7 +49,7 @@ export const NAME_CONNECTORS = splitTerms(`
 `);
 
 /** Lower-case legal forms that may end a name. */
-export const LOWERCASE_SUFFIXES = splitTerms('plc, ltd, inc, llc, llp');
+export const LOWERCASE_SUFFIXES = splitTerms('plc, ltd, inc, llc, llp, ehf');
 
 /** Nouns after which `of`, `for` and `in` continue a name: `Bureau of Reclamation`. */
 export const PREPOSITION_HEADS_BY_PREPOSITION: Partial<Record<string, string[]>> = {

@@ -24,6 +24,7 @@ export function hasDoubtfulBoundary(text: string, span: SourceSpan): boolean {
   const name = sliceSpan(text, span);
   if (HAN_CHARACTER.test(name)) {
     return (
+      /\d\d/.test(name) ||
       !isPrecededBy(text, span.startIndex, CHINESE_BOUNDARY) ||
       !isFollowedBy(text, span.endIndex, CHINESE_BOUNDARY)
     );

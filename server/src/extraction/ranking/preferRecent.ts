@@ -1,4 +1,4 @@
-import { getLineAt, type Line } from '../segmentation/lines';
+import { getRecencyAt, type Line } from '../segmentation/lines';
 import { combineWeights, WEIGHT } from './contextRules';
 import type { Candidate } from './rankCandidates';
 
@@ -7,7 +7,7 @@ export function preferRecent<Item extends Candidate<unknown>>(
   candidates: Item[],
   lines: Line[],
 ): Item[] {
-  const getRecency = ({ span }: Item) => getLineAt(lines, span.startIndex).message.recency;
+  const getRecency = ({ span }: Item) => getRecencyAt(lines, span);
   const latestRecency = Math.max(
     ...candidates.filter(({ score }) => score >= WEIGHT.medium).map(getRecency),
   );

@@ -39,7 +39,7 @@ export const THREAD_SEPARATOR = regex`
   ^(?:[-_=]{2,} ?(?:original|forwarded|.{0,4}(?:邮件|讯息|信件))|begin forwarded message)`;
 
 /** `Kind regards`, and any short phrase with a comma that is not a greeting: `Blue skies,` */
-export const SIGN_OFF_LINE = regex`^(?:${SIGN_OFFS}[,.]?|--|(?!${GREETINGS})[${LETTER}']+(?: [${LETTER}'-]+){1,3},)$`;
+export const SIGN_OFF_LINE = regex`^(?:(?:.{2,30} \/ )?${SIGN_OFFS}[,.]?|--|(?!${GREETINGS})[${LETTER}']+(?: [${LETTER}'-]+){1,3},)$`;
 export const FOOTER_LINE = regex`${FOOTER_TERMS}`;
 export const ADVERTISEMENT_HEADING = regex`^.{0,20}${ADVERTISEMENT_HEADINGS}.{0,20}$`;
 

@@ -33,3 +33,7 @@ export function getLineAt(lines: Line[], index: number): Line {
   }
   return lines[lowIndex];
 }
+
+export function getRecencyAt(lines: Line[], span: SourceSpan): number {
+  return getLineAt(lines, span.startIndex).message.recency;
+}

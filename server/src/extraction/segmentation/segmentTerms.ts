@@ -26,8 +26,8 @@ export const SIGN_OFFS = splitTerms(`
 export const FOOTER_TERMS = splitTerms(`
   ©, copyright, all rights reserved, unsubscribe, powered by, sent from, sent via, scheduled with,
   intended recipient, intended for, intended only, confidentiality notice, disclaimer,
-  privacy policy, privacy notice, registered office, registered in, equal opportunity,
-  版权所有, 退订, 免责声明, 郑重声明, 保密声明, 注册地址, 请勿直接回复, 发自我的
+  privacy policy, privacy notice, registered office, registered in, equal opportunity, 版权所有,
+  退订, 免责声明, 郑重声明, 保密声明, 注册地址, 请勿直接回复, 发自我的, 保密提示, 本邮件及
 `);
 
 /** Headings under which job boards advertise other vacancies. */

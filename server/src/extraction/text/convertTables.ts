@@ -29,7 +29,9 @@ export function convertTables(text: string): string {
       if (isHeader) {
         return [];
       }
-      return cells.length === 2 && labels[0] === cells[0] ? cells.join(': ') : lines[rowIndex];
+      return cells.length === 2 && (labels[0] === cells[0] || lines[rowIndex].includes('|'))
+        ? cells.join(': ')
+        : lines[rowIndex];
     })
     .join('\n');
 }

@@ -1,4 +1,5 @@
 import type { SourceSpan } from '../../../../contract';
+import { IN_SENTENCE, matchesEntirely, regex } from './patterns';
 
 interface Spanned {
   span: SourceSpan;
@@ -41,6 +42,13 @@ export function joinSpans(first: SourceSpan, second: SourceSpan): SourceSpan {
 
 export function areOverlapping(first: SourceSpan, second: SourceSpan): boolean {
   return first.startIndex < second.endIndex && second.startIndex < first.endIndex;
+}
+
+const SENTENCE_GAP = regex`${IN_SENTENCE}{0,120}`;
+
+export function areInOneSentence(text: string, first: SourceSpan, second: SourceSpan): boolean {
+  const gap = sliceBetween(text, first, second) + sliceBetween(text, second, first);
+  return matchesEntirely(gap, SENTENCE_GAP);
 }
 
 /** Ends `span` before the first match of `terminator` in it, and before trailing spaces. */

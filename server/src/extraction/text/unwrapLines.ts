@@ -12,6 +12,10 @@ const MIN_WRAPPED_URL_LINE_LENGTH = 58;
 const UNFINISHED_CLAUSE_END = casedRegex` ${splitTerms('a, an, the, our, your, of, with, at, for, and, &')}`;
 const UNPUNCTUATED_END = /[A-Za-z\d,]|[ap]\.m\./;
 
+/** Together, these mark consecutive items of a list of times. */
+const TIME_AT_END = /\d ?(?:[ap]m)?$/;
+const DIGIT_NEAR_START = /^[A-Z].{0,18}\d/;
+
 /** Three lower-case words, and no label or sender name before them */
 const PROSE = /^(?!.{0,30}: ).* [a-z].* [a-z].* [a-z]/;
 
@@ -34,6 +38,7 @@ function isFullLine(line: string, nextLine: string, wrapWidth: number): boolean 
     line.length + nextWord.length >= wrapWidth * MIN_FULL_LINE_SHARE &&
     isPrecededBy(line, line.length, UNPUNCTUATED_END) &&
     PROSE.test(line) &&
+    !(TIME_AT_END.test(line) && DIGIT_NEAR_START.test(nextLine)) &&
     !BLOCK_START.test(nextLine)
   );
 }

@@ -10,7 +10,7 @@ import * as english from './englishCompanyTerms';
 import { getNameForm, INSTITUTION_ENDING } from './nameForms';
 
 /** `Acme ‹Talent Acquisition›`, `青梧科技‹人力资源›部` */
-export const DEPARTMENT = regex`${english.DEPARTMENT_WORDS}| team$|${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
+export const DEPARTMENT = regex`(?<! of )${english.DEPARTMENT_WORDS}| team$|(?:海外|总部)?${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
 
 /** The company at the start of `青梧科技Java开发工程师`, in order of precedence. */
 const CHINESE_NAME_PREFIXES = [
@@ -33,7 +33,7 @@ const ENGLISH_NAME_PREFIX = regex`
   |.+ ${english.ORGANIZATION_WORDS}(?= (?:senior|junior|graduate|[js]r)\b)|${english.WELL_KNOWN_EMPLOYERS}(?= \w+ )`;
 
 /** `徽州大道1388号` or `HR Office of ` before the company */
-const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \w+)? of `;
+const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \w+)? of |(?:talent acquisition|human resources) (?=\S+ \S)|board of \w+ of (?:the )?`;
 
 /** `, Inc.`, ` (Pty) Ltd` */
 const LEGAL_TAIL =

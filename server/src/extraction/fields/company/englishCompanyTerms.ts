@@ -4,7 +4,7 @@ export const LEGAL_SUFFIXES = splitTerms(`
   inc, incorporated, llc, llp, lp, ltd, limited, plc, corp, corporation, co, company, gmbh, ag, kg,
   se, sa, s.a, sas, sarl, s.l, s.p.a, srl, bv, b.v, nv, n.v, ab, oy, a/s, aps, asa, pty, pte, pvt,
   bhd, berhad, pllc, p.c, cic, fze, pjsc, k.k, w.l.l, wll, clg, dac, fzco, fz-llc, dmcc, l.l.c,
-  s.r.l, s.r.o, mbh
+  s.r.l, s.r.o, mbh, ehf, oü, kft, d.o.o, ltda
 `);
 
 /** Words that mark a capitalized phrase as the name of an organization. */
@@ -67,7 +67,7 @@ export const VENDORS = splitTerms(`
   taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee, personio,
   successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue, coderpad,
   hackerrank, codesignal, codility, karat, showmebug, welink, trac, line, tencentmeeting, superset,
-  softgarden
+  softgarden, chime, 51job.com, italent
 `);
 
 /** A phrase of only these words names a department or a part of the message. */
@@ -85,7 +85,8 @@ export const GENERIC_NAME_WORDS = splitTerms(`
   east, west, america, global, shift, level, gate, desk, front, lobby, visitor, infrastructure,
   practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
   official, confidential, crew, shared, corporate, business, employee, candidate, experience,
-  relations, cancel, accept, decline
+  relations, cancel, accept, decline, directors, trustees, user, guests, capital, letter, shortlist,
+  strictly, calendar, service, plan
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`

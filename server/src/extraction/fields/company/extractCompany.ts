@@ -5,9 +5,10 @@ import type { PhraseIndex } from '../../phrases/findPhrases';
 import { rankNames } from '../../phrases/rankNames';
 import { WEIGHT } from '../../ranking/contextRules';
 import { MIN_CANDIDATE_SCORE, sortByScore, type Candidate } from '../../ranking/rankCandidates';
+import { getRecencyAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { COMPANY_LABELS } from '../../text/labelTerms';
-import { HAN, regex } from '../../text/patterns';
+import { findMatches, HAN, regex } from '../../text/patterns';
 import { ALL_MASKS, sliceSpan, truncateSpan } from '../../text/spans';
 import { listDomainLabels } from './domains';
 import { LEGAL_SUFFIXES } from './englishCompanyTerms';
@@ -49,12 +50,15 @@ export function extractCompany(
   addressSpans: SourceSpan[],
 ): Candidate | undefined {
   const { text, phrases } = phraseIndex;
+  const agencyRecencies = findMatches(AGENCY_VOICE, text).map(({ span }) =>
+    getRecencyAt(invitation.lines, span),
+  );
   const evidence = {
     invitation,
     text,
     domainLabels: listDomainLabels(invitation),
     personIndex: createPersonIndex(invitation, phraseIndex),
-    isFromAgency: AGENCY_VOICE.test(text),
+    agencyRecency: agencyRecencies.length > 0 ? Math.min(...agencyRecencies) : undefined,
     addressSpans,
   };
   const candidates = [

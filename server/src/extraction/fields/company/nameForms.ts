@@ -3,6 +3,7 @@ import {
   isEnglishWord,
   isGivenName,
   startsWithOrdinaryWord,
+  tagChineseWords,
 } from '../../phrases/dictionaries';
 import { isLabel } from '../../text/labels';
 import { HAN_CHARACTER, matchesEntirely, regex } from '../../text/patterns';
@@ -36,7 +37,7 @@ export type NameForm =
 export const INSTITUTION_ENDING = regex`
   (?<!研发|技术|运营|营销|客服|数据|招聘|产品|设计)中心|管理处|(?<![总分本])[所院馆厂局社](?![长员工区群会交务有])`;
 
-const LEGAL_NAME = regex`. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
+const LEGAL_NAME = regex`^pt \S|. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
 
 /** Singular or plural: `Bakery`, `Bakeries` */
 const ORGANIZATION_WORD = regex`${english.ORGANIZATION_WORDS.flatMap(word => [word, `${word}s`.replace(/ys$/, 'ies')])}`;
@@ -58,6 +59,8 @@ const DEPARTMENT_LIKE_NAME = regex`
 /** `Magpie & Flint`, `BrightPath` */
 const BRAND_SPELLING = /[&+]|(?<!\bMa?)[a-z][A-Z]/;
 
+const CHINESE_SITE_SUFFIX = /(?:总部|办公室|团队|地区|基地|[站场])$/;
+const LEADING_RANK = /^(?:[AS]?VP|Professor|Prof|Director|Manager|Head) /;
 const INITIAL = /^[A-Z]\.$/;
 
 const VENDOR_NAME = regex`${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}(?:,? ${english.LEGAL_SUFFIXES}\.?| (?:ai|app|rooms?|workplace|for)\b.*)?`;
@@ -67,7 +70,8 @@ const GENERIC_WORD = regex`
   |${[...chinese.CHINESE_GENERIC_NAMES, ...chinese.CHINESE_ORGANIZATION_TYPES, ...chinese.CHINESE_INDUSTRY_WORDS]}`;
 
 /** `704118BR`, `12F`, `12位` */
-const QUANTITY_OR_CODE = /\d{4}|\d[a-z]+\d|\d[fk]$|\d[位个名份人分张号组]|^[位个套张本]/i;
+const QUANTITY_OR_CODE =
+  /\d{4}|\d[a-z]+\d|\d[fk]$|\d[位个名份人分张号组]|^[位个套张本]|^L\d\b|姓名/i;
 
 const MAX_PERSON_NAME_PARTS = 3;
 const MAX_CHINESE_BRAND_LENGTH = 7;
@@ -100,7 +104,9 @@ function getChineseNameForm(name: string): NameForm {
     return isNounPhrase(name) ? 'noun' : 'prose';
   }
   if (name.length <= MAX_PERSON_NAME_PARTS) {
-    return chinese.CHINESE_SURNAMES.includes(name[0]) ? 'person' : 'unknown';
+    return chinese.CHINESE_SURNAMES.includes(name[0]) || tagChineseWords(name[0])[0].tag === 'nr'
+      ? 'person'
+      : 'unknown';
   }
   if (name.length > MAX_CHINESE_BRAND_LENGTH || (startsAsProse && !isNounPhrase(name))) {
     return 'prose';
@@ -122,7 +128,7 @@ function getLatinNameForm(name: string): NameForm {
   if (TRADE_NAME.test(name) && !(startsAsProse && DEPARTMENT_LIKE_NAME.test(name))) {
     return 'trade';
   }
-  if (startsAsProse && hasInnerTitleHead(name)) {
+  if ((startsAsProse && hasInnerTitleHead(name)) || LEADING_RANK.test(name)) {
     return 'title';
   }
   if (BRAND_SPELLING.test(name)) {
@@ -138,7 +144,9 @@ function getLatinNameForm(name: string): NameForm {
     return 'person';
   }
   if (laterWords.length > 0) {
-    return 'brand';
+    return startsAsProse || laterWords.some(word => isEnglishWord(word.replace(/s$/, '')))
+      ? 'brand'
+      : 'unknown';
   }
   return !startsAsProse && isGivenName(name) ? 'givenName' : 'unknown';
 }
@@ -153,7 +161,7 @@ export function getNameForm(name: string): NameForm {
   if (LEGAL_NAME.test(name)) {
     return 'legal';
   }
-  if (isPlaceName(name)) {
+  if (isPlaceName(name.replace(CHINESE_SITE_SUFFIX, ''))) {
     return 'place';
   }
   return HAN_CHARACTER.test(name) ? getChineseNameForm(name) : getLatinNameForm(name);

@@ -49,6 +49,18 @@ const PERSON_RULES: ContextRules = {
     after: regex`\n[\w &-]{0,30}(?:${ENGLISH_TITLE_HEAD}|founder) (?:at|@|\|) | {1,3}${CLOCK_MASK}+$`,
     weight: WEIGHT.unlikely,
   },
+  /** `From: ‹Lee›, Dana <dana@acme.com>` */
+  surnameFirst: { before: /: "?/, after: /, [A-Z][a-z]+"? </, weight: WEIGHT.improbable },
+  /** `‹Svenja› at Acme` */
+  beforeAffiliation: {
+    before: regex`\b(?:from|with) (?=[a-z]+ (?:at|from) )`,
+    weight: WEIGHT.doubtful,
+  },
+  /** `Guests⏎‹Dana Lee›` */
+  guestList: {
+    before: regex`^(?:guests|attendees|invitees|participants):?\n(?:[^\n]{1,60}\n){0,3}`,
+    weight: WEIGHT.unlikely,
+  },
   /** `Best regards,⏎‹Dana Lee›` */
   afterSignOff: {
     before: regex`(?:regards|best|sincerely|thanks|cheers|wishes|warmly|thank you),?\n{1,2}`,
@@ -79,7 +91,7 @@ function canNamePerson(name: string): boolean {
 }
 
 function getFirstWord(name: string): string {
-  return name.split(' ', 1)[0];
+  return name.split(/ |'s/, 1)[0];
 }
 
 export function createPersonIndex(

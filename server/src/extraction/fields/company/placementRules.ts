@@ -1,6 +1,6 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern } from '../../text/labels';
-import { LOCATION_LABELS } from '../../text/labelTerms';
+import { LOCATION_LABELS, POSITION_LABELS } from '../../text/labelTerms';
 import { HAN, IN_CLAUSE, regex } from '../../text/patterns';
 import { SKILL_WORDS } from '../position/chineseTitleTerms';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
@@ -49,16 +49,32 @@ export const PLACEMENT_RULES: ContextRules = {
     before: regex`(?:参加|进入|通过|[与和来在])了?${QUOTE}`,
     weight: WEIGHT.slight,
   },
+  /** `这是和 ‹Vinterhav Kemi› 的终面` */
+  latinPartnerChinese: {
+    before: /[与和跟] ?(?=[A-Z])/,
+    after: regex` ?[${HAN}]{0,6}的`,
+    weight: WEIGHT.weak,
+  },
   /** `你和「‹鹿鸣›」约的面试` */
   quotedPartnerChinese: { before: /[与和]"/, after: /"/, weight: WEIGHT.good },
   /** `Your six years at ‹Honeywell›` */
   formerEmployer: {
     before: regex`
-      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
+      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|previously|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
       |\b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\w+ ){0,3}(?:work|experience|background|internship|placement)
       |your (?:\d+|two|three|four|five) \w+s)${IN_CLAUSE}{0,30} at
-      |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ -]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
+      |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ \n-]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
     weight: WEIGHT.improbable,
+  },
+  /** `Post: Staff Nurse - ‹Acute Medical Unit›` */
+  inLabeledPosition: {
+    before: regex`${createLabelPattern(POSITION_LABELS)}[^:|。\n]{0,60}(?<! at | with )`,
+    weight: WEIGHT.unlikely,
+  },
+  /** `a room at the ‹Bexley Hotel›` */
+  accommodation: {
+    before: regex`\b(?:room|stay|staying|night|dinner|lunch|park|parking)${IN_CLAUSE}{0,30} at ${THE}`,
+    weight: WEIGHT.doubtful,
   },
   /** `Staff Nurse (‹Acute Medicine›)` */
   titleQualifier: {
@@ -84,7 +100,7 @@ export const PLACEMENT_RULES: ContextRules = {
   venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
   /** `Powered by ‹Acme›` */
   toolCredit: {
-    before: regex`(?:\b(?:(?:powered|sent) by|outside(?: of)?(?: the)?|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
+    before: regex`(?:\b(?:(?:powered|sent|delivered|provided) by|outside(?: of)?(?: the)?|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
     weight: WEIGHT.improbable,
   },
 };
@@ -97,12 +113,24 @@ export const SUBJECT_RULES: ContextRules = {
     after: regex` ?[-|/·:_(] ?[^-|/·:_\n]{0,40}(?:${ENGLISH_TITLE_HEAD}|${CHINESE_TITLE_HEAD})`,
     weight: WEIGHT.slight,
   },
-  /** `Software Engineer, ‹Backend›` */
-  afterTitleComma: { before: regex`${ENGLISH_TITLE_HEAD}, `, weight: WEIGHT.doubtful },
   /** `仓储主管(‹谷雨鲜生›)`, `Data Engineer | ‹Acme›` */
   afterJobTitle: {
     before: regex`(?:${ENGLISH_TITLE_HEAD}(?: \w{1,3})?|${CHINESE_TITLE_HEAD}) ?[@|/-] ?|[${HAN}]\(`,
     after: regex`\)|$| ?[|@(/-]`,
     weight: WEIGHT.slight,
+  },
+};
+
+/** For a phrase of dictionary words, which these contexts explain otherwise. */
+export const ORDINARY_WORD_RULES: ContextRules = {
+  /** `Software Engineer, ‹Payments›` */
+  afterTitleComma: {
+    before: regex`${ENGLISH_TITLE_HEAD}(?: [iv]{1,3})?(?:, | \()`,
+    weight: WEIGHT.doubtful,
+  },
+  /** `‹User› Interview` */
+  interviewKind: {
+    before: regex`(?=[a-z]+ (?:interview|round|screen|call))`,
+    weight: WEIGHT.unlikely,
   },
 };

@@ -1,6 +1,6 @@
 import type { SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
-import { startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import { isEnglishWord, startsWithOrdinaryWord } from '../../phrases/dictionaries';
 import type { Phrase } from '../../phrases/findPhrases';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
@@ -15,7 +15,7 @@ import { EMPLOYER_RULES } from './employerRules';
 import { AGENCY_WORDS } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm, type NameForm } from './nameForms';
 import type { PersonIndex } from './personNames';
-import { PLACEMENT_RULES, SUBJECT_RULES } from './placementRules';
+import { ORDINARY_WORD_RULES, PLACEMENT_RULES, SUBJECT_RULES } from './placementRules';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
@@ -24,7 +24,8 @@ export interface CompanyEvidence {
   text: string;
   domainLabels: string[];
   personIndex: PersonIndex;
-  isFromAgency: boolean;
+  /** The recency of the oldest message that an agency wrote, if any. */
+  agencyRecency?: number;
   addressSpans: SourceSpan[];
 }
 
@@ -52,10 +53,10 @@ const AGENCY_SUFFIX = / recruitment(?: ltd| limited| group)?$/i;
 /** A person is never the object of `at`. */
 const PLACE_PREPOSITION = /\bat /;
 const JOB_NOUN_AFTER = regex`"? ?(?:${JOB_NOUN}|岗位|职位|一职)`;
-const SENTENCE_START = regex`^|[.!?] `;
+const SENTENCE_START = regex`^|[.!?:] `;
 
 function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
-  const { invitation, text, domainLabels, isFromAgency } = evidence;
+  const { invitation, text, agencyRecency } = evidence;
   const employerWeights = getContextWeights(text, span, EMPLOYER_RULES);
   const placementWeights = getContextWeights(text, span, PLACEMENT_RULES);
   if (form === 'vendor') {
@@ -64,7 +65,9 @@ function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: N
       ? [...employerWeights, ...placementWeights]
       : [];
   }
-  const { kind } = getLineAt(invitation.lines, span.startIndex);
+  const { kind, message } = getLineAt(invitation.lines, span.startIndex);
+  // An agency forwards its client's e-mail, which the client signs.
+  const isFromAgency = agencyRecency !== undefined && message.recency >= Math.min(0, agencyRecency);
   const senderWeights = getContextWeights(text, span, SENDER_RULES);
   const isSender =
     kind === 'signature' || combineWeights(senderWeights) > combineWeights(employerWeights);
@@ -73,7 +76,6 @@ function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: N
     ...placementWeights,
     ...senderWeights,
     ...(kind === 'subject' ? [WEIGHT.weak, ...getContextWeights(text, span, SUBJECT_RULES)] : []),
-    getDomainWeight(sliceSpan(text, span), domainLabels),
     kind === 'signature' && WEIGHT.slight,
     kind === 'footer' && WEIGHT.doubtful,
     isSender && (isFromAgency ? WEIGHT.improbable : WEIGHT.secondary),
@@ -99,14 +101,20 @@ function getSpellingWeight(
   return isUnmarked ? WEIGHT.doubtful : WEIGHT.none;
 }
 
-/** Evidence that the phrase is a person, a part of an address or the job. */
-function getOtherRoleWeights(
-  { text, personIndex, addressSpans }: CompanyEvidence,
-  span: SourceSpan,
-) {
+/** Evidence that the phrase is a person, a venue or a part of the job title. */
+function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
+  const { text, personIndex, addressSpans } = evidence;
+  const name = sliceSpan(text, span);
+  const isInAddress = addressSpans.some(addressSpan => areOverlapping(addressSpan, span));
+  const isOrdinary = form !== 'legal' && name.split(/ & | /).every(isEnglishWord);
+  const ordinaryWordWeights = isOrdinary ? getContextWeights(text, span, ORDINARY_WORD_RULES) : [];
+  if (isOrganizationForm(form)) {
+    return [...ordinaryWordWeights, isInAddress && !name.endsWith('公司') && WEIGHT.doubtful];
+  }
   return [
-    ...personIndex.getWeights(sliceSpan(text, span)),
-    addressSpans.some(addressSpan => areOverlapping(addressSpan, span)) && WEIGHT.improbable,
+    ...ordinaryWordWeights,
+    ...personIndex.getWeights(name),
+    isInAddress && WEIGHT.improbable,
     isFollowedBy(text, span.endIndex, JOB_NOUN_AFTER) && WEIGHT.unlikely,
   ];
 }
@@ -118,21 +126,28 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
   const form = getNameForm(name);
   const contextWeights = getContextEvidence(evidence, span, form);
   const contextScore = combineWeights(contextWeights.filter(weight => Number(weight) > 0));
+  const domainWeight =
+    form === 'vendor' ? WEIGHT.none : getDomainWeight(name, evidence.domainLabels);
   const isStated =
-    contextWeights.some(weight => Number(weight) >= WEIGHT.good) ||
+    [...contextWeights, domainWeight].some(weight => Number(weight) >= WEIGHT.good) ||
     (form === 'person' && isPrecededBy(text, span.startIndex, PLACE_PREPOSITION));
   const isPartOfPhrase = name.length < phrase.text.length;
 
   return createTextCandidate(invitation, span, [
     ...contextWeights,
+    domainWeight,
     WEIGHTS_BY_FORM[form][isStated ? 'stated' : 'unstated'],
     getSpellingWeight(text, phrase, isStated, form),
     contextScore === 0 && WEIGHT.doubtful,
-    contextScore === 0 && form === 'trade' && startsWithOrdinaryWord(name) && WEIGHT.doubtful,
+    contextScore === 0 &&
+      form === 'trade' &&
+      !name.includes(' ') &&
+      startsWithOrdinaryWord(name) &&
+      WEIGHT.doubtful,
     contextScore < WEIGHT.weak && phrase.isLowercase && WEIGHT.improbable,
     isPartOfPhrase && isJobTitle(phrase.text) && WEIGHT.doubtful,
-    isPartOfPhrase && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.unlikely,
+    isPartOfPhrase && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.improbable,
     AGENCY_NAME.test(name) && WEIGHT.improbable,
-    ...(isOrganizationForm(form) ? [] : getOtherRoleWeights(evidence, span)),
+    ...getOtherRoleWeights(evidence, span, form),
   ]);
 }

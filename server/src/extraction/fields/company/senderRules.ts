@@ -2,6 +2,7 @@ import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern } from '../../text/labels';
 import { SENDER_LABELS } from '../../text/labelTerms';
 import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
+import { TIME_MASKS } from '../../text/spans';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD } from '../position/jobTitles';
 import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
 import { AGENCY_WORDS, DEPARTMENT_WORDS } from './englishCompanyTerms';
@@ -57,6 +58,12 @@ export const SENDER_RULES: ContextRules = {
     after: /[,.!]| here/,
     weight: WEIGHT.good,
   },
+  /** `‹拾味调味品›⏎柴先生·人事经理`, as on a job board's interview card */
+  aboveContactChinese: {
+    before: regex`^`,
+    after: regex`\n(?:联系人 )?.{1,2}(?:先生|女士) ?·`,
+    weight: WEIGHT.good,
+  },
   /** `Noel in ‹Acme› here` */
   beforeHere: { before: /\b(?:in|at|from|with) /, after: / here\b/, weight: WEIGHT.medium },
   /** `Reply YES. -‹Acme›` */
@@ -67,8 +74,9 @@ export const SENDER_RULES: ContextRules = {
   },
   /** `【‹南方航空›】` */
   smsSignature: {
-    before: regex`(?:^|[:。.!] ?|(?=.{2,20}\]$))\[`,
-    after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:)(?:(?!\n)|(?<!^\[.*))(?:(?<=[${HAN}]\])|(?= ?[${HAN}]))`,
+    before: regex`(?:^|[:。.!] ?|(?=.{4,20}\]$))\[`,
+    after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:|(?<=\n.*)[${TIME_MASKS}])
+      (?:(?!\n)|(?<!^\[.*))(?:(?<=[${HAN}]\])|(?= ?[${HAN}]))`,
     weight: WEIGHT.good,
   },
   /** `‹Pinecrest Hardware›: Good news` */

@@ -47,6 +47,10 @@ const POSTCODE =
   /[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|[A-Z]{2} \d{5}|(?:NSW|VIC|QLD|[SW]A) \d{4}|[A-Z]\d[A-Z] \d[A-Z]\d/;
 const POSTCODE_ADDRESS = casedRegex`\b(?:[${UPPERCASE}\d][${LETTER}\d'-]{0,20},? ){3,10}${POSTCODE}\b`;
 
+/** `Mill Lane, Wexcombe` */
+const UNNUMBERED_STREET =
+  /\b(?:[A-Z][a-z]{1,20} ){1,2}(?:Street|Road|Lane|Avenue), [A-Z][a-z]+(?=[.)]|$)/m;
+
 /** Words that come before an address in a sentence, and so are not part of it. */
 const CHINESE_ADDRESS_PREFIX = regex`地址|地点|前往|[到在于是为系来至去的喺]`;
 const CHINESE_NAME_CHARACTER = regex`(?!${CHINESE_ADDRESS_PREFIX}|[址点])[${HAN}]`;
@@ -87,7 +91,8 @@ const LOCATION_RULES: ContextRules = {
   linkTitle: { after: regex` ?<${LINK_MASK}`, weight: WEIGHT.unlikely },
   /** `Please don't drive to ‹…›`, `Parking is at ‹…›` */
   notTheVenue: {
-    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage|hotel(?=:| is)|staying|booked you|dinner)\b${IN_SENTENCE}{0,50}`,
+    before: regex`\b(?:don't|do not|no need|instead of|not at|parking|garage|based|(?:role|job|position) is
+      |hotel(?=:| is)|staying|booked you|dinner)\b${IN_SENTENCE}{0,50}`,
     weight: WEIGHT.unlikely,
   },
 };
@@ -100,6 +105,7 @@ export function findAddressSpans({ maskedText }: Invitation): SourceSpan[] {
   return removeOverlaps([
     ...streetAddresses,
     ...findMatches(POSTCODE_ADDRESS, maskedText),
+    ...findMatches(UNNUMBERED_STREET, maskedText),
     ...findMatches(CHINESE_ADDRESS, maskedText),
   ]).map(({ span }) => span);
 }

@@ -2,7 +2,7 @@ import { createTextCandidate, type Invitation } from '../../invitation';
 import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
-import { getLineAt } from '../../segmentation/lines';
+import { getRecencyAt } from '../../segmentation/lines';
 import { findMatches, regex, splitTerms } from '../../text/patterns';
 import { LINK_MASK, removeOverlaps } from '../../text/spans';
 import { REPLACEMENT_RULES } from '../meetingUrl/extractMeetingUrl';
@@ -80,7 +80,7 @@ export function removeReplacedDetails(
   candidates: Candidate[],
   meetingUrl: Candidate | undefined,
 ): Candidate[] {
-  const getRecency = ({ span }: Candidate) => getLineAt(lines, span.startIndex).message.recency;
+  const getRecency = ({ span }: Candidate) => getRecencyAt(lines, span);
   return preferRecent(candidates, lines).filter(
     candidate => !meetingUrl || getRecency(candidate) >= Math.min(0, getRecency(meetingUrl)),
   );

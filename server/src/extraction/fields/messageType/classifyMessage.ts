@@ -1,9 +1,11 @@
-import type { MessageType } from '../../../../../contract';
+import type { MessageType, SourceSpan } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
 import { getContextWeights } from '../../ranking/contextRules';
-import { getLineAt } from '../../segmentation/lines';
-import { findMatches, IN_SENTENCE, isFollowedBy, regex } from '../../text/patterns';
+import { getLineAt, getRecencyAt } from '../../segmentation/lines';
+import { findMatches } from '../../text/patterns';
+import { areInOneSentence } from '../../text/spans';
 import type { Schedule } from '../startTime/extractSchedule';
+import { HYPOTHETICAL_RULES } from './hypotheticalRules';
 import * as patterns from './messagePatterns';
 
 interface Classification {
@@ -12,59 +14,49 @@ interface Classification {
   isTimePending: boolean;
 }
 
-const CANCELLATION_IN_SENTENCE = regex`${IN_SENTENCE}{0,160}${patterns.IMPLIED_CANCELLATION}`;
-
-/** Returns the recency of the latest message that states `pattern` as a fact, or `-Infinity`. */
-function getStatementRecency({ maskedText, lines }: Invitation, pattern: RegExp): number {
-  const recencies = findMatches(pattern, maskedText)
+/** Finds the matches that the text states as facts. */
+function findStatements(
+  { maskedText, lines }: Invitation,
+  patternByName: Record<string, RegExp>,
+): SourceSpan[] {
+  return Object.values(patternByName)
+    .flatMap(pattern => findMatches(pattern, maskedText))
+    .map(({ span }) => span)
     .filter(
-      ({ span }) => getContextWeights(maskedText, span, patterns.HYPOTHETICAL_RULES).length === 0,
-    )
-    .map(({ span }) => getLineAt(lines, span.startIndex))
-    .filter(({ kind }) => kind !== 'footer')
-    .map(({ message }) => message.recency);
-  return Math.max(...recencies);
+      span =>
+        getLineAt(lines, span.startIndex).kind !== 'footer' &&
+        getContextWeights(maskedText, span, HYPOTHETICAL_RULES).length === 0,
+    );
 }
 
-function getStartRecency({ lines }: Invitation, schedule: Schedule | undefined): number {
-  return schedule ? getLineAt(lines, schedule.start.span.startIndex).message.recency : -Infinity;
-}
-
-/** A statement applies to the start of an older message, and of its own unless that is a new time. */
-function overridesStart(invitation: Invitation, schedule: Schedule | undefined, recency: number) {
-  const startRecency = getStartRecency(invitation, schedule);
-  return recency > startRecency || (recency === startRecency && schedule?.isRevision === false);
-}
-
-function isCancelled(
-  invitation: Invitation,
-  schedule: Schedule | undefined,
-  isRescheduled: boolean,
-) {
-  const statedRecency = getStatementRecency(invitation, patterns.CANCELLATION);
-  const impliedRecency = getStatementRecency(invitation, patterns.IMPLIED_CANCELLATION);
-  const isImplied = schedule
-    ? impliedRecency > getStartRecency(invitation, schedule) ||
-      isFollowedBy(invitation.maskedText, schedule.start.span.endIndex, CANCELLATION_IN_SENTENCE)
-    : !isRescheduled;
-  return overridesStart(
-    invitation,
-    schedule,
-    Math.max(statedRecency, isImplied ? impliedRecency : -Infinity),
-  );
+function getRecencyOverStart({ lines }: Invitation, span: SourceSpan, schedule: Schedule): number {
+  return getRecencyAt(lines, span) - getRecencyAt(lines, schedule.start.span);
 }
 
 export function classifyMessage(invitation: Invitation, schedule?: Schedule): Classification {
-  const isRescheduled = [patterns.RESCHEDULING, patterns.IMPLIED_RESCHEDULING].some(pattern =>
-    Number.isFinite(getStatementRecency(invitation, pattern)),
-  );
-  const isChanged =
-    isRescheduled || Number.isFinite(getStatementRecency(invitation, patterns.CANCELLATION));
-  const pendingRecency = getStatementRecency(invitation, patterns.NEW_TIME_PENDING);
-  if (isChanged && overridesStart(invitation, schedule, pendingRecency)) {
+  const cancellations = findStatements(invitation, patterns.CANCELLATION_PATTERNS);
+  const isRescheduled = findStatements(invitation, patterns.RESCHEDULING_PATTERNS).length > 0;
+  const isChanged = isRescheduled || cancellations.length > 0;
+
+  /** A statement applies to the start of an older message, and of its own unless that is a new time. */
+  const overridesStart = (span: SourceSpan) =>
+    !schedule || getRecencyOverStart(invitation, span, schedule) >= (schedule.isRevision ? 1 : 0);
+
+  /** A vacancy that is closed elsewhere in the same message may be another vacancy. */
+  const concernsStart = (span: SourceSpan) =>
+    schedule
+      ? getRecencyOverStart(invitation, span, schedule) > 0 ||
+        areInOneSentence(invitation.maskedText, span, schedule.start.span)
+      : !isRescheduled;
+
+  if (
+    isChanged &&
+    findStatements(invitation, patterns.NEW_TIME_PENDING_PATTERNS).some(overridesStart)
+  ) {
     return { messageType: 'reschedule', isTimePending: true };
   }
-  if (isCancelled(invitation, schedule, isRescheduled)) {
+  const impliedCancellations = findStatements(invitation, patterns.IMPLIED_CANCELLATION_PATTERNS);
+  if ([...cancellations, ...impliedCancellations.filter(concernsStart)].some(overridesStart)) {
     return { messageType: 'cancellation', isTimePending: false };
   }
   return { messageType: isChanged ? 'reschedule' : 'invitation', isTimePending: false };

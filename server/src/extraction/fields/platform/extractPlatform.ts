@@ -1,49 +1,31 @@
-import type { MeetingPlatform } from '../../../../../contract';
+import { FLAG_CONFIDENCE_THRESHOLD, type MeetingPlatform } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
-import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
-import { getLineAt } from '../../segmentation/lines';
-import { findMatches, regex } from '../../text/patterns';
+import { flagCandidate, rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import { getLineAt, getRecencyAt } from '../../segmentation/lines';
+import { parseEpochDay } from '../../temporal/epochDays';
+import { findMatches } from '../../text/patterns';
+import { areInOneSentence } from '../../text/spans';
+import { resolveContentDates } from '../startTime/contentDates';
 import { parseMeetingLink } from './meetingLinks';
 import * as rules from './platformRules';
-import { MEETING_SERVICES } from './platforms';
+import {
+  OFFLINE_SOURCES,
+  PHONE_CALL_SOURCE,
+  SERVICE_SOURCES,
+  UNNAMED_VIDEO_SOURCE,
+  type PlatformSource,
+} from './platformSources';
 
 type PlatformCandidate = Candidate<MeetingPlatform>;
-
-interface PlatformSource {
-  platform: MeetingPlatform;
-  pattern: RegExp;
-  weight: number;
-}
 
 interface PlatformEvidence {
   meetingUrl?: Candidate;
   meetingId?: Candidate;
   location?: Candidate;
+  start?: Candidate;
 }
-
-const SERVICE_SOURCES: PlatformSource[] = [
-  ...MEETING_SERVICES.map(({ platform, names }) => ({
-    platform,
-    pattern: regex`${names}`,
-    weight: platform === 'other' ? WEIGHT.good : WEIGHT.strong,
-  })),
-  { platform: 'google_meet', pattern: rules.SHORT_GOOGLE_MEET_NAME, weight: WEIGHT.good },
-];
-
-const OFFLINE_SOURCES: PlatformSource[] = [
-  { platform: 'phone', pattern: rules.PHONE_INTERVIEW, weight: WEIGHT.good },
-  { platform: 'phone', pattern: rules.PHONE_CALL, weight: WEIGHT.medium },
-  { platform: 'onsite', pattern: rules.ONSITE_INTERVIEW, weight: WEIGHT.good },
-  { platform: 'onsite', pattern: rules.VISIT, weight: WEIGHT.weak },
-];
-
-const UNNAMED_VIDEO_SOURCE: PlatformSource = {
-  platform: 'other',
-  pattern: rules.VIDEO_INTERVIEW,
-  weight: WEIGHT.good,
-};
 
 function findMentions(invitation: Invitation, source: PlatformSource): PlatformCandidate[] {
   const { maskedText, lines } = invitation;
@@ -59,13 +41,29 @@ function findMentions(invitation: Invitation, source: PlatformSource): PlatformC
   }));
 }
 
+/**
+ * Drops the calls that their sentence puts on another day: a recruiter's briefing or follow-up.
+ * In a chat such a call is more often the first proposal for the interview itself.
+ */
+function findPhoneCalls(invitation: Invitation, start: Candidate | undefined): PlatformCandidate[] {
+  const { maskedText, lines } = invitation;
+  const dates = resolveContentDates(invitation);
+  return findMentions(invitation, PHONE_CALL_SOURCE).filter(({ span }) => {
+    const days = dates
+      .filter(date => areInOneSentence(maskedText, date.span, span))
+      .map(({ epochDay }) => epochDay);
+    const isInChat = getRecencyAt(lines, span) > 0;
+    return !start || isInChat || days.length === 0 || days.includes(parseEpochDay(start.value));
+  });
+}
+
 export function isOnline(platform: MeetingPlatform | undefined): boolean {
   return platform !== 'phone' && platform !== 'onsite';
 }
 
 export function extractPlatform(
   invitation: Invitation,
-  { meetingUrl, meetingId, location }: PlatformEvidence,
+  { meetingUrl, meetingId, location, start }: PlatformEvidence,
 ): PlatformCandidate | undefined {
   const { lines } = invitation;
   const serviceMentions = SERVICE_SOURCES.flatMap(source => findMentions(invitation, source));
@@ -77,15 +75,17 @@ export function extractPlatform(
     ...(isServiceNamed ? [] : findMentions(invitation, UNNAMED_VIDEO_SOURCE)),
     ...(location ? [{ ...location, value: 'onsite' as const }] : []),
     ...OFFLINE_SOURCES.flatMap(source => findMentions(invitation, source)),
+    ...findPhoneCalls(invitation, start),
   ];
 
-  // Details for joining outweigh what the same message says about other platforms.
+  // Details for joining outweigh the rest of their message, and hints anywhere.
   const joinDetail = meetingUrl ?? meetingId;
   const joinMessage = joinDetail && getLineAt(lines, joinDetail.span.startIndex).message;
   const candidates = mentions.map(mention => {
     const isContradicted =
       Number(joinDetail?.score) >= WEIGHT.medium &&
-      getLineAt(lines, mention.span.startIndex).message === joinMessage &&
+      (getLineAt(lines, mention.span.startIndex).message === joinMessage ||
+        mention.score < FLAG_CONFIDENCE_THRESHOLD) &&
       (linkPlatform ? mention.value !== linkPlatform : isServiceNamed && !isOnline(mention.value));
     return {
       ...mention,
@@ -96,5 +96,9 @@ export function extractPlatform(
     const score = linkPlatform ? WEIGHT.certain : meetingUrl.score;
     candidates.push({ value: linkPlatform ?? 'other', span: meetingUrl.span, score });
   }
-  return rankCandidates(preferRecent(candidates, lines));
+  const winner = rankCandidates(preferRecent(candidates, lines));
+  return (
+    winner &&
+    flagCandidate(winner, joinDetail && !isOnline(winner.value) ? 'multiple_candidates' : undefined)
+  );
 }

@@ -33,3 +33,8 @@ export const SKILL_WORDS = splitTerms(`
   ue4, ue5, flutter, linux, ui, ux, ui/ux, ai, aigc, nlp, llm, cv, it, ic, fpga, pcb, plc, cnc, sap, erp,
   bi, qa, qc, sre, devops, seo, sem, bim, 3d, 2d, b2b, saas
 `);
+
+/** Phrases that end like a job title and name none. */
+export const GENERIC_TITLES = splitTerms(`
+  实习, 暑期实习, 日常实习, 实习生, 工作人员, 全体成员, 测试, 设备测试, 在线测试, 性格测试, 在线客服
+`);

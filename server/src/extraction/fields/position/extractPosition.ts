@@ -18,7 +18,7 @@ const LEADING_REQUISITION = /^[A-Z#-]{0,5}\d[\w-]{3,}[ :-]+|^["[]/;
 /** A requisition number, a salary or a remark after a title: ` (J13407)`, ` 6-8K`, ` at Acme` */
 const LABELED_POSITION_END = regex`
   [;。|<"\]\t${ALL_MASKS}]| ?\((?:[^()]{0,30}[\d,]|[^()]{30})
-  |[ ,-]{1,3}(?:[a-z#-]{0,5}\d{5}|(?:req|ref|job id)\b|[$£€₹]|[\d.]+k?-[\d.]+[k千万])
+  |[ ,-]{1,3}(?:[a-z#-]{0,5}\d{5}|(?:req|ref|job id)\b|[$£€₹]|[\d.]+k?-[\d.]+[k千万元])
   |(?<=[${HAN})]) ?,| (?:at|with|·) |(?<=[a-z)]{4})\.(?: |$)`;
 
 function findLabeledSpans(text: string): SourceSpan[] {

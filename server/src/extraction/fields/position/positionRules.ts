@@ -52,6 +52,12 @@ export const VACANCY_RULES: ContextRules = {
     after: regex`${QUOTE}(?:[,。!(的一嘛啊-]|$|[岗职已这]|面试|${ROUND_MASK})|${PREVIOUS_TITLE_HEAD}| `,
     weight: WEIGHT.good,
   },
+  /** `申请 Northlake 的 ‹Investment Analyst›` */
+  afterEmployerChinese: {
+    before: regex`(?:应聘|应征|投递|申请|报考|投了|推荐)[^,。!?\n]{2,30}的${QUOTE}`,
+    after: PREVIOUS_TITLE_HEAD,
+    weight: WEIGHT.medium,
+  },
   /** `我们在招‹数据库工程师›`: these verbs also have other objects, so the head word is required. */
   afterHiringVerbChinese: {
     before: regex`(?:报名|在找|[增诚]聘|招聘(?!负责|小|系统|工作|项目)|(?<![汇校社秋春])[投报招缺]|找(?=一?[个位名]))${CHINESE_DETERMINER}${QUOTE}`,
@@ -85,6 +91,11 @@ export const TITLE_RULES: ContextRules = {
     before: regex`(?:面试|参加|入围|我[司院校行们]|的)[(:]?${QUOTE}`,
     weight: WEIGHT.weak,
   },
+  /** `at ‹Norte Executive›`, `ask for ‹Big Ray›`, `由‹厂长›面谈` */
+  otherParty: {
+    before: regex`\b(?:at|from|ask for|closed${IN_SENTENCE}{0,50} for(?: the)?) |由 ?`,
+    weight: WEIGHT.unlikely,
+  },
   /** `the ‹Process Engineer› opening has been filled` */
   filled: { after: regex`${IN_SENTENCE}{0,60}been filled`, weight: WEIGHT.doubtful },
   /** A line of its own, as on a job board's card */
@@ -106,6 +117,11 @@ export const STAFF_TITLE_RULES: ContextRules = {
     after: / (?:at|@) /,
     weight: WEIGHT.unlikely,
   },
+  /** `…⏎⏎Dale Hutchins⏎‹Maintenance Manager›`: a signature without a sign-off */
+  underSigner: {
+    before: casedRegex`[.!?]\n[> ]*\n[> (]*${PERSON_NAME}\)?\n[> ]*`,
+    weight: WEIGHT.unlikely,
+  },
   /** `Dana here, ‹news director› at Acme`, `我是青梧科技的‹行政主管›` */
   selfIntroduction: {
     before: regex`(?:\bhere|\b(?:this is|it'?s|i'?m|i am|my name is)(?: \w+){1,2}), (?:the |an? )?|\bthis is |我[是系][^,。! \n]{0,20}`,
@@ -119,8 +135,6 @@ export const STAFF_TITLE_RULES: ContextRules = {
   },
   /** `‹技术支持›:010-5555` */
   asLabel: { before: regex`^[^\w]{0,2}`, after: regex`(?<=[${HAN}]):`, weight: WEIGHT.unlikely },
-  /** `at ‹Norte Executive›`: a company */
-  afterAt: { before: /\b(?:at|from) /, weight: WEIGHT.improbable },
   /** `our ‹nurse manager› would like`, `ask for the ‹manager›` */
   afterPossessive: {
     before: regex`\b(?:our|my|their|your|(?:with|meet|ask for|to|by|and|i'm|i am)(?: the| an?)?|(?:^|[.!,] )the) `,

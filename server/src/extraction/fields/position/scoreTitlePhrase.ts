@@ -10,7 +10,7 @@ import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { casedRegex, HAN, HAN_CHARACTER, isPrecededBy, regex } from '../../text/patterns';
 import { ROUND_MASK, sliceSpan } from '../../text/spans';
 import { getNameForm, isOrganizationForm, type NameForm } from '../company/nameForms';
-import { CHINESE_TITLE_PREFIXES } from './chineseTitleTerms';
+import { CHINESE_TITLE_PREFIXES, GENERIC_TITLES } from './chineseTitleTerms';
 import { RECRUITING_TITLE_WORDS } from './englishTitleTerms';
 import { hasInnerTitleHead, isJobTitle } from './jobTitles';
 import { STAFF_TITLE_RULES, TITLE_RULES, VACANCY_RULES } from './positionRules';
@@ -31,7 +31,7 @@ const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 
 /** `王经理`, `李工`, `张老师`, `manager`: a way to refer to a person. */
 const FORM_OF_ADDRESS = regex`
-  ^(?:manager|director|supervisor|president|ceo)$
+  ^(?:manager|director|supervisor|president|c[efot]o|vp)$
   |^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|师傅|科员|负责人|合伙人|[院校园队部科]长)$
   |^[^电焊钳普技木瓦车铣护美社漆]工$`;
 
@@ -70,7 +70,8 @@ function getUnlistedTitleWeights(text: string, span: SourceSpan, title: string, 
     ...(isDescriptive(title, form) ? placementWeights : []),
     (vacancyWeights.length === 0 || !AGENT_NOUN.test(title)) && WEIGHT.doubtful,
     form === 'prose' && WEIGHT.doubtful,
-    (isOrganizationForm(form) || form === 'generic' || form === 'vendor') && WEIGHT.unlikely,
+    (isOrganizationForm(form) || form === 'generic' || form === 'vendor' || form === 'place') &&
+      WEIGHT.unlikely,
   ];
 }
 
@@ -88,6 +89,7 @@ function getListedTitleWeights(text: string, span: SourceSpan, title: string, li
     ...getContextWeights(text, span, TITLE_RULES),
     kind === 'subject' && (isInSubject ? WEIGHT.good : WEIGHT.medium),
     ...(vacancyWeights.length > 0 || isInSubject ? [] : staffWeights),
+    GENERIC_TITLES.includes(title) && WEIGHT.unlikely,
     vacancyWeights.length === 0 && FORM_OF_ADDRESS.test(title) && WEIGHT.improbable,
   ];
 }

@@ -36,7 +36,7 @@ const MAX_TITLE_PREFIX_LENGTH = 24;
 
 /** `争议解决部` before `律师助理` */
 const DEPARTMENT_PREFIX = regex`
-  (?:.{2,}${CHINESE_ORGANIZATION_TYPES}|.{1,8}?(?:事业[部群]|部门|[^干内外]部|团队|[^据]中心|[^门酒药网]店(?![长员])))(?=.{2})`;
+  (?:.{2,}${CHINESE_ORGANIZATION_TYPES}|.{1,8}?(?:事业[部群]|部门|[^干内外]部|团队|[^据]中心|[^门酒药网]店(?![长员])))(?=.{3}|[^主经总院]{2})`;
 
 function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
   const namePrefix =

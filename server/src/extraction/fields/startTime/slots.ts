@@ -5,8 +5,15 @@ import { sortByScore } from '../../ranking/rankCandidates';
 import { getLineAt, type Line } from '../../segmentation/lines';
 import type { ClockTime } from '../../temporal/clockTimes';
 import type { EpochDay } from '../../temporal/epochDays';
-import { IN_SENTENCE, matchesEntirely, regex } from '../../text/patterns';
-import { CLOCK_MASK, joinSpans, sliceBetween, sortByPosition, ZONE_MASK } from '../../text/spans';
+import { matchesEntirely, regex } from '../../text/patterns';
+import {
+  areInOneSentence,
+  CLOCK_MASK,
+  joinSpans,
+  sliceBetween,
+  sortByPosition,
+  ZONE_MASK,
+} from '../../text/spans';
 import { resolveContentDates, type ContentDate } from './contentDates';
 import { findImpliedSlots } from './impliedSlots';
 import { DISTRACTOR_RULES, START_RULES, WITHDRAWAL_RULES } from './startRules';
@@ -29,8 +36,6 @@ const DATE_TO_TIME_GAP = regex`
 /** `2pm‹ ET on ›Monday`, `10am‹ or 11am on ›Monday` */
 const TIME_TO_DATE_GAP = regex`
   (?:(?:,| or| and) ${CLOCK_MASK}+){0,3}(?:[ ,()·|${ZONE_MASK}-]|\b(?:on|the|this|sharp)\b){0,60}`;
-
-const SENTENCE_GAP = regex`${IN_SENTENCE}{0,120}`;
 
 /** The score of a date falls to half at this distance from the time. */
 const HALF_SCORE_DISTANCE = 200;
@@ -63,10 +68,8 @@ function findDistantDate(maskedText: string, span: SourceSpan, line: Line, dates
     .filter(date => date.line.message.recency <= recency)
     .map(date => {
       const isBefore = date.span.startIndex < span.startIndex;
-      const gap = isBefore
-        ? sliceBetween(maskedText, date.span, span)
-        : sliceBetween(maskedText, span, date.span);
-      const isInSentence = date.line === line && matchesEntirely(gap, SENTENCE_GAP);
+      const distance = Math.abs(date.span.startIndex - span.startIndex);
+      const isInSentence = areInOneSentence(maskedText, date.span, span);
       const score = combineWeights([
         ...date.weights,
         isInSentence && WEIGHT.certain,
@@ -75,7 +78,7 @@ function findDistantDate(maskedText: string, span: SourceSpan, line: Line, dates
         date.line.message !== line.message && WEIGHT.doubtful,
         date.epochDay < sentDay && WEIGHT.improbable,
       ]);
-      return { date, isInSentence, score: score / (1 + gap.length / HALF_SCORE_DISTANCE) };
+      return { date, isInSentence, score: score / (1 + distance / HALF_SCORE_DISTANCE) };
     });
   return sortByScore(candidates).at(0);
 }

@@ -82,7 +82,7 @@ export const REVISION_RULES: ContextRules = {
   },
   /** `Instead we will meet on ‹31 March›` */
   afterInstead: {
-    before: regex`(?:^|[.,;] )instead,? (?!of)[^.!?${CLOCK_MASK}]{0,160}`,
+    before: regex`(?:^|[.,;] )instead(?:,? (?!of)| of ${IN_CLAUSE}{1,140}, )[^.!?${CLOCK_MASK}]{0,160}`,
     weight: WEIGHT.strong,
   },
   /** `‹Thursday› works for me`, `‹周四›可以的` */
@@ -159,7 +159,8 @@ export const DISTRACTOR_RULES: ContextRules = {
 export const WITHDRAWAL_RULES: ContextRules = {
   /** `原定‹5月19日›`, `Previous time: ‹10:00›` */
   superseded: {
-    before: regex`${terms.SUPERSEDED_TERMS}(?:(?![改现]|调整|\bto\b|\bnow\b)${NEAR}){0,28}|^.{0,4}${terms.SUPERSEDED_TERMS}[^\n${TIME_MASKS}]{0,20}${HEADING_END}|(?:~|\bnot )${TIME_HEAD}`,
+    before: regex`${terms.SUPERSEDED_TERMS}(?:(?![改现]|调整|\bto\b|\bnow\b)${NEAR}){0,28}|^.{0,4}${terms.SUPERSEDED_TERMS}[^\n${TIME_MASKS}]{0,20}${HEADING_END}
+      |\b(?:instead of|rather than)${NEAR}{0,80}|(?:~|\bnot )${TIME_HEAD}`,
     weight: WEIGHT.improbable,
   },
   /** `moved from ‹Tuesday 2pm› to`, `由‹周二14:00›改为` */
