@@ -2,14 +2,21 @@ import { flagCandidate, rankCandidates, type Candidate } from '../ranking/rankCa
 import { areSameName } from './areSameName';
 import { hasDoubtfulBoundary } from './hasDoubtfulBoundary';
 
-/** Ranks names, and flags a winner whose ends no mention marks clearly. */
+/** A name that the text gives only once needs this score to go unflagged. */
+const MIN_UNREPEATED_SCORE = 0.88;
+
+/** Ranks names, and flags a winner that rests on one modest mention or has no clear ends. */
 export function rankNames(text: string, candidates: Candidate[]): Candidate | undefined {
   const winner = rankCandidates(candidates, areSameName);
-  const isDelimited = candidates.some(
-    ({ value, span }) => value === winner?.value && !hasDoubtfulBoundary(text, span),
+  if (!winner) {
+    return undefined;
+  }
+  const mentions = candidates.filter(({ value }) => areSameName(value, winner.value));
+  const isCorroborated = mentions.length > 1 || winner.score >= MIN_UNREPEATED_SCORE;
+  const isDelimited = mentions.some(
+    ({ value, span }) => value === winner.value && !hasDoubtfulBoundary(text, span),
   );
-  return (
-    winner &&
-    flagCandidate(winner, isDelimited ? undefined : (winner.flagReason ?? 'low_confidence'))
-  );
+  return isCorroborated && isDelimited
+    ? winner
+    : flagCandidate(winner, winner.flagReason ?? 'low_confidence');
 }

@@ -1,5 +1,5 @@
 import { isLabel } from '../text/labels';
-import { DATE_MASK } from '../text/spans';
+import { CLOCK_MASK, DATE_MASK } from '../text/spans';
 import {
   DAY_SEPARATOR_LINE,
   GENERATED_SENDER_TEXT,
@@ -19,7 +19,10 @@ function introducesValue(line: RawLine | undefined): boolean {
     line !== undefined &&
     (isLabel(line.text) ||
       line.text.endsWith(':') ||
-      (line.isFuture && DAY_SEPARATOR_LINE.test(line.text)))
+      (line.isFuture &&
+        line.text.endsWith(DATE_MASK) &&
+        (!line.isWeekdayOnly || DAY_SEPARATOR_LINE.test(line.text)) &&
+        !line.text.includes(CLOCK_MASK)))
   );
 }
 
@@ -58,5 +61,7 @@ export function getTimestampLength(
     return isSender(sender) ? text.length : 0;
   }
   const isStandalone = sender === '' || (text.includes(DATE_MASK) && DAY_SEPARATOR_LINE.test(text));
-  return isStandalone && !introducesValue(previousLine) ? text.length : 0;
+  return isStandalone && !introducesValue(previousLine) && (isInChat || !line.isLast)
+    ? text.length
+    : 0;
 }

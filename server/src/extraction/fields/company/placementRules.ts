@@ -11,7 +11,7 @@ import { MEETING_NOUN, QUOTE, THE } from './ruleFragments';
 export const PLACEMENT_RULES: ContextRules = {
   /** `your interview with ‹Acme›` */
   afterInterviewWith: {
-    before: regex`(?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?) (?:with|w\/)|you're meeting|heard back from) ${THE}`,
+    before: regex`(?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?|process) (?:with|w\/)|you're meeting|heard back from) ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `your interview with ‹Acme› (Data Engineer)` */
@@ -133,4 +133,27 @@ export const ORDINARY_WORD_RULES: ContextRules = {
     before: regex`(?=[a-z]+ (?:interview|round|screen|call))`,
     weight: WEIGHT.unlikely,
   },
+};
+
+/** Contexts in which a name such as `Marlowe Finch` can only be a firm's. They add no score. */
+export const NOT_A_PERSON_RULES: ContextRules = {
+  /** `at ‹Marlowe Finch›` */
+  afterAt: { before: /\bat /, weight: WEIGHT.none },
+  /** `This is Rasha from ‹Marlowe Finch›` */
+  afterIntroduction: {
+    before: /(?:\bhere|(?:[,.!] |\bis |'[sm] )[A-Z][a-z]+) (?:from|in) /,
+    weight: WEIGHT.none,
+  },
+  /** `Office Manager⏎‹Marlowe Finch›`, `Data Engineer | ‹Marlowe Finch›` */
+  afterTitle: {
+    before: regex`(?:${ENGLISH_TITLE_HEAD}|resources)(?:\n|, | \| )`,
+    weight: WEIGHT.none,
+  },
+  /** `‹Marlowe Finch› has filled the role` */
+  beforeEmployerVerb: {
+    after: regex` (?:(?:has|have) filled|want to|are )| ?那边`,
+    weight: WEIGHT.none,
+  },
+  /** `Next steps with ‹Marlowe Finch›` */
+  afterProcess: { before: regex`(?:steps?|process|application|onsite) with `, weight: WEIGHT.none },
 };

@@ -15,7 +15,12 @@ import { EMPLOYER_RULES } from './employerRules';
 import { AGENCY_WORDS } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm, type NameForm } from './nameForms';
 import type { PersonIndex } from './personNames';
-import { ORDINARY_WORD_RULES, PLACEMENT_RULES, SUBJECT_RULES } from './placementRules';
+import {
+  NOT_A_PERSON_RULES,
+  ORDINARY_WORD_RULES,
+  PLACEMENT_RULES,
+  SUBJECT_RULES,
+} from './placementRules';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
@@ -50,8 +55,6 @@ const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
 /** `Forge Recruitment` is more often an agency than a department of Forge. */
 const AGENCY_SUFFIX = / recruitment(?: ltd| limited| group)?$/i;
 
-/** A person is never the object of `at`. */
-const PLACE_PREPOSITION = /\bat /;
 const JOB_NOUN_AFTER = regex`"? ?(?:${JOB_NOUN}|岗位|职位|一职)`;
 const SENTENCE_START = regex`^|[.!?:] `;
 
@@ -130,7 +133,8 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
     form === 'vendor' ? WEIGHT.none : getDomainWeight(name, evidence.domainLabels);
   const isStated =
     [...contextWeights, domainWeight].some(weight => Number(weight) >= WEIGHT.good) ||
-    (form === 'person' && isPrecededBy(text, span.startIndex, PLACE_PREPOSITION));
+    ((form === 'person' || form === 'givenName') &&
+      getContextWeights(text, span, NOT_A_PERSON_RULES).length > 0);
   const isPartOfPhrase = name.length < phrase.text.length;
 
   return createTextCandidate(invitation, span, [

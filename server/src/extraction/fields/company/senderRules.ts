@@ -13,7 +13,8 @@ export const SENDER_RULES: ContextRules = {
   /** `This is Dana from ‹Acme›` */
   selfIntroduction: {
     before: regex`
-      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b(?:${IN_SENTENCE}|(?<=\b[dm]rs?|\bms)\.){1,50}|\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?)
+      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b(?! \w+ing\b)(?:${IN_SENTENCE}|(?<=\b[dm]rs?|\bms)\.){1,50}
+      |\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?)
       [ ](?:from|at|with|w\/|@|(?<=${ENGLISH_TITLE_HEAD} )of) ${THE}`,
     weight: WEIGHT.medium,
   },

@@ -38,7 +38,7 @@ const MEETING_ID_RULES: ContextRules = {
   labeled: { before: regex`${MEETING_ID_LABELS}${LABEL_GAP}`, weight: WEIGHT.certain },
   /** `#腾讯会议:‹512-338-907›`, `Zoom ID ‹555-208-7741›` */
   afterServiceName: {
-    before: regex`(?:${SERVICE_NAME}|\bmeet|腾讯)[ ,]{0,2}(?:meeting|room|视频|会议|面试){0,2} ?(?:id|code|number|号码?)?${LABEL_GAP}`,
+    before: regex`(?:${SERVICE_NAME}|\bmeet|腾讯)[ ,]{0,2}(?:meeting|room|视频|会议室?|面试){0,2} ?(?:id|(?:access )?code|number|号码?)?${LABEL_GAP}`,
     weight: WEIGHT.certain,
   },
   /** `on Zoom … ID ‹742 6619 0385›` */

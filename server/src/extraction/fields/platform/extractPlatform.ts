@@ -52,8 +52,14 @@ function findPhoneCalls(invitation: Invitation, start: Candidate | undefined): P
     const days = dates
       .filter(date => areInOneSentence(maskedText, date.span, span))
       .map(({ epochDay }) => epochDay);
-    const isInChat = getRecencyAt(lines, span) > 0;
-    return !start || isInChat || days.length === 0 || days.includes(parseEpochDay(start.value));
+    const recency = getRecencyAt(lines, span);
+    const isEarlierChatMessage = recency > 0 && start && recency < getRecencyAt(lines, start.span);
+    return (
+      !start ||
+      isEarlierChatMessage ||
+      days.length === 0 ||
+      days.includes(parseEpochDay(start.value))
+    );
   });
 }
 

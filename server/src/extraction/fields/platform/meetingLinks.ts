@@ -21,7 +21,9 @@ export function parseMeetingLink(url: string): MeetingLink | undefined {
   if (!service) {
     return undefined;
   }
-  const { hostname, pathname, hash } = new URL(url);
-  const joinMatch = VENDOR_SITE_HOST.test(hostname) ? null : service.joinPath.exec(pathname + hash);
+  const { hostname, pathname, search, hash } = new URL(url);
+  const joinMatch = VENDOR_SITE_HOST.test(hostname)
+    ? null
+    : service.joinPath.exec(pathname + search + hash);
   return { service, isJoinLink: joinMatch !== null, meetingId: joinMatch?.groups?.meetingId };
 }

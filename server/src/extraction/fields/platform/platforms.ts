@@ -29,7 +29,7 @@ export const MEETING_SERVICES: MeetingService[] = [
       teams.microsoft.com, teams.live.com, teams.microsoft.us, teams.cloud.microsoft,
       teams.microsoftonline.cn
     `),
-    joinPath: /^\/(?:l\/meetup-join|meet|dl\/launcher)\//,
+    joinPath: /\/l\/meetup-join\/|^\/(?:meet|dl\/launcher)\//,
   },
   {
     platform: 'google_meet',
@@ -45,13 +45,13 @@ export const MEETING_SERVICES: MeetingService[] = [
       'tencent meeting, tencentmeeting, voov, wemeet, 腾讯会议, 腾讯视频会议, 腾讯线上会议, 腾会',
     ),
     hosts: splitTerms('meeting.tencent.com, voovmeeting.com, meeting.qq.com'),
-    joinPath: /^\/(?:dm|dw|[spj])\//,
+    joinPath: /^\/(?:dm|dw|[jlps])\//,
   },
   {
     platform: 'feishu',
     names: splitTerms('feishu, lark, 飞书'),
     hosts: splitTerms('feishu.cn, larksuite.com, larkoffice.com'),
-    joinPath: /^\/(?:j\/(?<meetingId>\d+)|hire\/)/,
+    joinPath: /^\/(?:j\/(?<meetingId>\d+)|hire\/|s\/)/,
   },
   {
     platform: 'dingtalk',

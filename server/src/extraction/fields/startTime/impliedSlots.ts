@@ -2,8 +2,8 @@ import { getContextWeights } from '../../ranking/contextRules';
 import { isFollowedBy, isPrecededBy, regex } from '../../text/patterns';
 import { CLOCK_MASK } from '../../text/spans';
 import type { ContentDate } from './contentDates';
+import { REVISION_RULES } from './revisionRules';
 import type { Slot } from './slots';
-import { REVISION_RULES } from './startRules';
 
 /** `Thursday, same time`, `改到周四,时间不变` */
 const SAME_TIME = regex`\bsame (?:start )?(?:time|slot)|\btime (?:is |stays |remains )+(?:unchanged|the same)|同一?时间|时间(?:.{0,5}不变|照旧|一样)|老时间`;

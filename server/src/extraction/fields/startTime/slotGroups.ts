@@ -1,9 +1,16 @@
 import type { Invitation } from '../../invitation';
 import { WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
-import { HAN, IN_SENTENCE, isPrecededBy, matchesEntirely, regex } from '../../text/patterns';
+import {
+  HAN,
+  IN_SENTENCE,
+  isFollowedBy,
+  isPrecededBy,
+  matchesEntirely,
+  regex,
+} from '../../text/patterns';
 import { joinSpans, sliceBetween, TIME_MASKS } from '../../text/spans';
-import type { ScoredSlot } from './extractSchedule';
+import type { ScoredSlot } from './scoreSlot';
 import { CHOICE_TERMS } from './startTerms';
 
 /** The first slot of a list of offered times, of an agenda, or of a start with its end. */
@@ -25,6 +32,9 @@ const END_LABEL = regex`(?:\b(?:ends?|finish(?:es)?|end time|to|until)|结束(?:
 
 /** What differs between `Option 1: ` and `or option B) ` */
 const ITEM_NUMBERING = new RegExp(`\\b(?:[a-z]|or)\\b|[一二三四五或]|[^a-z${HAN}]`, 'gi');
+
+/** `⏎The second one please`, `⏎选后面那个` */
+const SECOND_SLOT_CHOSEN = regex`.{0,80}\n(?:.{0,60}\n){0,2}.{0,40}(?:the (?:second (?:one|slot|option)|latter)|后面那个|第二个)(?!.*[?吗])`;
 
 const CHOICE = regex`${CHOICE_TERMS}`;
 const MAX_AGENDA_BREAK_MIN = 90;
@@ -78,6 +88,9 @@ function isAgenda(maskedText: string, slots: ScoredSlot[], isChoice: boolean): b
 function createGroup(maskedText: string, slots: ScoredSlot[]): SlotGroup {
   const [firstSlot] = slots;
   const lastSlot = slots[slots.length - 1];
+  if (slots.length === 2 && isFollowedBy(maskedText, lastSlot.span.endIndex, SECOND_SLOT_CHOSEN)) {
+    return createGroup(maskedText, [lastSlot]);
+  }
   const surroundingText = maskedText.slice(
     Math.max(0, firstSlot.span.startIndex - CHOICE_SCOPE_LENGTH),
     lastSlot.span.endIndex + CHOICE_SCOPE_LENGTH,

@@ -15,8 +15,10 @@ import {
   ZONE_MASK,
 } from '../../text/spans';
 import { resolveContentDates, type ContentDate } from './contentDates';
+import { DISTRACTOR_RULES } from './distractorRules';
 import { findImpliedSlots } from './impliedSlots';
-import { DISTRACTOR_RULES, START_RULES, WITHDRAWAL_RULES } from './startRules';
+import { WITHDRAWAL_RULES } from './revisionRules';
+import { START_RULES } from './startRules';
 
 /** A clock time with the date that it belongs to. */
 export interface Slot {

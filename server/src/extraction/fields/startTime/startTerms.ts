@@ -38,10 +38,10 @@ export const OTHER_EVENT_TERMS = splitTerms(`
 `);
 
 export const SUPERSEDED_TERMS = splitTerms(`
-  originally, original, previously, previous, formerly, former, old, instead of, rather than, was,
-  were, earlier time, in place of, replaces, disregard, ignore,
-  原定, 原订, 原来, 原本, 原先, 原计划, 原时间, 原面试, 原安排, 原约, 原为, 原会议, 本来, 之前约, 之前说, 之前定,
-  变更前, 调整前, 修改前, 不是
+  originally, original, previously, previous, formerly, former, old, instead of, rather than,
+  earlier time, in place of, replaces, disregard, ignore, was scheduled, was booked, was set,
+  was due, was planned, were due, was going to be, 原定, 原订, 原来, 原本, 原先, 原计划, 原时间,
+  原面试, 原安排, 原约, 原为, 原会议, 本来, 之前约, 之前说, 之前定, 变更前, 调整前, 修改前, 不是
 `);
 
 export const UNAVAILABLE_TERMS = splitTerms(`
@@ -60,4 +60,14 @@ export const CHANGE_VERBS = splitTerms(`
 export const CHOICE_TERMS = splitTerms(`
   either, whichever, which one, which of, which suits, which works, one of, option, options, choose,
   pick one, your pick, prefer, preferred, preference, slots, 任选, 可选, 选择, 选一, 挑一, 哪个, 择一, 二选一
+`);
+
+export const COUNTER_PROPOSAL_TERMS = splitTerms(`
+  sorry, later, earlier, how about, what about, any chance, at work, working, 能不能, 能否, 换,
+  早点, 晚点, 早一点, 晚一点, 上班, 不好意思
+`);
+
+export const ACCEPTANCE_TERMS = splitTerms(`
+  ok, okay, sure, perfect, great, done, yes, yep, yeah, cool, no problem, no worries, np, 好的,
+  行那, 没问题, 可以的
 `);

@@ -1,0 +1,50 @@
+import { MAX_DURATION_MIN } from '../../../../../contract';
+import type { Invitation } from '../../invitation';
+import {
+  combineWeights,
+  getContextWeights,
+  WEIGHT,
+  type ContextRules,
+} from '../../ranking/contextRules';
+import type { Candidate } from '../../ranking/rankCandidates';
+import { formatWallTime } from '../../temporal/epochDays';
+import { SCHEDULING_HORIZON_DAYS } from '../../temporal/resolveDate';
+import { REVISION_RULES } from './revisionRules';
+import type { Slot } from './slots';
+import { START_RULES } from './startRules';
+
+export interface ScoredSlot extends Slot, Candidate {
+  isRevision: boolean;
+  isDistractor: boolean;
+}
+
+export function scoreSlot(
+  { maskedText }: Invitation,
+  slot: Slot,
+  distractorRules: ContextRules,
+): ScoredSlot {
+  const { span, line, clockTime, epochDay, dateSource } = slot;
+  const { sentDay, recency } = line.message;
+  const revisionWeights = getContextWeights(maskedText, span, REVISION_RULES);
+  const isRevision = revisionWeights.length > 0;
+  const distractorWeights = isRevision ? [] : getContextWeights(maskedText, span, distractorRules);
+  const hasOwnDate = dateSource === 'adjacent' || dateSource === 'sentence';
+  const isInChat = recency > 1;
+  const score = combineWeights([
+    dateSource === 'adjacent' ? WEIGHT.medium : WEIGHT.weak,
+    ...getContextWeights(maskedText, span, START_RULES),
+    ...revisionWeights,
+    ...distractorWeights,
+    clockTime.durationMin !== undefined && WEIGHT.slight,
+    (isInChat || line.kind === 'subject') && WEIGHT.weak,
+    clockTime.needsDate && !hasOwnDate && !isRevision && WEIGHT.unlikely,
+    dateSource === 'none' && WEIGHT.doubtful,
+    Number(clockTime.durationMin) >= MAX_DURATION_MIN && WEIGHT.unlikely,
+    line.kind === 'signature' && WEIGHT.doubtful,
+    line.kind === 'footer' && WEIGHT.improbable,
+    epochDay < sentDay && WEIGHT.unlikely,
+    epochDay > sentDay + SCHEDULING_HORIZON_DAYS && WEIGHT.doubtful,
+  ]);
+  const value = formatWallTime(epochDay, clockTime.minuteOfDay);
+  return { ...slot, value, score, isRevision, isDistractor: distractorWeights.length > 0 };
+}
