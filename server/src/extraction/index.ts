@@ -54,7 +54,7 @@ export function extractInvitation(text: string, referenceTime: string): Extracti
   const jobFields = extractJobFields(invitation, addressSpans);
   const statedSchedule = extractSchedule(invitation);
   const { messageType, isTimePending } = classifyMessage(invitation, statedSchedule);
-  if (messageType === 'invitation' && !isAboutInterview(invitation)) {
+  if (messageType === 'invitation' && !isAboutInterview(invitation, statedSchedule?.start)) {
     return createResult(jobFields, { sourceText, messageType, alternativeStartsLocal: [] });
   }
 

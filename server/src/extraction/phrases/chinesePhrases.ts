@@ -4,6 +4,7 @@ import {
   CHINESE_ORGANIZATION_TYPES,
   WELL_KNOWN_EMPLOYERS,
 } from '../fields/company/chineseCompanyTerms';
+import { CITY_NAMES } from '../fields/company/placeTerms';
 import { CHINESE_TITLE_PREFIXES } from '../fields/position/chineseTitleTerms';
 import {
   findMatches,
@@ -32,7 +33,7 @@ const MAX_PHRASE_LENGTH = 40;
 const BRAND_REMAINDER = regex`[${HAN}]?${[...CHINESE_INDUSTRY_WORDS, ...CHINESE_ORGANIZATION_TYPES]}(?<!公司)`;
 
 /** What a name directly follows: `我是‹和›颐体检` */
-const NAME_OPENER = /[我里边]是|[["@]/;
+const NAME_OPENER = regex`[我里边]是|[["@]|(?:^|[^${HAN}])(?:北京|上海|深圳|${CITY_NAMES})市?`;
 
 /** `Java开发工程师`, `星槎智航(深圳)科技有限公司` */
 const PHRASE = regex`

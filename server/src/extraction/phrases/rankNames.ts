@@ -3,7 +3,7 @@ import { areSameName } from './areSameName';
 import { hasDoubtfulBoundary } from './hasDoubtfulBoundary';
 
 /** A name that the text gives only once needs this score to go unflagged. */
-const MIN_UNREPEATED_SCORE = 0.88;
+const MIN_UNREPEATED_SCORE = 0.78;
 
 /** Ranks names, and flags a winner that rests on one modest mention or has no clear ends. */
 export function rankNames(text: string, candidates: Candidate[]): Candidate | undefined {

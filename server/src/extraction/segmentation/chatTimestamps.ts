@@ -13,6 +13,10 @@ import type { RawLine } from './splitLines';
 
 const MAX_SENDER_WORD_COUNT = 7;
 
+function isFutureDate(line: RawLine): boolean {
+  return line.isFuture && !line.isWeekdayOnly && DAY_SEPARATOR_LINE.test(line.text);
+}
+
 /** A time under `Time`, under `Slots:` or under a future date belongs to the interview. */
 function introducesValue(line: RawLine | undefined): boolean {
   return (
@@ -37,11 +41,10 @@ function isSender(text: string): boolean {
  * Returns the length of the chat timestamp that starts `line`, or 0. What sets a timestamp apart
  * from an interview time of the same form is that it is never in the future.
  */
-export function getTimestampLength(
-  line: RawLine,
-  previousLine: RawLine | undefined,
-  isInChat: boolean,
-): number {
+export function getTimestampLength(lines: RawLine[], lineIndex: number, isInChat: boolean): number {
+  const line = lines[lineIndex];
+  const previousLine: RawLine | undefined = lines[lineIndex - 1];
+  const nextLine = lines.at(lineIndex + 1);
   const { text } = line;
   if (!previousLine && STATUS_BAR_LINE.test(text)) {
     return text.length;
@@ -61,7 +64,9 @@ export function getTimestampLength(
     return isSender(sender) ? text.length : 0;
   }
   const isStandalone = sender === '' || (text.includes(DATE_MASK) && DAY_SEPARATOR_LINE.test(text));
-  return isStandalone && !introducesValue(previousLine) && (isInChat || !line.isLast)
+  return isStandalone &&
+    !introducesValue(previousLine) &&
+    (nextLine ? !isFutureDate(nextLine) : isInChat)
     ? text.length
     : 0;
 }

@@ -33,5 +33,5 @@ export const FOOTER_TERMS = splitTerms(`
 /** Headings under which job boards advertise other vacancies. */
 export const ADVERTISEMENT_HEADINGS = splitTerms(`
   similar jobs, recommended jobs, jobs you may, you may also like, you might also like, more jobs,
-  other jobs, 其他职位, 相似职位, 为你推荐, 为您推荐, 猜你喜欢, 热招职位, 可能感兴趣
+  other jobs, 其他职位, 相似职位, 为你推荐, 为您推荐, 猜你喜欢, 热招职位, 可能感兴趣, 匹配的职位
 `);

@@ -82,7 +82,7 @@ export function segmentText(input: SegmentationInput): Line[] {
       return { span, kind: 'header', contentIndex: span.endIndex, message };
     }
 
-    const timestampLength = getTimestampLength(line, previousLine, message.recency > 0);
+    const timestampLength = getTimestampLength(rawLines, lineIndex, message.recency > 0);
     const contentIndex = span.startIndex + timestampLength;
     if (timestampLength > 0) {
       // A time directly under a sender's address is the date of an e-mail, not a chat message.

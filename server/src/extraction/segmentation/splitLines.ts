@@ -20,7 +20,6 @@ export interface RawLine {
   span: SourceSpan;
   quoteDepth: number;
   isNearTop: boolean;
-  isLast: boolean;
   /** False when a person wrote the first time on the line (`2pm`, `两点`), or it is a range. */
   hasTimestampFormat: boolean;
   /** These three describe the first date on the line. */
@@ -63,7 +62,7 @@ export function splitLines(input: SegmentationInput): RawLine[] {
         span,
         quoteDepth: prefix.split('>').length - 1,
         isNearTop: lines.length < TOP_LINE_COUNT,
-        isLast: span.endIndex === input.maskedText.length,
+
         hasTimestampFormat:
           !firstTime ||
           (firstTime.durationMin === undefined &&

@@ -35,7 +35,7 @@ const QUANTITY_UNIT = regex` ?(?:[%k万千元]|\/ ?h|ph\b|p\/h|per\b|an hour|mil
 /** `March ` before a day of the month, unless the day came first. */
 const DAY_OF_MONTH_PREFIX = regex`(?<!\d(?:st|nd|rd|th)? (?:of )?)${MONTH_NAMES}\.? |[/-]|round |option `;
 
-const AFTER_TIME_PREPOSITION = regex`(?<=(?:\bat|@|\btime:|${WEEKDAY_NAMES}) )`;
+const AFTER_TIME_PREPOSITION = regex`(?<=(?:\bat|@|\btime:|\d[日号]|${WEEKDAY_NAMES}) )`;
 
 /** `1200 Market Street` */
 const HOUSE_NUMBER = regex`\d{4}(?: [\w.]{1,20}){1,3} ${STREET_TYPES}`;

@@ -4,9 +4,10 @@ export const COMPANY_LABELS = splitTerms(`
   company, company name, employer, employer name, client, client name, end client, client company,
   organization, organisation, organization name, organisation name, hiring company,
   hiring organization, hiring organisation, firm, institution, host company, hiring agency,
-  公司, 公司名称, 公司全称, 应聘公司, 面试公司, 招聘公司, 应征公司, 目标公司, 客户公司, 推荐公司, 企业,
-  企业名称, 招聘企业, 面试企业, 应聘企业, 用人企业, 用工企业, 单位, 单位名称, 招聘单位, 用人单位, 应聘单位,
-  报考单位, 面试单位, 用工单位, 招录单位, 招录机关, 雇主, 招聘方, 机构名称, 客户, 客户名称, 厂商名称
+  facility, 公司, 公司名称, 公司全称, 应聘公司, 面试公司, 招聘公司, 应征公司, 目标公司, 客户公司,
+  推荐公司, 企业, 企业名称, 招聘企业, 面试企业, 应聘企业, 用人企业, 用工企业, 单位, 单位名称,
+  招聘单位, 用人单位, 应聘单位, 报考单位, 面试单位, 用工单位, 招录单位, 招录机关, 雇主, 招聘方,
+  机构名称, 客户, 客户名称, 厂商名称
 `);
 
 export const POSITION_LABELS = splitTerms(`

@@ -1,7 +1,14 @@
 import type { SourceSpan } from '../../../../../contract';
 import { endsWithNoun } from '../../phrases/dictionaries';
 import type { Phrase } from '../../phrases/findPhrases';
-import { HAN, HAN_CHARACTER, isFollowedBy, matchAt, regex } from '../../text/patterns';
+import {
+  HAN,
+  HAN_CHARACTER,
+  isFollowedBy,
+  isPrecededBy,
+  matchAt,
+  regex,
+} from '../../text/patterns';
 import { createSpan, sliceSpan, truncateSpan } from '../../text/spans';
 import { CHINESE_TITLE_PREFIXES } from '../position/chineseTitleTerms';
 import { CHINESE_TITLE_HEAD, isJobTitle } from '../position/jobTitles';
@@ -34,6 +41,9 @@ const ENGLISH_NAME_PREFIX = regex`
 
 /** `徽州大道1388号` or `HR Office of ` before the company */
 const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \w+)? of |(?:talent acquisition|human resources) (?=\S+ \S)|board of \w+ of (?:the )?`;
+
+/** `between ‹Acme› and Dana Lee` */
+const PAIR_OPENER = /between /;
 
 /** `, Inc.`, ` (Pty) Ltd` */
 const LEGAL_TAIL =
@@ -69,6 +79,9 @@ export function findCompanyPrefix(name: string): string | undefined {
 export function getCompanySpan(text: string, phrase: Phrase): SourceSpan {
   const startIndex = phrase.span.startIndex + (matchAt(phrase.text, 0, NAME_PREAMBLE)?.length ?? 0);
   const span = truncateSpan(text, { ...phrase.span, startIndex }, DEPARTMENT);
+  if (isPrecededBy(text, startIndex, PAIR_OPENER)) {
+    return truncateSpan(text, span, / and /);
+  }
   const isBracketed =
     text[startIndex - 1] === '[' && text[span.endIndex] === ']' && !isJobTitle(phrase.text);
   const prefix = isBracketed ? undefined : findCompanyPrefix(sliceSpan(text, span));

@@ -67,7 +67,7 @@ export const VENDORS = splitTerms(`
   taleo, smartrecruiters, jobvite, workable, bamboohr, teamtailor, recruitee, personio,
   successfactors, breezy, jazzhr, moka, calendly, goodtime, modernloop, docusign, hirevue, coderpad,
   hackerrank, codesignal, codility, karat, showmebug, welink, trac, line, tencentmeeting, superset,
-  softgarden, chime, 51job.com, italent
+  softgarden, chime, 51job.com, italent, zoomgov
 `);
 
 /** A phrase of only these words names a department or a part of the message. */
@@ -86,7 +86,7 @@ export const GENERIC_NAME_WORDS = splitTerms(`
   practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
   official, confidential, crew, shared, corporate, business, employee, candidate, experience,
   relations, cancel, accept, decline, directors, trustees, user, guests, capital, letter, shortlist,
-  strictly, calendar, service, plan
+  strictly, calendar, service, plan, disregard, prior, revised, ai, tools
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`

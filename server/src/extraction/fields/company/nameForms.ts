@@ -29,7 +29,7 @@ export type NameForm =
   | 'givenName' // Svenja, which may also be a brand
   | 'title' // Data Engineer
   | 'place' // Chennai
-  | 'noun' // 事项, 青藤
+  | 'ordinary' // 事项, 青藤
   | 'prose' // 预计
   | 'generic'; // Human Resources, 公司
 
@@ -101,15 +101,18 @@ function getChineseNameForm(name: string): NameForm {
   }
   const startsAsProse = startsWithOrdinaryWord(name);
   if (startsAsProse && name.length === 2) {
-    return isNounPhrase(name) ? 'noun' : 'prose';
+    return isNounPhrase(name) ? 'ordinary' : 'prose';
   }
   if (name.length <= MAX_PERSON_NAME_PARTS) {
     return chinese.CHINESE_SURNAMES.includes(name[0]) || tagChineseWords(name[0])[0].tag === 'nr'
       ? 'person'
       : 'unknown';
   }
-  if (name.length > MAX_CHINESE_BRAND_LENGTH || (startsAsProse && !isNounPhrase(name))) {
+  if (name.length > MAX_CHINESE_BRAND_LENGTH) {
     return 'prose';
+  }
+  if (startsAsProse && !isNounPhrase(name)) {
+    return 'ordinary';
   }
   return startsAsProse || !isNounPhrase(name) ? 'unknown' : 'brand';
 }

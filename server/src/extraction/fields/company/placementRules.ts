@@ -56,7 +56,7 @@ export const PLACEMENT_RULES: ContextRules = {
     weight: WEIGHT.weak,
   },
   /** `你和「‹鹿鸣›」约的面试` */
-  quotedPartnerChinese: { before: /[与和]"/, after: /"/, weight: WEIGHT.good },
+  quotedPartnerChinese: { before: /[与和来]"/, after: /"/, weight: WEIGHT.good },
   /** `Your six years at ‹Honeywell›` */
   formerEmployer: {
     before: regex`

@@ -21,6 +21,7 @@ import {
   PLACEMENT_RULES,
   SUBJECT_RULES,
 } from './placementRules';
+import { MEETING_NOUN } from './ruleFragments';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
@@ -43,7 +44,7 @@ const WEIGHTS_BY_FORM: Record<NameForm, { unstated: number; stated: number }> = 
   vendor: { unstated: WEIGHT.none, stated: WEIGHT.none },
   person: { unstated: WEIGHT.unlikely, stated: WEIGHT.secondary },
   givenName: { unstated: WEIGHT.doubtful, stated: WEIGHT.none },
-  noun: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
+  ordinary: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
   title: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
   place: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
   prose: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
@@ -54,6 +55,9 @@ const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
 
 /** `Forge Recruitment` is more often an agency than a department of Forge. */
 const AGENCY_SUFFIX = / recruitment(?: ltd| limited| group)?$/i;
+
+/** Agencies also hire for themselves: `your interview with ‹Acme Staffing›` */
+const INTERVIEW_WITH = regex`${MEETING_NOUN} (?:with|at) `;
 
 const JOB_NOUN_AFTER = regex`"? ?(?:${JOB_NOUN}|岗位|职位|一职)`;
 const SENTENCE_START = regex`^|[.!?:] `;
@@ -151,7 +155,9 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
     contextScore < WEIGHT.weak && phrase.isLowercase && WEIGHT.improbable,
     isPartOfPhrase && isJobTitle(phrase.text) && WEIGHT.doubtful,
     isPartOfPhrase && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.improbable,
-    AGENCY_NAME.test(name) && WEIGHT.improbable,
+    AGENCY_NAME.test(name) &&
+      !isPrecededBy(text, span.startIndex, INTERVIEW_WITH) &&
+      WEIGHT.improbable,
     ...getOtherRoleWeights(evidence, span, form),
   ]);
 }

@@ -32,7 +32,7 @@ export const SENDER_RULES: ContextRules = {
   /** `我是‹青梧›的小李` */
   ownOrganizationChinese: {
     before: regex`(?:我[们哋]?|这[里边]|呢度)[是系]${QUOTE}`,
-    after: regex`${QUOTE}[的嘅]|(?<=(?:我们|这[里边])是.{2,3})[,。]|(?<=[^是系]{4})`,
+    after: regex`${QUOTE}[的嘅]|(?<=(?:我们|这[里边])是.{2,3})[,。]|(?<=[^是系]{4})(?<!我是 ?[a-z ]+(?=[,。]))`,
     weight: WEIGHT.good,
   },
   /** `‹Acme› Talent Acquisition`, `‹青梧科技›人力资源部` */
@@ -65,6 +65,12 @@ export const SENDER_RULES: ContextRules = {
     after: regex`\n(?:联系人 )?.{1,2}(?:先生|女士) ?·`,
     weight: WEIGHT.good,
   },
+  /** `HR小鹿(‹蜂巢云盘›):`, `‹金桂轩› Amy姐:` as the sender of a chat message */
+  chatSender: {
+    before: regex`^(?:\[.{1,30}\] )?(?:[^:(\n]{1,16}\()?`,
+    after: regex`(?<=[${HAN}])\):| \S{1,6}(?:[姐哥总]|先生|女士|经理|老师):`,
+    weight: WEIGHT.medium,
+  },
   /** `Noel in ‹Acme› here` */
   beforeHere: { before: /\b(?:in|at|from|with) /, after: / here\b/, weight: WEIGHT.medium },
   /** `Reply YES. -‹Acme›` */
@@ -76,7 +82,7 @@ export const SENDER_RULES: ContextRules = {
   /** `【‹南方航空›】` */
   smsSignature: {
     before: regex`(?:^|[:。.!] ?|(?=.{4,20}\]$))\[`,
-    after: regex`(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:|(?<=\n.*)[${TIME_MASKS}])
+    after: regex`(?<!${CHINESE_TITLE_HEAD})(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:|(?<=\n.*)[${TIME_MASKS}])
       (?:(?!\n)|(?<!^\[.*))(?:(?<=[${HAN}]\])|(?= ?[${HAN}]))`,
     weight: WEIGHT.good,
   },

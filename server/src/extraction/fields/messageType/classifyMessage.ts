@@ -29,8 +29,11 @@ function findStatements(
     );
 }
 
+/** The subject above a text's first timestamp is as recent as anything under it. */
 function getRecencyOverStart({ lines }: Invitation, span: SourceSpan, schedule: Schedule): number {
-  return getRecencyAt(lines, span) - getRecencyAt(lines, schedule.start.span);
+  const { kind, message } = getLineAt(lines, span.startIndex);
+  const difference = message.recency - getRecencyAt(lines, schedule.start.span);
+  return kind === 'subject' && message.recency === 0 ? Math.max(0, difference) : difference;
 }
 
 export function classifyMessage(invitation: Invitation, schedule?: Schedule): Classification {

@@ -1,6 +1,8 @@
 import type { Invitation } from '../../invitation';
+import type { Candidate } from '../../ranking/rankCandidates';
 import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
-import { IN_SENTENCE, regex } from '../../text/patterns';
+import { findMatches, IN_SENTENCE, regex } from '../../text/patterns';
+import { areInOneSentence } from '../../text/spans';
 
 /** A rejection, an offer, or talk about an interview that is over */
 const OUTCOME = regex`
@@ -22,8 +24,16 @@ const INVITATION_WORDING = regex`
   |${INTERVIEW_TERMS}(?:${IN_SENTENCE}{0,80}\b(?:is|will be|has been) (?:on|at|set|held|scheduled|confirmed|booked)\b
   | (?:date|time|details|invitation|confirmation)|时间|地点|链接|定[于在]|通知|邀请)`;
 
-export function isAboutInterview({ maskedText }: Invitation): boolean {
-  const isOtherMessage =
-    OUTCOME.test(maskedText) || (ANNOUNCEMENT.test(maskedText) && !OWN_INTERVIEW.test(maskedText));
-  return !isOtherMessage || INVITATION_WORDING.test(maskedText);
+export function isAboutInterview(
+  { maskedText }: Invitation,
+  start: Candidate | undefined,
+): boolean {
+  const isAnnouncement =
+    findMatches(ANNOUNCEMENT, maskedText).some(
+      ({ span }) =>
+        !start ||
+        span.startIndex < start.span.startIndex ||
+        areInOneSentence(maskedText, span, start.span),
+    ) && !OWN_INTERVIEW.test(maskedText);
+  return !(isAnnouncement || OUTCOME.test(maskedText)) || INVITATION_WORDING.test(maskedText);
 }

@@ -35,7 +35,8 @@ export const RESCHEDULING_PATTERNS = {
     ${CHANGE_VERBS}(?<!bring|brought|shift)(?! (?:you |your application )?(?:forward|ahead|on)\b)
     (?=${IN_CLAUSE}{0,70}\b(?:to|from|until) (?:the )?${TIME})`,
   /** `move your 1:00 interview` */
-  moveInterview: regex`\b(?:move|push|shift|change|update)d? (?:your|our|the|this|ur|${TIME}+'?s) (?:\S+ ){0,4}${MEETING_NOUN}`,
+  moveInterview: regex`\b(?:move|push|shift|bump|change|update)d?
+    [ ](?:it\?|(?:your|our|the|this|ur|${TIME}+'?s) (?:\S+ ){0,4}${MEETING_NOUN})`,
   /** `bring your interview forward`, `pushed it back` */
   broughtForward: regex`\b(?:bring|brought)\b${IN_CLAUSE}{0,50} forward\b|\bpush(?:ed)? (?:\w+ ){0,2}back\b`,
   /** `your interview has changed`, `Interview moved`, `Time change` */
@@ -47,7 +48,7 @@ export const RESCHEDULING_PATTERNS = {
   /** `Updated: Final interview`, `change of interview time` */
   changeHeading: regex`^(?:status: )?updated\b|\bchange (?:of|in|to) (?:your |the )?${MEETING_NOUN}`,
   /** `is now on Friday` */
-  nowAtTime: regex`\b(?:is now|will now (?:be|take place|start))(?: on| at)? ${TIME}`,
+  nowAtTime: regex`\b(?:is now|will now (?:be(?: held)?|take place|start))(?: on| at)? ${TIME}`,
   /** `Sorry, I can't make your interview. I'll call on Thursday instead.` */
   apologyWithReplacement: regex`
     \binstead\b(?<=${TIME}${IN_CLAUSE}{0,28})
@@ -57,7 +58,7 @@ export const RESCHEDULING_PATTERNS = {
   /** `面试时间已调整` */
   interviewChangedChinese: regex`(?:时间|日程|会议|面试|安排)(?:已经?|有所?|需要?|[作做]了)?被?(?:变更|调整|更改|修改|更新|[变异]动|变化|有变)`,
   /** `修改了日程时间` */
-  changedInterviewChinese: regex`(?:修改|更新|调整|更改)了.{0,2}(?:日程|会议|面试|时间)`,
+  changedInterviewChinese: regex`(?:已(?=..[日会面时])|(?=..了))(?:修改|更新|调整|更改).{0,3}(?:日程|会议|面试|时间)`,
 };
 
 export const NEW_TIME_PENDING_PATTERNS = {

@@ -6,7 +6,9 @@ import { LINK_MASK, maskSpans } from '../../text/spans';
 import { LABEL_GAP, removeReplacedDetails } from '../meetingId/extractMeetingId';
 import { REPLACEMENT_RULES } from '../meetingUrl/extractMeetingUrl';
 
-const PASSCODE_LABELS = splitTerms('passcode, pass code, password, pwd, pw, pass, kenncode, 密码');
+const PASSCODE_LABELS = splitTerms(
+  'passcode, pass code, password, pwd, pw, pass, kenncode, kennung, 密码, 口令',
+);
 
 /** `Passcode: r8$Kq2`, `密码1205` */
 const LABELED_PASSCODE = regex`${PASSCODE_LABELS}${LABEL_GAP}(?=(?<value>[\w@$*][\w!@#$%^&*+=?.-]{1,30}[\w!@#$%*+=]))`;
@@ -14,9 +16,15 @@ const LABELED_PASSCODE = regex`${PASSCODE_LABELS}${LABEL_GAP}(?=(?<value>[\w@$*]
 const PASSCODE_RULES: ContextRules = {
   /** `Passcode: ‹otters›` */
   afterColon: { before: regex`:\s{0,2}`, after: regex`(?! [a-z])`, weight: WEIGHT.strong },
+  /** `password ‹harbour›.` */
+  endsSentence: {
+    before: regex`pass(?:word|code)(?: is)? `,
+    after: regex`[.,)]|$`,
+    weight: WEIGHT.medium,
+  },
   /** `Dial-in passcode: ‹4821›` */
   otherSecret: {
-    before: regex`(?:dial-in|phone|numeric|wi-?fi|portal|login|host|门禁|主持人|登录|电话) ?${PASSCODE_LABELS}${LABEL_GAP}`,
+    before: regex`(?:dial-in|phone|numeric|wi-?fi|portal|login|host|门禁|主持人|登录|电话|(?:入会|会议)(?=口令)) ?${PASSCODE_LABELS}${LABEL_GAP}`,
     weight: WEIGHT.excluded,
   },
   ...REPLACEMENT_RULES,
@@ -24,7 +32,7 @@ const PASSCODE_RULES: ContextRules = {
 
 /** A digit or an inner capital sets a code apart from the next word of a sentence. */
 const CODE_LIKE = /\d|.[A-Z]/;
-const NO_PASSCODE = /^(?:none|not|required)$/i;
+const NO_PASSCODE = /^(?:none|not|required|needed|below|above|protected|separately|unchanged)$/i;
 
 export function extractPasscode(
   invitation: Invitation,

@@ -22,7 +22,8 @@ export const PREMISES = splitTerms(`
 
 export const VISIT_TERMS = splitTerms(`
   ask for, same place, same address, same venue, trial shift, on site, visitor badge, visitor pass,
-  visitor parking, over coffee, coffee's on, 过来, 上嚟, 前来, 携带, 带上, 带好, 带备
+  visitor parking, over coffee, coffee's on, no need to come, don't come in, 过来, 上嚟, 前来, 携带,
+  带上, 带好, 带备, 不用来了, 不用过来, 不用跑
 `);
 
 export const NEGATION_TERMS = splitTerms(`

@@ -49,7 +49,7 @@ export const ENGLISH_TITLE_HEADS = splitTerms(`
 /** Words that follow a job title: `the Data Engineer ‹role›`. */
 export const JOB_NOUNS = splitTerms(`
   role, position, opening, job, vacancy, post, opportunity, gig, spot, seat, mandate, requisition,
-  posting, placement, roles, positions, openings, vacancies
+  posting, placement, roles, positions, openings, vacancies, candidacy
 `);
 
 /** These make a title only with another word: `Crew Member`, `Vet Tech`. */

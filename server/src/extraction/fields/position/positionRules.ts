@@ -14,7 +14,7 @@ const QUALIFIER = regex`
 
 /** `投‹了我们的›` */
 const CHINESE_DETERMINER = /[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那?个|一[位名个])?的?/;
-const PREVIOUS_TITLE_HEAD = regex`(?<=${CHINESE_TITLE_HEAD}|[a-z] [a-z]+)`;
+const PREVIOUS_TITLE_HEAD = regex`(?<=${CHINESE_TITLE_HEAD}|[a-z] [a-z]+|${ENGLISH_TITLE_HEAD})`;
 
 /** The text says that this is the job, whether or not it has a known head word. */
 export const VACANCY_RULES: ContextRules = {
@@ -37,7 +37,7 @@ export const VACANCY_RULES: ContextRules = {
   },
   /** `‹后端开发›岗位` */
   beforeJobNounChinese: {
-    after: regex`${QUALIFIER}${QUOTE}(?:[这那呢]个|的)?(?:岗位|职位|一职|职缺|职务|个位|(?<=个)[岗坑])(?!:)`,
+    after: regex`${QUALIFIER}${QUOTE}(?:[这那呢]个|的)?(?:岗位|职位|[一乙]职|职缺|职务|个位|(?<=个)[岗坑])(?!:)`,
     weight: WEIGHT.good,
   },
   /** `‹无人机飞手›的面试` */
@@ -98,6 +98,8 @@ export const TITLE_RULES: ContextRules = {
   },
   /** `the ‹Process Engineer› opening has been filled` */
   filled: { after: regex`${IN_SENTENCE}{0,60}been filled`, weight: WEIGHT.doubtful },
+  /** `「‹研究助理›」` */
+  quoted: { before: /"/, after: /"/, weight: WEIGHT.medium },
   /** A line of its own, as on a job board's card */
   ownLine: { before: LINE_START, after: regex`${QUALIFIER}$`, weight: WEIGHT.weak },
 };

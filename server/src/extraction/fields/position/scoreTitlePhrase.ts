@@ -32,7 +32,7 @@ const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 /** `王经理`, `李工`, `张老师`, `manager`: a way to refer to a person. */
 const FORM_OF_ADDRESS = regex`
   ^(?:manager|director|supervisor|president|c[efot]o|vp)$
-  |^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|师傅|科员|负责人|合伙人|[院校园队部科]长)$
+  |^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|助理|师傅|科员|负责人|合伙人|[院校园队部科]长)$
   |^[^电焊钳普技木瓦车铣护美社漆]工$`;
 
 function isInterviewSubject(text: string, { kind, span }: Line): boolean {

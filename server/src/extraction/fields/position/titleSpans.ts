@@ -6,7 +6,7 @@ import { CHINESE_ORGANIZATION_TYPES } from '../company/chineseCompanyTerms';
 import { findCompanyPrefix } from '../company/companySpans';
 import { getNameForm } from '../company/nameForms';
 import { SKILL_WORDS } from './chineseTitleTerms';
-import { ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
+import { ENGLISH_TITLE_HEAD, isJobTitle, JOB_NOUN } from './jobTitles';
 
 /** `Java ` before `开发工程师` */
 const SKILL_PREFIX = regex`(?:高级|资深|初级|中级)? ?${SKILL_WORDS} (?![^])`;
@@ -72,6 +72,8 @@ export function getTitleSpan(text: string, phrase: Phrase, companyName: string):
   }
   const precedingText = text.slice(Math.max(0, startIndex - MAX_TITLE_PREFIX_LENGTH), startIndex);
   const prefix = prefixPattern.exec(precedingText)?.[0].trimStart() ?? '';
-  const qualifierLength = getQualifierLength(text, endIndex, companyName);
+  const qualifierLength = isJobTitle(titleText)
+    ? getQualifierLength(text, endIndex, companyName)
+    : 0;
   return { startIndex: startIndex - prefix.length, endIndex: endIndex + qualifierLength };
 }

@@ -8,6 +8,9 @@ import { ACCEPTANCE_TERMS, COUNTER_PROPOSAL_TERMS, UNAVAILABLE_TERMS } from './s
 const MAX_ERROR_RATIO = 5;
 const MIN_SCORE_RATIO = 0.75;
 
+/** Times that lie further apart are not a proposal and its answer. */
+const MAX_GAP_LINE_COUNT = 7;
+
 /** Each is sought in the text between two proposed times. */
 const REPLY_PATTERNS = {
   /** `⏎sorry I'm working then` */
@@ -24,7 +27,9 @@ function markCounterProposals(maskedText: string, groups: SlotGroup[]): SlotGrou
   return groups.map((group, groupIndex) => {
     const gap =
       groupIndex > 0 ? sliceBetween(maskedText, groups[groupIndex - 1].span, group.span) : '';
-    const followsReply = Object.values(REPLY_PATTERNS).some(pattern => pattern.test(gap));
+    const followsReply =
+      gap.split(/\n+/).length <= MAX_GAP_LINE_COUNT &&
+      Object.values(REPLY_PATTERNS).some(pattern => pattern.test(gap));
     return followsReply && !group.isDistractor ? { ...group, isRevision: true } : group;
   });
 }

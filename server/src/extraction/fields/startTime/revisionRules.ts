@@ -26,7 +26,7 @@ export const REVISION_RULES: ContextRules = {
   newTime: {
     before: regex`
       (?:\b(?:new|revised|updated|rescheduled|correct|corrected)(?: interview| start| date| time| slot| schedule| and| &|\/time){1,4}(?: is| will be)?
-      |\bnow(?: be| scheduled| booked| set| starts?| takes? place)?|\bcorrection|\bI meant|should (?:be|read)
+      |\bnow(?: be(?: held)?| scheduled| booked| set| starts?| takes? place)?|\bcorrection|\bI meant|should (?:be|read)
       |(?:新|[整更改期]后|正确)的?(?:面试|会议)?(?:时间|安排)[为是]?|现定于|现时间)\]?:?\s?${TIME_HEAD}`,
     weight: WEIGHT.strong,
   },

@@ -21,7 +21,7 @@ export interface SlotGroup extends ScoredSlot {
 
 /** `‹10am›, ‹11am›`; `‹10am›, or failing that ‹4pm›`; `‹周三三点›、‹周四十点›` */
 const INLINE_LIST_GAP = regex`
-  (?:[ ,;、/()①-⑤${TIME_MASKS}]|\b(?:and|[a-d1-5])\b[.):]?|[和及]){0,60}
+  (?:[ ,;、/()·${TIME_MASKS}]|\b(?:and|[a-d1-5])\b[.):]?|[和及]){0,60}
   |${IN_SENTENCE}{0,40}[.?;]? ?(?:\b(?:or|alternatively|otherwise)\b|或|还是)${IN_SENTENCE}{0,30}`;
 
 /** From one item of a list to the next, with at most three short lines of detail between them. */

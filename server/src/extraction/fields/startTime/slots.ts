@@ -76,6 +76,7 @@ function findDistantDate(maskedText: string, span: SourceSpan, line: Line, dates
         ...date.weights,
         isInSentence && WEIGHT.certain,
         !isInSentence && WEIGHT.doubtful,
+        !isInSentence && maskedText[date.span.startIndex - 1] === '(' && WEIGHT.doubtful,
         !isBefore && (isInSentence ? WEIGHT.doubtful : WEIGHT.unlikely),
         date.line.message !== line.message && WEIGHT.doubtful,
         date.epochDay < sentDay && WEIGHT.improbable,

@@ -28,13 +28,14 @@ export const OTHER_EVENT_TERMS = splitTerms(`
   shift, shifts, hours, roster, rota, duty, open, opens, closed, closes, close, staffed, weekdays,
   daily, every, flight, flights, depart, departs, departure, train, shuttle, bus, pick-up, pickup,
   check-out, webinar, info session, information session, open house, orientation, induction,
-  onboarding, start date, start dates, prep, tech check, test call, dry run, debrief, dinner, drinks,
-  social, networking, career fair, job fair, take-home, homework, assignment, parking, car park,
-  car parks, out of office, out of the office, at my desk, on leave, decision, feedback, results,
-  parcel, package, delivery, submitted, posted, generated,
-  上班, 下班, 工作时间, 工作日, 办公时间, 营业, 作息, 早班, 晚班, 白班, 夜班, 中班, 班次, 午休, 班车, 航班, 高铁, 笔试,
-  测评, 机试, 体检, 宣讲, 说明会, 直播课, 讲座, 调试, 设备测试, 试音, 演练, 资格复审, 资格审查, 入职, 放假, 咨询电话,
-  每天, 每周, 每日, 公布, 公示, 快递, 投递时间, 申请时间, 辅导
+  onboarding, start date, start dates, prep, tech check, test call, dry run, debrief, dinner,
+  drinks, social, networking, career fair, job fair, take-home, homework, assignment, parking,
+  car park, car parks, out of office, out of the office, at my desk, on leave, decision, feedback,
+  results, parcel, package, delivery, submitted, posted, generated, printed, 上班, 下班, 工作时间,
+  工作日, 办公时间, 营业, 作息, 早班, 晚班, 白班, 夜班, 中班, 班次, 午休, 班车, 航班, 高铁, 笔试,
+  测评, 机试, 体检, 宣讲, 说明会, 直播课, 讲座, 调试, 设备测试, 试音, 演练, 资格复审, 资格审查,
+  入职, 放假, 咨询电话, 每天, 每周, 每日, 公布, 公示, 快递, 投递时间, 申请时间, 辅导, 打印时间,
+  开放时间, 发布时间
 `);
 
 export const SUPERSEDED_TERMS = splitTerms(`
@@ -63,8 +64,8 @@ export const CHOICE_TERMS = splitTerms(`
 `);
 
 export const COUNTER_PROPOSAL_TERMS = splitTerms(`
-  sorry, later, earlier, how about, what about, any chance, at work, working, 能不能, 能否, 换,
-  早点, 晚点, 早一点, 晚一点, 上班, 不好意思
+  sorry, later, earlier, how about, what about, any chance, at work, working, scratch that, 能不能,
+  能否, 换, 早点, 晚点, 早一点, 晚一点, 上班, 不好意思, 算了
 `);
 
 export const ACCEPTANCE_TERMS = splitTerms(`
