@@ -3,13 +3,14 @@ import type { RawLine } from './splitLines';
 
 /** `Cindy: `, `王经理:` */
 const SPEAKER_PREFIX = /^[^:,.\d\ue000-\ue00f]{1,24}(?=:.)/;
+const FAQ_PREFIX = /^[QA问答]$/;
 const MIN_TURN_COUNT = 3;
 const MIN_TURN_SHARE = 0.4;
 const MAX_SPEAKER_COUNT = 3;
 
 export function getSpeaker(lineText: string): string {
   const prefix = SPEAKER_PREFIX.exec(lineText)?.[0] ?? '';
-  return isLabel(prefix) ? '' : prefix;
+  return isLabel(prefix) || FAQ_PREFIX.test(prefix) ? '' : prefix;
 }
 
 /** Finds the names in a `Name: message` transcript. Unlike labels, speakers take turns. */

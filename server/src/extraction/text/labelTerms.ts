@@ -69,6 +69,7 @@ export const OTHER_LABELS = splitTerms(`
   date, time, when, day, start, end, start time, end time, date & time, date/time, date and time,
   interview date, interview time, time zone, timezone, duration, length, link, meeting link, join,
   meeting id, passcode, password, phone, salary, pay, notes, department, session, slot, job id,
-  日期, 时间, 面试时间, 面试日期, 会议时间, 开始时间, 结束时间, 时区, 时长, 面试时长, 链接, 面试链接, 会议链接,
-  入会链接, 会议号, 会议id, 面试号, 密码, 会议密码, 入会密码, 电话, 联系电话, 联系方式, 薪资, 备注, 部门, 工作地点
+  日期, 时间, 面试时间, 面试日期, 会议时间, 开始时间, 结束时间, 时区, 时长, 面试时长, 链接,
+  面试链接, 会议链接, 入会链接, 会议号, 会议id, 面试号, 密码, 会议密码, 入会密码, 电话, 联系电话,
+  联系方式, 薪资, 备注, 部门, 工作地点
 `);

@@ -10,7 +10,7 @@ export const FORMAT_LABEL = createLabelPattern([...FORMAT_LABELS, ...LOCATION_LA
 /** `our engineering ‹teams›`, `‹飞书›招聘`: the word does not name the meeting service. */
 export const SERVICE_NAME_RULES: ContextRules = {
   commonNoun: {
-    before: casedRegex`(?<!\b(?:on|over|via|a|ms|microsoft|by|through|thru|using|use|to|its|it's) |[${HAN}:] ?)teams`,
+    before: casedRegex`(?<!\b(?:on|over|via|a|ms|microsoft|by|through|thru|using|use|to|its|it's) |[${HAN}:,(] ?|^)(?=teams)`,
     after: regex`(?! ?(?:link|call|meeting|invite|interview|video|id|[${HAN}]))`,
     weight: WEIGHT.excluded,
   },

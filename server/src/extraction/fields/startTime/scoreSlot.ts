@@ -18,6 +18,8 @@ export interface ScoredSlot extends Slot, Candidate {
   isDistractor: boolean;
 }
 
+const FOUR_DIGIT_YEAR = /^\d{4}-/;
+
 export function scoreSlot(
   { maskedText }: Invitation,
   slot: Slot,
@@ -30,6 +32,7 @@ export function scoreSlot(
   const distractorWeights = isRevision ? [] : getContextWeights(maskedText, span, distractorRules);
   const hasOwnDate = dateSource === 'adjacent' || dateSource === 'sentence';
   const isInChat = recency > 1;
+  const value = formatWallTime(epochDay, clockTime.minuteOfDay);
   const score = combineWeights([
     dateSource === 'adjacent' ? WEIGHT.medium : WEIGHT.weak,
     ...getContextWeights(maskedText, span, START_RULES),
@@ -44,7 +47,7 @@ export function scoreSlot(
     line.kind === 'footer' && WEIGHT.improbable,
     epochDay < sentDay && WEIGHT.unlikely,
     epochDay > sentDay + SCHEDULING_HORIZON_DAYS && WEIGHT.doubtful,
+    !FOUR_DIGIT_YEAR.test(value) && WEIGHT.excluded,
   ]);
-  const value = formatWallTime(epochDay, clockTime.minuteOfDay);
   return { ...slot, value, score, isRevision, isDistractor: distractorWeights.length > 0 };
 }

@@ -10,6 +10,7 @@ import {
   regex,
 } from '../../text/patterns';
 import { joinSpans, sliceBetween, TIME_MASKS } from '../../text/spans';
+import { containsReply } from './containsReply';
 import type { ScoredSlot } from './scoreSlot';
 import { CHOICE_TERMS } from './startTerms';
 
@@ -68,6 +69,7 @@ function continuesList(maskedText: string, previousSlot: ScoredSlot, slot: Score
     slot.line.message === previousSlot.line.message &&
     slot.line.kind === previousSlot.line.kind &&
     !slot.isRevision &&
+    !containsReply(gap) &&
     (slot.line === previousSlot.line
       ? matchesEntirely(gap, INLINE_LIST_GAP)
       : matchesEntirely(gap, LINE_LIST_GAP) && isNextItem(maskedText, previousSlot, slot))

@@ -84,7 +84,7 @@ export const CONTEXT_TERMS_BY_ZONE = {
 
 /** Names that the time zone database, CLDR and the Windows zone list lack or assign otherwise. */
 export const ALIASES_BY_ZONE = {
-  UTC: 'coordinated universal, universal, zulu, 协调世界, 世界协调',
+  UTC: 'utc, coordinated universal, universal, zulu, 协调世界, 世界协调',
   'America/New_York': `
     eastern, us eastern, east coast, ny, nyc, new york, boston, miami, atlanta, dc, washington dc,
     florida, ohio, michigan, ontario, 美东, 美国东部, 东部, 北美东部, 东岸, 纽约, 波士顿, 华盛顿, 多伦多,

@@ -1,0 +1,46 @@
+import { extractInvitation } from '..';
+import { loadCorpus } from '../../../../bench/extraction/corpus';
+import { scoreResult, summarizeScores } from '../../../../bench/extraction/scoring';
+
+// The bounds lie just under the current results. Raise them when the results improve.
+describe('accuracy on the corpus', () => {
+  let summary;
+
+  beforeAll(() => {
+    summary = summarizeScores(
+      loadCorpus().map(corpusCase =>
+        scoreResult(extractInvitation(corpusCase.text, corpusCase.referenceTime), corpusCase),
+      ),
+    );
+  });
+
+  it.each([
+    ['company', 0.99],
+    ['position', 0.994],
+    ['startLocal', 0.997],
+    ['timeZone', 0.998],
+    ['platform', 0.997],
+    ['meetingUrl', 0.998],
+    ['meetingId', 0.998],
+    ['messageType', 0.998],
+    ['durationMin', 0.98],
+    ['passcode', 0.998],
+    ['location', 0.988],
+    ['round', 0.957],
+    ['alternativeStartsLocal', 0.989],
+  ])('gets %s right at a rate of at least %d', (field, minAccuracy) => {
+    expect(summary.accuracyByField[field]).toBeGreaterThanOrEqual(minAccuracy);
+  });
+
+  it('needs no edit in at least 98.3% of cases', () => {
+    expect(summary.zeroEditRate).toBeGreaterThanOrEqual(0.983);
+  });
+
+  it('leaves a wrong value unflagged in at most 0.3% of cases', () => {
+    expect(summary.silentErrorRate).toBeLessThanOrEqual(0.003);
+  });
+
+  it('flags at most 11.5% of right values', () => {
+    expect(summary.falseFlagRate).toBeLessThanOrEqual(0.115);
+  });
+});

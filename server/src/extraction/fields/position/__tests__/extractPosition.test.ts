@@ -1,0 +1,33 @@
+import { extractLines } from '../../../__tests__/extractLines';
+
+describe('the position', () => {
+  it.each([
+    ['Job Requisition: R0000418827 Senior Inventory Analyst', 'Senior Inventory Analyst'],
+    ['职位 储备店长 6-8K·13薪', '储备店长'],
+    ['for the role of Associate, Transaction Surveillance.', 'Associate, Transaction Surveillance'],
+    ['is the line cook position still open?', 'line cook'],
+    ['Thanks for applying for the Fleet Wrangler role.', 'Fleet Wrangler'],
+    ['您应聘的古籍修复职位已通过筛选', '古籍修复'],
+    ['想约你面试 Java 开发工程师', 'Java 开发工程师'],
+  ])('reads %s', (text, expectedPosition) => {
+    expect(extractLines(text).position).toBe(expectedPosition);
+  });
+
+  it("is not the interviewer's title", () => {
+    const result = extractLines('You will meet with Noor Haddington, Head of Design.');
+
+    expect(result.position).toBeNull();
+  });
+
+  it("is not the sender's title", () => {
+    const result = extractLines(
+      'Hi Sam,',
+      'See you soon.',
+      'Kind regards,',
+      'Dana',
+      'Office Manager',
+    );
+
+    expect(result.position).toBeNull();
+  });
+});

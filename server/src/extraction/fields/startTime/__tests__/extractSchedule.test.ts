@@ -1,0 +1,111 @@
+import { extractLines } from '../../../__tests__/extractLines';
+
+describe('the start', () => {
+  it('is not a reply deadline', () => {
+    const result = extractLines(
+      'Please confirm by March 10 at 5pm. We will meet on March 12 at 2pm.',
+    );
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is not the arrival time', () => {
+    const result = extractLines('签到时间：3月12日13:20', '面试时间：3月12日14:00');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is the arrival time when the text gives no other', () => {
+    const result = extractLines('Please arrive at 2pm on 12 March for your interview.');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is not a working hour', () => {
+    const result = extractLines('Shift: Monday 6am - 11am', 'Come in on Friday at 2pm.');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is not a phone number', () => {
+    const result = extractLines('Reach me at 415-555-0134. We start March 12, 2pm ET.');
+
+    expect(result).toMatchObject({
+      startLocal: '2027-03-12T14:00',
+      alternativeStartsLocal: [],
+      meetingId: null,
+    });
+  });
+
+  it('is the new time of a change', () => {
+    const result = extractLines('面试时间由3月9日10:00调整为3月12日14:00');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('keeps its time when only the day moves', () => {
+    const result = extractLines(
+      'Your interview on March 9 at 2pm has been moved to March 12, same time.',
+    );
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is the first of two zones that give one instant', () => {
+    const result = extractLines('Interview: March 12, 2pm London time (9am ET)');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('takes its date from another line', () => {
+    const result = extractLines('Date: 12 March', 'Format: video', 'Time: 14:00');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is the last proposal of a chat without timestamps', () => {
+    const result = extractLines(
+      'Can you do Wednesday at 9am?',
+      "sorry, I'm working then",
+      'Friday 2pm?',
+    );
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is the offered slot that a reply accepts', () => {
+    const result = extractLines('Interview on Thursday 10am or Friday 2pm?', 'Friday works');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('is empty when the text has a date and no time', () => {
+    const result = extractLines('Your interview is on March 12.');
+
+    expect(result.startLocal).toBeNull();
+  });
+});
+
+describe('alternative starts', () => {
+  it('lists the other offered slots', () => {
+    const result = extractLines(
+      'Which suits you?',
+      'Tuesday, March 9 at 11am',
+      'Wednesday, March 10 at 9:30am or 3:30pm',
+    );
+
+    expect(result.alternativeStartsLocal).toEqual(['2027-03-10T09:30', '2027-03-10T15:30']);
+  });
+
+  it('pairs each time with the day after it', () => {
+    const result = extractLines('I can offer 10am Tuesday, 2pm Wednesday');
+
+    expect(result.alternativeStartsLocal).toEqual(['2027-03-10T14:00']);
+  });
+
+  it('omits the sessions of an agenda', () => {
+    const result = extractLines('Friday, March 12', '10:00 - 11:00 Coding', '11:15 - 12:00 Design');
+
+    expect(result.alternativeStartsLocal).toEqual([]);
+  });
+});
