@@ -20,17 +20,21 @@ import { tagChineseWords } from './dictionaries';
 import type { PhraseSpan } from './findPhrases';
 
 /** `面试`, `2028届`, `2027年度` */
-const BOUNDARY_TERM = regex`${terms.BOUNDARY_TERMS}|\d{2,4} ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
-  |(?<=我们的?)客户(?![经服成])|负责(?!人)|宣讲会|双选会|招聘会|会议(?!中心|策划|服务|销售)|第.次|招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
+const BOUNDARY_TERM = regex`
+  ${terms.BOUNDARY_TERMS}|\d{2,4} ?(?:届|年度?)(?:[春秋]季|[上下]半年)?|20\d\d
+  |(?<=我们的?)客户(?![经服成])|负责(?!人)|宣讲会|双选会|招聘会|会议(?!中心|策划|服务|销售)|第.次
+  |招聘(?!专员|经理|主管|助理|顾问|总监|专家|实习生|岗)`;
 
 /** Names and titles that contain a function word: `去哪儿`, `约雇助理员`, `【安心到家】` */
-const PROTECTED_TERM = regex`${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}|(?<=[["@])[${HAN}]{2,6}(?=[\]" ])`;
+const PROTECTED_TERM = regex`
+  ${[...WELL_KNOWN_EMPLOYERS, ...CHINESE_TITLE_PREFIXES]}|(?<=[["@])[${HAN}]{2,6}(?=[\]" ])`;
 const HAN_RUN = regex`[${HAN}]{1,60}`;
 const MAX_RUN_COUNT = 400;
 const MAX_PHRASE_LENGTH = 40;
 
 /** What follows the first or second character of a two-character brand: `‹和›润医药` */
-const BRAND_REMAINDER = regex`[${HAN}]?${[...CHINESE_INDUSTRY_WORDS, ...CHINESE_ORGANIZATION_TYPES]}(?<!公司)`;
+const BRAND_REMAINDER = regex`
+  [${HAN}]?${[...CHINESE_INDUSTRY_WORDS, ...CHINESE_ORGANIZATION_TYPES]}(?<!公司)`;
 
 /** What a name directly follows: `我是‹和›颐体检` */
 const NAME_OPENER = regex`[我里边]是|[["@]|(?:^|[^${HAN}])(?:北京|上海|深圳|${CITY_NAMES})市?`;

@@ -1,5 +1,5 @@
 import type { SourceSpan } from '../../../../contract';
-import { MEETING_SERVICES } from '../fields/platform/platforms';
+import { SERVICE_NAMES } from '../fields/platform/platforms';
 import { ENGLISH_TITLE_HEAD, JOB_NOUN } from '../fields/position/jobTitles';
 import { NEXT_LABEL } from '../text/labels';
 import {
@@ -32,7 +32,8 @@ export interface PhraseIndex {
 }
 
 /** `Microsoft Teams`, `腾讯会议`: product names that contain the name of a possible employer. */
-const MEETING_PRODUCT = regex`${MEETING_SERVICES.flatMap(({ names }) => names).filter(name => / |会议/.test(name))}|\bgoogle (?:calendar|docs?|forms?|maps|chrome)`;
+const MEETING_PRODUCT = regex`
+  ${SERVICE_NAMES.filter(name => / |会议/.test(name))}|\bgoogle (?:calendar|docs?|forms?|maps|chrome)`;
 
 /** `Acme ‹Group interview›`: the first word may end a name, so the round is not masked. */
 const AMBIGUOUS_ROUND = /^(?:group|design|tech|partner|executive|recruiter) interview/i;

@@ -17,7 +17,8 @@ const COMMON_WORDS = new Set([...terms.COMMON_WORDS, ...terms.NAME_OPENING_WORDS
 
 /** `St.`, `L'Oréal`, `C++`, `parcel.dev`, `&` */
 const TOKEN = regex`
-  ${terms.ABBREVIATED_WORDS}\.|(?:\b[a-z]\.){2,}|\b[b-hj-z]\.(?= )|[${LETTER}\d]+(?:['&./-][${LETTER}\d]+)*(?:\+\+|#|(?<=s)'(?= ))?|[&+]`;
+  ${terms.ABBREVIATED_WORDS}\.|(?:\b[a-z]\.){2,}|\b[b-hj-z]\.(?= )
+  |[${LETTER}\d]+(?:['&./-][${LETTER}\d]+)*(?:\+\+|#|(?<=s)'(?= ))?|[&+]`;
 const MAX_TOKEN_COUNT = 1200;
 const MAX_PHRASE_TOKEN_COUNT = 9;
 
@@ -31,7 +32,8 @@ const REQUISITION_NUMBER = /\d{4}/;
 const MID_SENTENCE = /[a-z] /;
 
 /** `Acme‹'s› office`, as opposed to `at Marchetti's on Monday` */
-const POSSESSED_NOUN = regex` (?!(?:on|at|in|for|is|has|and|to|here|about|would|this|tomorrow|interview)\b)[a-z]`;
+const POSSESSED_NOUN = regex`
+  [ ](?!(?:on|at|in|for|is|has|and|to|here|about|would|this|tomorrow|interview)\b)[a-z]`;
 
 function toWord(token: PatternMatch | undefined): string {
   return token?.value.toLowerCase() ?? '';

@@ -1,8 +1,10 @@
 import { isLabel } from '../text/labels';
+import { regex } from '../text/patterns';
+import { ALL_MASKS } from '../text/spans';
 import type { RawLine } from './splitLines';
 
 /** `Cindy: `, `王经理:` */
-const SPEAKER_PREFIX = /^[^:,.\d\ue000-\ue00f]{1,24}(?=:.)/;
+const SPEAKER_PREFIX = regex`^[^:,.\d${ALL_MASKS}]{1,24}(?=:.)`;
 const FAQ_PREFIX = /^[QA问答]$/;
 const MIN_TURN_COUNT = 3;
 const MIN_TURN_SHARE = 0.4;

@@ -1,13 +1,14 @@
 import { ROUND_NAMES } from '../fields/round/roundTerms';
 import { createLabelPattern, LINE_START } from '../text/labels';
 import { RECIPIENT_LABELS, SENDER_LABELS, SENT_LABELS, SUBJECT_LABELS } from '../text/labelTerms';
-import { HAN, LETTER, regex, splitTerms } from '../text/patterns';
+import { HAN, LETTER, regex } from '../text/patterns';
 import { CLOCK_MASK, DATE_MASK, EMAIL_MASK, TIME_MASKS } from '../text/spans';
 import {
   ADVERTISEMENT_HEADINGS,
   FOOTER_TERMS,
   GREETINGS,
   INTERVIEW_TERMS,
+  SCHEDULING_WORDS,
   SIGN_OFFS,
 } from './segmentTerms';
 
@@ -17,7 +18,8 @@ const DATE = `${DATE_MASK}+`;
 const CLOCK = `${CLOCK_MASK}+`;
 
 /** `From: Dana`, `Dana Lee <dana@acme.com>` */
-export const SENDER_LINE = regex`^${SENDER_LABELS} ?:|^[^:<]{1,50}<${EMAIL_MASK}+>(?=[\s${TIME_MASKS},]|$)`;
+export const SENDER_LINE = regex`
+  ^${SENDER_LABELS} ?:|^[^:<]{1,50}<${EMAIL_MASK}+>(?=[\s${TIME_MASKS},]|$)`;
 
 /** `To: Wen`, `to me` */
 export const RECIPIENT_LINE = regex`^(?:${RECIPIENT_LABELS} ?:|to me\b|(?:发送至|发给|寄给) ?我)`;
@@ -29,7 +31,8 @@ export const SENT_LINE = regex`^${SENT_LABELS} ?:|${CLOCK_MASK} ?\(\d+ ?(?:\w+ a
 export const DATE_LINE = regex`^(?:date|datum|time|日期|时间) ?:`;
 
 /** `Subject: Your interview` */
-export const SUBJECT_LINE = regex`^(?=.{0,30}[:\]\t]|.{0,20}$)(?:${LINE_START})?${createLabelPattern(SUBJECT_LABELS)}`;
+export const SUBJECT_LINE = regex`
+  ^(?=.{0,30}[:\]\t]|.{0,20}$)(?:${LINE_START})?${createLabelPattern(SUBJECT_LABELS)}`;
 
 /** `On Thu, May 13, Dov wrote:`, `桑榆 于2027年11月2日 18:40写道:` */
 export const ATTRIBUTION_LINE = regex`(?:\bwrote|写道|\bschrieb.{0,60}|a écrit) ?:$`;
@@ -39,7 +42,8 @@ export const THREAD_SEPARATOR = regex`
   ^(?:[-_=]{2,} ?(?:original|forwarded|.{0,4}(?:邮件|讯息|信件))|begin forwarded message)`;
 
 /** `Kind regards`, and any short phrase with a comma that is not a greeting: `Blue skies,` */
-export const SIGN_OFF_LINE = regex`^(?:(?:.{2,30} \/ )?${SIGN_OFFS}[,.]?|--|(?!${GREETINGS})[${LETTER}']+(?: [${LETTER}'-]+){1,3},)$`;
+export const SIGN_OFF_LINE = regex`
+  ^(?:(?:.{2,30} \/ )?${SIGN_OFFS}[,.]?|--|(?!${GREETINGS})[${LETTER}']+(?: [${LETTER}'-]+){1,3},)$`;
 export const FOOTER_LINE = regex`${FOOTER_TERMS}`;
 export const ADVERTISEMENT_HEADING = regex`^.{0,20}${ADVERTISEMENT_HEADINGS}.{0,20}$`;
 
@@ -47,7 +51,8 @@ export const ADVERTISEMENT_HEADING = regex`^.{0,20}${ADVERTISEMENT_HEADINGS}.{0,
 export const SIGNATURE_END = regex`^(?:p\.? ?s\b|_{8}|.{0,60}(?:inviting you|invites you|邀请您参加))`;
 
 /** `Acme | Data Engineer`, `Interview with Acme`, `美团 视频面试邀请函` */
-export const TITLE_MARKER = regex`${INTERVIEW_TERMS}|${ROUND_NAMES}| [-|/·x] |[|·]|<>|\b(?:call|meeting) with\b`;
+export const TITLE_MARKER = regex`
+  ${INTERVIEW_TERMS}|${ROUND_NAMES}| [-|/·x] |[|·]|<>|\b(?:call|meeting) with\b`;
 
 /** Makes a line a sentence instead of a title. */
 export const SENTENCE_MARKER = regex`
@@ -58,7 +63,8 @@ const SENT_TIME = regex`(?:${DATE},? ?(?:at )?)?${CLOCK}(?:, ${DATE})?`;
 
 /** `[14/06/2027, 17:48] Rhys:`, `23/03/2027, 4:05 pm - Wei:`, `Dana (10:32 AM):` */
 export const INLINE_TIMESTAMP = regex`
-  ^(?:\[${SENT_TIME}\]|${DATE},? ${CLOCK}(?= (?:- )?[^:${TIME_MASKS}]{1,40}:)|[^:,${TIME_MASKS}]{1,40}[(\[]${SENT_TIME}[)\]]:)`;
+  ^(?:\[${SENT_TIME}\]|${DATE},? ${CLOCK}(?= (?:- )?[^:${TIME_MASKS}]{1,40}:)
+  |[^:,${TIME_MASKS}]{1,40}[(\[]${SENT_TIME}[)\]]:)`;
 
 /** `17:32 小艾 哈啰`: a LINE export, when it follows a past date. */
 export const LEADING_TIMESTAMP = regex`^${CLOCK}(?=\t[^\t]{1,24}\t| [${HAN}]{1,6} \S)`;
@@ -67,7 +73,8 @@ export const LEADING_TIMESTAMP = regex`^${CLOCK}(?=\t[^\t]{1,24}\t| [${HAN}]{1,6
 export const TIMESTAMP_LINE = regex`^(?<sender>[^${TIME_MASKS}]{0,70}?)[ ,(\[·-]*${SENT_TIME}[ \])✓✔-]*$`;
 
 /** `9:41 5G 87%` */
-export const STATUS_BAR_LINE = regex`^(?:中国.{2} )?${CLOCK}(?:[^a-z${HAN}${TIME_MASKS}]|[345]G|LTE|wi-?fi|\b[a-z]{1,3}\b){0,20}$`;
+export const STATUS_BAR_LINE = regex`
+  ^(?:中国.{2} )?${CLOCK}(?:[^a-z${HAN}${TIME_MASKS}]|[345]G|LTE|wi-?fi|\b[a-z]{1,3}\b){0,20}$`;
 
 /** `OCT 11`, `----- 2027-09-06 -----` */
 export const DAY_SEPARATOR_LINE = regex`^[-_=─ \[]*${DATE}[-_=─ \]]*$`;
@@ -75,11 +82,6 @@ export const DAY_SEPARATOR_LINE = regex`^[-_=─ \[]*${DATE}[-_=─ \]]*$`;
 /** `Dana sent the following message at`, `Read` */
 export const GENERATED_SENDER_TEXT = regex`sent the following|^(?:read|seen|delivered|sent|edited)$`;
 
-const SCHEDULING_WORDS = splitTerms(`
-  at, on, for, to, is, by, from, or, about, say, do, it, ok, okay, yes, sure, then, see, time, date,
-  when, start, starts, end, ends, slot, option, how, can, maybe, actually, sorry, confirmed,
-  时间, 日期, 开始, 结束, 改, 定, 约, 就, 那, 在, 到, 是, 请, 或, 场, 好的, 可以
-`);
-
 /** Shows that the words before a time are a statement, not the name of a sender. */
-export const NOT_A_SENDER = regex`[:?!。]|^\W*\w[.)]|^[-*·] |^[^\w${HAN}]+$|${SCHEDULING_WORDS}|${INTERVIEW_TERMS}(?!官)`;
+export const NOT_A_SENDER = regex`
+  [:?!。]|^\W*\w[.)]|^[-*·] |^[^\w${HAN}]+$|${SCHEDULING_WORDS}|${INTERVIEW_TERMS}(?!官)`;

@@ -35,3 +35,10 @@ export const ADVERTISEMENT_HEADINGS = splitTerms(`
   similar jobs, recommended jobs, jobs you may, you may also like, you might also like, more jobs,
   other jobs, 其他职位, 相似职位, 为你推荐, 为您推荐, 猜你喜欢, 热招职位, 可能感兴趣, 匹配的职位
 `);
+
+/** Words that occur before a proposed time and never in the name of a sender. */
+export const SCHEDULING_WORDS = splitTerms(`
+  at, on, for, to, is, by, from, or, about, say, do, it, ok, okay, yes, sure, then, see, time, date,
+  when, start, starts, end, ends, slot, option, how, can, maybe, actually, sorry, confirmed, 时间,
+  日期, 开始, 结束, 改, 定, 约, 就, 那, 在, 到, 是, 请, 或, 场, 好的, 可以
+`);

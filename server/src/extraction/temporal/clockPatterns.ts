@@ -1,5 +1,5 @@
 import { STREET_TYPES } from '../fields/location/addressTerms';
-import { HAN, regex, splitTerms } from '../text/patterns';
+import { HAN, regex } from '../text/patterns';
 import { CHINESE_NUMBER, ENGLISH_NUMBER } from './numerals';
 import {
   AFTER_MIDDAY_TERMS,
@@ -8,6 +8,8 @@ import {
   MORNING_TERMS,
   NUMBER_WORDS,
   WEEKDAY_NAMES,
+  WORDS_AFTER_BARE_HOUR,
+  WORDS_BEFORE_BARE_HOUR,
 } from './temporalTerms';
 
 export const DAY_PERIOD = regex`${[...MORNING_TERMS, ...MIDDAY_TERMS, ...AFTER_MIDDAY_TERMS]}`;
@@ -42,19 +44,8 @@ const HOUSE_NUMBER = regex`\d{4}(?: [\w.]{1,20}){1,3} ${STREET_TYPES}`;
 
 /** Either end of `1300-1500` */
 const MILITARY_TIME = /(?:[01]\d|2[0-3])[0-5][05]\b/;
-const MILITARY_RANGE_PART = regex`(?<![\d-] ?)(?=${MILITARY_TIME}-${MILITARY_TIME}(?!-))|(?<=(?<![\d-] ?)${MILITARY_TIME}-)`;
-
-const WORDS_BEFORE_BARE_HOUR = splitTerms(`
-  at, @, around, about, say, for, do, make it, from, to, till, until, between, or, tomorrow, today,
-  tmrw, tmr
-`);
-const WORDS_AFTER_BARE_HOUR = splitTerms(`
-  on, this, that, next, today, tomorrow, tmrw, tmr, tonight, then, if, or, and, but, so, it, works,
-  work, sharp, instead, ok, okay, is, at, with, for, please, pls, suit, suits, in, via, over, to,
-  till, until, would, will, should, can, i, we, you, u, good, fine, sounds, alright, yeah, ask,
-  bring, eastern, central, mountain, pacific, et, ct, mt, pt, est, cst, mst, pst, edt, cdt, mdt,
-  pdt
-`);
+const MILITARY_RANGE_PART = regex`
+  (?<![\d-] ?)(?=${MILITARY_TIME}-${MILITARY_TIME}(?!-))|(?<=(?<![\d-] ?)${MILITARY_TIME}-)`;
 
 interface ClockPattern {
   pattern: RegExp;
@@ -97,7 +88,8 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   spoken: {
     pattern: regex`
       (?<hour>${SPOKEN_HOUR})(?=[- ](?:fifteen|thirty|forty)| ?o'? ?clock| ${MERIDIEM})(?! [上下])
-      (?:[- ](?<minute>${ENGLISH_NUMBER})(?![- ](?:five[- ])?min)| ?o'? ?clock|(?= ${MERIDIEM}))${TRAILING_MERIDIEM}`,
+      (?:[- ](?<minute>${ENGLISH_NUMBER})(?![- ](?:five[- ])?min)| ?o'? ?clock|(?= ${MERIDIEM}))
+      ${TRAILING_MERIDIEM}`,
   },
   /** `1530 hrs`, `at 0900` */
   military: {
@@ -111,9 +103,11 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   /** `下午两点半`, `8时30分`, `十点一刻`; not `晚一点` (a little later) */
   chinese: {
     pattern: regex`
-      (?![早晚]一点)${LEADING_PERIOD}(?<![\d十第])(?:(?<=[午昼晨上晚早朝] ?)(?<![早晚](?=一))|(?![一两二三][点时][^半钟\d一二三四五十]))
+      (?![早晚]一点)${LEADING_PERIOD}(?<![\d十第])
+      (?:(?<=[午昼晨上晚早朝] ?)(?<![早晚](?=一))|(?![一两二三][点时][^半钟\d一二三四五十]))
       (?<hour>${CHINESE_NUMBER}) ?[点时](?![间段区长点])(?:[钟整正]|
-      [ ]?(?<minute>半|[一三]刻|\d\d(?![\d点:月号])|\d(?=分)|[二三四五]?十[一二三四五六七八九]?(?!点)|零[一二三四五六七八九])分?)?`,
+      [ ]?(?<minute>半|[一三]刻|\d\d(?![\d点:月号])|\d(?=分)
+      |[二三四五]?十[一二三四五六七八九]?(?!点)|零[一二三四五六七八九])分?)?`,
   },
   /** `三点` */
   chineseAmbiguous: { pattern: regex`(?<![早晚])(?<hour>[一两二三])点(?!点)`, needsDate: true },
@@ -129,7 +123,8 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   bareHour: {
     pattern: regex`
       \b(?:(?<=(?:${WORDS_BEFORE_BARE_HOUR}|${WEEKDAY_NAMES}) |@)|(?=\d\d?-?ish))(?<hour>${SPOKEN_HOUR})
-      (?!,? (?:at |from |@ ?)?\d\d?(?:[:.]\d|[ap]m)|\ntime)(?:-?ish|(?=[,.!?)](?!\d)| ?$| - |-\d\d?(?![-\d])| ${WORDS_AFTER_BARE_HOUR}| ${WEEKDAY_NAMES}))`,
+      (?!,? (?:at |from |@ ?)?\d\d?(?:[:.]\d|[ap]m)|\ntime)
+      (?:-?ish|(?=[,.!?)](?!\d)| ?$| - |-\d\d?(?![-\d])| ${WORDS_AFTER_BARE_HOUR}| ${WEEKDAY_NAMES}))`,
     needsDate: true,
   },
 };

@@ -88,7 +88,9 @@ function createRange(start: ClockTime, end: ClockTime): ClockTime {
 }
 
 /** `moved from ‹2pm› to 4pm` names two starts, not a range. */
-const CHANGE_FROM = regex`(?:mov|chang|push|shift|reschedul|bump|switch|bring|brought)\w*(?:(?! (?:to|for) [^y])${IN_SENTENCE}){0,50}from `;
+const CHANGE_FROM = regex`
+  (?:mov|chang|push|shift|reschedul|bump|switch|bring|brought)\w*
+  (?:(?! (?:to|for) [^y])${IN_SENTENCE}){0,50}from `;
 
 function isRange(text: string, start: ClockTime, end: ClockTime): boolean {
   const gap = sliceBetween(text, start.span, end.span);

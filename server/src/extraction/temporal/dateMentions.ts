@@ -48,12 +48,14 @@ const SECOND_DAY = /(?<=st|nd|rd|th) (?:&|and|or) \d\d?(?:st|nd|rd|th)/i;
  * because it takes any number that follows for a year: `Oct 5, 30 minutes`.
  */
 const MONTH_NAME_PHRASE = regex`
-  (?:\b${DAY_NUMBER}(?<!(?:round|room|stage|option) \d+)${SECOND_DAY}?(?:\.? |[-/]| of )?(?:${MONTH_NAMES.join('|')})(?![a-z])(?:[-/]?\d\d\b)?
+  (?:\b${DAY_NUMBER}(?<!(?:round|room|stage|option) \d+)${SECOND_DAY}?(?:\.? |[-/]| of )?
+  (?:${MONTH_NAMES.join('|')})(?![a-z])(?:[-/]?\d\d\b)?
   |${MONTH_NAMES}(?:\.? ?| the |-)${DAY_NUMBER}\b)
   (?:\.?,?[ /-]20\d\d\b)?`;
 
 /** Between the parts of one date: `Monday, the 5th`, `3月10日(周三)` */
-const DATE_PART_GAP = regex`[ ,(\[·/-]{0,3}(?:the |on |of |that's |which is |i\.e\.,? |也就是|就是|即|的)?(?:the )?`;
+const DATE_PART_GAP = regex`
+  [ ,(\[·/-]{0,3}(?:the |on |of |that's |which is |i\.e\.,? |也就是|就是|即|的)?(?:the )?`;
 
 function parseYear(text: string): number {
   const year = parseNumber(text);

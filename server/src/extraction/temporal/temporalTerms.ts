@@ -52,3 +52,17 @@ export const MIDDAY_TERMS = splitTerms('noon, midday, lunchtime, 中午, 正午,
 export const AFTER_MIDDAY_TERMS = splitTerms(`
   afternoon, arvo, evening, night, tonight, tonite, 下午, 午后, 下昼, 晏昼, 傍晚, 晚上, 晚间, 夜晚, 夜里, 晚
 `);
+
+/** A number between one of these and one of the next list can be an hour: `at 9 on Monday`. */
+export const WORDS_BEFORE_BARE_HOUR = splitTerms(`
+  at, @, around, about, say, for, do, make it, from, to, till, until, between, or, tomorrow, today,
+  tmrw, tmr
+`);
+
+export const WORDS_AFTER_BARE_HOUR = splitTerms(`
+  on, this, that, next, today, tomorrow, tmrw, tmr, tonight, then, if, or, and, but, so, it, works,
+  work, sharp, instead, ok, okay, is, at, with, for, please, pls, suit, suits, in, via, over, to,
+  till, until, would, will, should, can, i, we, you, u, good, fine, sounds, alright, yeah, ask,
+  bring, eastern, central, mountain, pacific, et, ct, mt, pt, est, cst, mst, pst, edt, cdt, mdt,
+  pdt
+`);

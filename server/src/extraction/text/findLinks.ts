@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it';
 import type { SourceSpan } from '../../../../contract';
-import { findMatches } from './patterns';
+import { findMatches, regex } from './patterns';
 import { createSpan } from './spans';
 
 export interface Link {
@@ -28,8 +28,9 @@ const PROOFPOINT_V3_URL = /^https:\/\/urldefense\.(?:com|us)\/v3\/__(?<target>.+
 const PROOFPOINT_V2_URL = /^https:\/\/urldefense\.proofpoint\.com\/v2\/url\?u=(?<target>[^&]+)/;
 
 /** `https://eur01.safelinks.protection.outlook.com/?url=…`, `https://www.google.com/url?q=…` */
-const QUERY_REDIRECT_URL =
-  /^https:\/\/(?:[\w.]+\.safelinks\.protection\.[\w.]+\/|(?:www\.)?google\.[\w.]+\/url|www\.linkedin\.com\/(?:redir|safety))/;
+const QUERY_REDIRECT_URL = regex`
+  ^https://(?:[\w.]+\.safelinks\.protection\.[\w.]+/
+  |(?:www\.)?google\.[\w.]+/url|www\.linkedin\.com/(?:redir|safety))`;
 
 function getRedirectTarget(url: string): string | null | undefined {
   if (QUERY_REDIRECT_URL.test(url)) {

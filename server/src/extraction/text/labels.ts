@@ -1,14 +1,16 @@
 import * as labelTerms from './labelTerms';
 import { findMatches, HAN, LETTER, matchesEntirely, regex, type PatternMatch } from './patterns';
-import { sliceSpan, truncateSpan } from './spans';
+import { ALL_MASKS, sliceSpan, truncateSpan } from './spans';
 
 const ANY_LABEL = regex`${Object.values(labelTerms).flat()}`;
 
 /** The bullets, numbering and emoji before a label: `• `, `三、`, `(1) ` */
-export const LINE_START = regex`^[^${LETTER}${HAN}\n\ue000-\ue00f]{0,8}(?:[一二三四五六七八九十][、.)] ?)?`;
+export const LINE_START = regex`
+  ^[^${LETTER}${HAN}\n${ALL_MASKS}]{0,8}(?:[一二三四五六七八九十][、.)] ?)?`;
 
 /** The second half of a bilingual or annotated label: ` Position`, ` (IST)` */
-const LABEL_ANNOTATION = regex`(?:(?:(?<=[${HAN}])(?= ?[a-z])|(?<=[a-z])(?= ?[${HAN}])) ?| ?\/ ?)${ANY_LABEL}| ?\([^()\n]{1,20}\)`;
+const LABEL_ANNOTATION = regex`
+  (?:(?:(?<=[${HAN}])(?= ?[a-z])|(?<=[a-z])(?= ?[${HAN}])) ?| ?\/ ?)${ANY_LABEL}| ?\([^()\n]{1,20}\)`;
 const ANNOTATED_LABEL = regex`${ANY_LABEL}${LABEL_ANNOTATION}?`;
 
 /** `面试时间:` in the middle of a line whose breaks were lost */

@@ -9,7 +9,8 @@ const MIN_FULL_LINE_SHARE = 0.85;
 const MIN_WRAPPED_URL_LINE_LENGTH = 58;
 
 /** `We would like to invite you for the` */
-const UNFINISHED_CLAUSE_END = casedRegex` ${splitTerms('a, an, the, our, your, of, with, at, for, and, &')}`;
+const UNFINISHED_CLAUSE_END = casedRegex`
+  [ ]${splitTerms('a, an, the, our, your, of, with, at, for, and, &')}`;
 const UNPUNCTUATED_END = /[A-Za-z\d,]|[ap]\.m\./;
 
 /** Together, these mark consecutive items of a list of times. */

@@ -17,7 +17,9 @@ import * as english from './englishCompanyTerms';
 import { getNameForm, INSTITUTION_ENDING } from './nameForms';
 
 /** `Acme ‹Talent Acquisition›`, `青梧科技‹人力资源›部` */
-export const DEPARTMENT = regex`(?<! of )${english.DEPARTMENT_WORDS}| team$|(?:海外|总部)?${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
+export const DEPARTMENT = regex`
+  (?<! of )${english.DEPARTMENT_WORDS}| team$
+  |(?:海外|总部)?${chinese.CHINESE_DEPARTMENT_WORDS}(?!.{0,8}公司)`;
 
 /** The company at the start of `青梧科技Java开发工程师`, in order of precedence. */
 const CHINESE_NAME_PREFIXES = [
@@ -25,7 +27,9 @@ const CHINESE_NAME_PREFIXES = [
   regex`.{2,}科技(?=研究院)|.{2,}${chinese.CHINESE_ORGANIZATION_TYPES}`,
   regex`.{3,}${INSTITUTION_ENDING}`,
   regex`${chinese.WELL_KNOWN_EMPLOYERS}(?:${chinese.CHINESE_INDUSTRY_WORDS}$|科技|汽车)?`,
-  regex`(?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}(?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员])`,
+  regex`
+    (?!${CHINESE_TITLE_PREFIXES})[${HAN}a-z\d]{2,7}?${chinese.CHINESE_INDUSTRY_WORDS}
+    (?:科技|传媒|${chinese.CHINESE_INDUSTRY_WORDS}{1,2}$)?(?![师员])`,
 ];
 
 /** `温泉‹会馆›`: an unlisted second word for the trade, as opposed to a branch or a job */
@@ -37,10 +41,13 @@ const BARE_TITLE_HEAD = regex`(?:[生师员岗]|经理|主管|总监|专员|助�
 /** `‹Acme›'s Data Engineer`, `‹Acme Robotics› Senior Firmware Engineer` */
 const ENGLISH_NAME_PREFIX = regex`
   (?!children|women|men).+(?='s )|.+ ${english.LEGAL_SUFFIXES}(?= \w+ )
-  |.+ ${english.ORGANIZATION_WORDS}(?= (?:senior|junior|graduate|[js]r)\b)|${english.WELL_KNOWN_EMPLOYERS}(?= \w+ )`;
+  |.+ ${english.ORGANIZATION_WORDS}(?= (?:senior|junior|graduate|[js]r)\b)
+  |${english.WELL_KNOWN_EMPLOYERS}(?= \w+ )`;
 
 /** `徽州大道1388号` or `HR Office of ` before the company */
-const NAME_PREAMBLE = regex`.*[路街道]\d+号|${english.DEPARTMENT_WORDS}(?: \w+)? of |(?:talent acquisition|human resources) (?=\S+ \S)|board of \w+ of (?:the )?`;
+const NAME_PREAMBLE = regex`
+  .*[路街道]\d+号|${english.DEPARTMENT_WORDS}
+  (?: \w+)? of |(?:talent acquisition|human resources) (?=\S+ \S)|board of \w+ of (?:the )?`;
 
 /** `between ‹Acme› and Dana Lee` */
 const PAIR_OPENER = /between /;

@@ -15,7 +15,8 @@ const TITLE_QUALIFIER = /(?:,| -)(?: [\w&]{1,20}){1,3}/;
 export const EMPLOYER_RULES: ContextRules = {
   /** `the Data Engineer role at ‹Acme›`, `Line Cook with ‹Acme›` */
   afterJob: {
-    before: regex`(?:${JOB_NOUN}|${ENGLISH_TITLE_HEAD}(?: [iv\d]{1,3})?${TITLE_QUALIFIER}?)"?
+    before: regex`
+      (?:${JOB_NOUN}|${ENGLISH_TITLE_HEAD}(?: [iv\d]{1,3})?${TITLE_QUALIFIER}?)"?
       (?: \([^()\n]{1,30}\))? (?:here |over |with us |open )?(?:at|@|with|within) ${THE}`,
     weight: WEIGHT.good,
   },
@@ -27,13 +28,16 @@ export const EMPLOYER_RULES: ContextRules = {
   /** `Thank you for your interest in ‹Acme›` */
   afterApplication: {
     before: regex`
-      \b(?:interest in(?: joining| working (?:at|with|for))?|appl(?:ying|ied|ication) (?:to|with|at)(?: join| work at)?
+      \b(?:interest in(?: joining| working (?:at|with|for))?
+      |appl(?:ying|ied|ication) (?:to|with|at)(?: join| work at)?
       |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|on behalf of) ${THE}`,
     weight: WEIGHT.good,
   },
   /** `our client ‹Acme›`, `The company is ‹Acme›` */
   afterClient: {
-    before: regex`(?:\b(?:client|company|employer)(?:,| is(?: called)?| called| -)? \(?${THE}|(?:客户|公司|企业|单位|甲方)(?:公司)?[是叫为]|客户${QUOTE})`,
+    before: regex`
+      (?:\b(?:client|company|employer)(?:,| is(?: called)?| called| -)? \(?${THE}
+      |(?:客户|公司|企业|单位|甲方)(?:公司)?[是叫为]|客户${QUOTE})`,
     after: NOT_LOWERCASE_END,
     weight: WEIGHT.strong,
   },
@@ -46,14 +50,18 @@ export const EMPLOYER_RULES: ContextRules = {
   },
   /** `‹Acme› interview` */
   beforeInterview: {
-    after: regex`(?:'s)? (?:(?:phone|video|virtual|on-?site) )?(?:(?:interview|application|on-?site)\b|${ROUND_MASK})`,
+    after: regex`
+      (?:'s)? (?:(?:phone|video|virtual|on-?site) )?
+      (?:(?:interview|application|on-?site)\b|${ROUND_MASK})`,
     weight: WEIGHT.weak,
   },
   /** `‹青梧科技›诚邀您` */
   beforeInvitingVerbChinese: {
-    after: regex`${QUOTE}(?:\([${HAN}]{2,8})?\)?
+    after: regex`
+      ${QUOTE}(?:\([${HAN}]{2,8})?\)?
       (?:[${HAN}]{2,4}(?:办公室|团队|部))?(?:[想现特已]|诚挚|希望|这边|那边){0,2}
-      (?:诚?邀|[请约][你您]|[向为给帮][你您](?=发|安排|约|排|把)|通知|回话|反馈|还?在招|正在招|对[你您]的|看[了过][你您])| ?那边`,
+      (?:诚?邀|[请约][你您]|[向为给帮][你您](?=发|安排|约|排|把)|通知|回话|反馈|还?在招|正在招
+      |对[你您]的|看[了过][你您])| ?那边`,
     weight: WEIGHT.medium,
   },
   /** `感谢您应聘‹青梧›。` */
@@ -64,25 +72,32 @@ export const EMPLOYER_RULES: ContextRules = {
   },
   /** `您投递的‹青梧科技›` */
   afterApplicationChinese: {
-    before: regex`(?:应聘|应征|投递|申请|报考|报名|关注|加入|内推|推荐|欢迎来|来自|感谢[你您]对|[你您]在|[投报][了的过])[了的过]?${QUOTE}`,
+    before: regex`
+      (?:应聘|应征|投递|申请|报考|报名|关注|加入|内推|推荐|欢迎来|来自|感谢[你您]对|[你您]在
+      |[投报][了的过])[了的过]?${QUOTE}`,
     weight: WEIGHT.weak,
   },
   /** `‹青梧科技›的后端工程师` */
   beforeJobChinese: {
-    after: regex`${QUOTE}(?:的|[-·_]| ?20\d\d[${HAN}]{0,6})?${QUOTE}(?:(?![你您我请约的是在和与])[${HAN}a-z+/]){0,12}
+    after: regex`
+      ${QUOTE}(?:的|[-·_]| ?20\d\d[${HAN}]{0,6})?${QUOTE}
+      (?:(?![你您我请约的是在和与])[${HAN}a-z+/]){0,12}
       (?:${CHINESE_TITLE_HEAD}|岗位|职位)| ?的 ?[a-z ]{0,30}${ENGLISH_TITLE_HEAD}`,
     weight: WEIGHT.weak,
   },
   /** `‹青梧› 面试通知` */
   noticeTitleChinese: {
     before: regex`(?:^|:|来自)${QUOTE}`,
-    after: regex`(?<!${CHINESE_TITLE_HEAD})${QUOTE}[-|·的]? ?
+    after: regex`
+      (?<!${CHINESE_TITLE_HEAD})${QUOTE}[-|·的]? ?
       (?:视频|线上|线下|在线)?(?:面试|${ROUND_MASK}+)(?:通知|邀请|邀约|确认|安排|提醒|取消|改期|时间)`,
     weight: WEIGHT.good,
   },
   /** `‹青梧科技›的面试`, `‹比亚迪›2028届校园招聘` */
   beforeEventChinese: {
-    after: regex`${QUOTE}的?(?:(?:视频|线上|线下|电话|现场|在线)?面[试谈]|(?<=[${HAN}] ?)${ROUND_MASK}|(?:20)?\d\d ?[届年校春秋实]|[校社秋春]招|公开招聘)`,
+    after: regex`
+      ${QUOTE}的?(?:(?:视频|线上|线下|电话|现场|在线)?面[试谈]|(?<=[${HAN}] ?)${ROUND_MASK}
+      |(?:20)?\d\d ?[届年校春秋实]|[校社秋春]招|公开招聘)`,
     weight: WEIGHT.weak,
   },
 };

@@ -24,7 +24,8 @@ const LABELED_COMPANY = regex`
 
 /** Where the name in `Client: Acme Ltd (FTSE 250), Leeds` ends. */
 const LABELED_COMPANY_END = regex`
-  [;。|<${ALL_MASKS}]|,(?! ?${LEGAL_SUFFIXES})| - |\((?![${HAN}]{2,4}\).{0,10}公司|\w+\) (?:ltd|limited))|(?<=[a-z]{4})\.(?: |$)`;
+  [;。|<${ALL_MASKS}]|,(?! ?${LEGAL_SUFFIXES})
+  | - |\((?![${HAN}]{2,4}\).{0,10}公司|\w+\) (?:ltd|limited))|(?<=[a-z]{4})\.(?: |$)`;
 
 function findLabeledCandidates(invitation: Invitation, text: string): Candidate[] {
   return findLabeledValues(LABELED_COMPANY, text)

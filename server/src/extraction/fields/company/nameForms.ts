@@ -35,26 +35,36 @@ export type NameForm =
 
 /** `交易‹中心›`, `检验‹所›`; not the department `研发中心`, nor the start of `院长` or `社区` */
 export const INSTITUTION_ENDING = regex`
-  (?<!研发|技术|运营|营销|客服|数据|招聘|产品|设计)中心|管理处|(?<![总分本])[所院馆厂局社](?![长员工区群会交务有])`;
+  (?<!研发|技术|运营|营销|客服|数据|招聘|产品|设计)中心|管理处
+  |(?<![总分本])[所院馆厂局社](?![长员工区群会交务有])`;
 
-const LEGAL_NAME = regex`^pt \S|. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
+const LEGAL_NAME = regex`
+  ^pt \S|. ${english.LEGAL_SUFFIXES}\.?$|.{2}${chinese.CHINESE_ORGANIZATION_TYPES}$`;
 
-/** Singular or plural: `Bakery`, `Bakeries` */
-const ORGANIZATION_WORD = regex`${english.ORGANIZATION_WORDS.flatMap(word => [word, `${word}s`.replace(/ys$/, 'ies')])}`;
+function listNumberForms(noun: string): string[] {
+  return [noun, `${noun}s`.replace(/(?<![aeo])ys$/, 'ies')];
+}
+
+/** `Bakery`, `Bakeries` */
+const ORGANIZATION_WORD = regex`${english.ORGANIZATION_WORDS.flatMap(listNumberForms)}`;
 
 /** `‹Bureau of› Reclamation`, `‹Studio› Marelle` */
 const LEADING_ORGANIZATION_WORD = regex`
   (?:${ORGANIZATION_WORD}|department|office|board|town|state|port|church|diocese) (?:of|for)\b
-  |(?:studio|hotel|caf[eé]|restaurant|maison|atelier|banco|banque|groupe|grupo|clinique|trattoria|club) \S`;
+  |(?:studio|hotel|caf[eé]|restaurant|maison|atelier|banco|banque|groupe|grupo|clinique
+  |trattoria|club) \S`;
 
 const TRADE_NAME = regex`
-  . ${ORGANIZATION_WORD}|^${LEADING_ORGANIZATION_WORD}|. [a-z]{3,}(?:ics|ologies|tech|ware|works|ables|devices)$
-  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$(?<!${CHINESE_TITLE_HEAD})))|.{3}${INSTITUTION_ENDING}$
+  . ${ORGANIZATION_WORD}|^${LEADING_ORGANIZATION_WORD}
+  |. [a-z]{3,}(?:ics|ologies|tech|ware|works|ables|devices)$
+  |.{2}${chinese.CHINESE_INDUSTRY_WORDS}(?:$|(?=..$(?<!${CHINESE_TITLE_HEAD})))
+  |.{3}${INSTITUTION_ENDING}$
   |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 
 /** `Guest Services`, `Asset Management` */
 const DEPARTMENT_LIKE_NAME = regex`
-  ^\w+ (?:services?|management|engineering|finance|security|legal|practice|resources|communications|travel)$`;
+  ^\w+ (?:services?|management|engineering|finance|security|legal|practice|resources
+  |communications|travel)$`;
 
 /** `Magpie & Flint`, `BrightPath` */
 const BRAND_SPELLING = /[&+]|(?<!\bMa?)[a-z][A-Z]/;
@@ -63,7 +73,9 @@ const CHINESE_SITE_SUFFIX = /(?:总部|办公室|团队|地区|基地|[站场])$
 const LEADING_RANK = /^(?:[AS]?VP|Professor|Prof|Director|Manager|Head) /;
 const INITIAL = /^[A-Z]\.$/;
 
-const VENDOR_NAME = regex`${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}(?:,? ${english.LEGAL_SUFFIXES}\.?| (?:ai|app|rooms?|workplace|for)\b.*)?`;
+const VENDOR_NAME = regex`
+  ${[...english.VENDORS, ...chinese.CHINESE_VENDORS]}
+  (?:,? ${english.LEGAL_SUFFIXES}\.?| (?:ai|app|rooms?|workplace|for)\b.*)?`;
 
 const GENERIC_WORD = regex`
   ${[...english.GENERIC_NAME_WORDS, ...english.LEGAL_SUFFIXES]}\.?

@@ -1,19 +1,21 @@
 import type { Invitation } from '../../invitation';
 import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { GREETINGS } from '../../segmentation/segmentTerms';
 import { createLabelPattern } from '../../text/labels';
 import { PERSON_LABELS, RECIPIENT_LABELS } from '../../text/labelTerms';
 import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
 import { BOUNDARY_MASK, CLOCK_MASK } from '../../text/spans';
 import { ENGLISH_TITLE_HEAD } from '../position/jobTitles';
 import { DEPARTMENT } from './companySpans';
+import { PERSON_INTRODUCTIONS } from './contextTerms';
 import { getNameForm, isOrganizationForm } from './nameForms';
 
 /** Evidence that a name without an organization word belongs to a person. */
 const PERSON_RULES: ContextRules = {
   /** `Dear ‹Dana Lee›`, `Dr. ‹Lee›` */
   afterGreeting: {
-    before: regex`\b(?:hi|hey|hiya|hello|dear|morning|afternoon|mr|mrs|ms|mx|miss|dr|prof|professor|ask for|my name is|your recruiter)[.,]? |(?:尊敬|亲爱)的 ?`,
+    before: regex`${[...GREETINGS, ...PERSON_INTRODUCTIONS]}[.,]? ?`,
     weight: WEIGHT.improbable,
   },
   /** `Interviewer: ‹Dana Lee›` */
@@ -29,7 +31,8 @@ const PERSON_RULES: ContextRules = {
   },
   /** `‹Dana Lee› is inviting you`, `‹费晓鸥› 邀请您参加腾讯会议` */
   meetingHost: {
-    after: regex` (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})
+    after: regex`
+      (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})
       | ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
     weight: WEIGHT.improbable,
   },

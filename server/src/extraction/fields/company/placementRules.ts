@@ -4,6 +4,7 @@ import { LOCATION_LABELS, POSITION_LABELS } from '../../text/labelTerms';
 import { HAN, IN_CLAUSE, regex } from '../../text/patterns';
 import { SKILL_WORDS } from '../position/chineseTitleTerms';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
+import { CAREER_TERMS, FORMER_EMPLOYER_LABELS, TOOL_CREDITS } from './contextTerms';
 import { DEPARTMENT_WORDS } from './englishCompanyTerms';
 import { MEETING_NOUN, QUOTE, THE } from './ruleFragments';
 
@@ -11,7 +12,9 @@ import { MEETING_NOUN, QUOTE, THE } from './ruleFragments';
 export const PLACEMENT_RULES: ContextRules = {
   /** `your interview with ‹Acme›` */
   afterInterviewWith: {
-    before: regex`(?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?|process) (?:with|w\/)|you're meeting|heard back from) ${THE}`,
+    before: regex`
+      (?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?|process) (?:with|w\/)|you're meeting
+      |heard back from) ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `your interview with ‹Acme› (Data Engineer)` */
@@ -31,7 +34,9 @@ export const PLACEMENT_RULES: ContextRules = {
   },
   /** `Greetings from ‹Acme›`, `the HR department of ‹Acme›` */
   afterOrigin: {
-    before: regex`(?:\b(?:greetings|holidays|hello|news|reminder|update|invitation|message) from|${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
+    before: regex`
+      (?:\b(?:greetings|holidays|hello|news|reminder|update|invitation|message) from
+      |${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
       |(?:founder|owner|ceo|cto|principal) of|\bi (?:run|own|manage)) ${THE}`,
     weight: WEIGHT.medium,
   },
@@ -58,12 +63,20 @@ export const PLACEMENT_RULES: ContextRules = {
   /** `你和「‹鹿鸣›」约的面试` */
   quotedPartnerChinese: { before: /[与和来]"/, after: /"/, weight: WEIGHT.good },
   /** `Your six years at ‹Honeywell›` */
-  formerEmployer: {
+  afterCareerTerm: {
+    before: regex`${CAREER_TERMS}(?: \w+)? (?:at|with) `,
+    weight: WEIGHT.improbable,
+  },
+  /** `what you did with paid social at ‹Namshi›`, `your two seasons at ‹Chalkridge›` */
+  afterAchievement: {
     before: regex`
-      \b(?:(?:years?|yrs|experience|background|time|built|worked|notice|currently|previously|your work|current (?:role|job|position))(?: \w+)? (?:at|with)
-      |\b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\w+ ){0,3}(?:work|experience|background|internship|placement)
-      |your (?:\d+|two|three|four|five) \w+s)${IN_CLAUSE}{0,30} at
-      |(?:current|previous|former) (?:employer|company):?|formerly|ex)[ \n-]|(?:前公司|目前在|之前在|曾在|毕业于|就读于)${QUOTE}`,
+      \b(?:you(?:'ve| have)? (?:did|done|led|ran|built)|your (?:\d+|two|three|four|five) \w+s
+      |your (?:\w+ ){0,3}(?:work|experience|background|internship|placement))${IN_CLAUSE}{0,30} at `,
+    weight: WEIGHT.improbable,
+  },
+  /** `Current employer: ‹Greystar›` */
+  formerEmployer: {
+    before: regex`${FORMER_EMPLOYER_LABELS}:?[\n-]?${QUOTE}`,
     weight: WEIGHT.improbable,
   },
   /** `Post: Staff Nurse - ‹Acute Medical Unit›` */
@@ -100,7 +113,7 @@ export const PLACEMENT_RULES: ContextRules = {
   venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
   /** `Powered by ‹Acme›` */
   toolCredit: {
-    before: regex`(?:\b(?:(?:powered|sent|delivered|provided) by|outside(?: of)?(?: the)?|via|through|sent from(?: my)?|scheduled with) |技术支持:)`,
+    before: regex`${TOOL_CREDITS} ?`,
     weight: WEIGHT.improbable,
   },
 };

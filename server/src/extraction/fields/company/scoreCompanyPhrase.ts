@@ -25,7 +25,7 @@ import { MEETING_NOUN } from './ruleFragments';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
-export interface CompanyEvidence {
+interface CompanyEvidence {
   invitation: Invitation;
   text: string;
   domainLabels: string[];

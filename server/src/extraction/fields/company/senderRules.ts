@@ -13,7 +13,8 @@ export const SENDER_RULES: ContextRules = {
   /** `This is Dana from ‹Acme›` */
   selfIntroduction: {
     before: regex`
-      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b(?! \w+ing\b)(?:${IN_SENTENCE}|(?<=\b[dm]rs?|\bms)\.){1,50}
+      (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b(?! \w+ing\b)
+      (?:${IN_SENTENCE}|(?<=\b[dm]rs?|\bms)\.){1,50}
       |\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?)
       [ ](?:from|at|with|w\/|@|(?<=${ENGLISH_TITLE_HEAD} )of) ${THE}`,
     weight: WEIGHT.medium,
@@ -32,18 +33,23 @@ export const SENDER_RULES: ContextRules = {
   /** `我是‹青梧›的小李` */
   ownOrganizationChinese: {
     before: regex`(?:我[们哋]?|这[里边]|呢度)[是系]${QUOTE}`,
-    after: regex`${QUOTE}[的嘅]|(?<=(?:我们|这[里边])是.{2,3})[,。]|(?<=[^是系]{4})(?<!我是 ?[a-z ]+(?=[,。]))`,
+    after: regex`
+      ${QUOTE}[的嘅]|(?<=(?:我们|这[里边])是.{2,3})[,。]|(?<=[^是系]{4})(?<!我是 ?[a-z ]+(?=[,。]))`,
     weight: WEIGHT.good,
   },
   /** `‹Acme› Talent Acquisition`, `‹青梧科技›人力资源部` */
   beforeDepartment: {
-    after: regex`(?: | [-|] )(?!application)${DEPARTMENT_WORDS}|[ ·|-]{0,3}(?:[的嘅] ?|负责.{0,3})?(?:${CHINESE_DEPARTMENT_WORDS}|recruiter)
+    after: regex`
+      (?: | [-|] )(?!application)${DEPARTMENT_WORDS}
+      |[ ·|-]{0,3}(?:[的嘅] ?|负责.{0,3})?(?:${CHINESE_DEPARTMENT_WORDS}|recruiter)
       | ?[·|] ?[${HAN}]{0,6}${CHINESE_TITLE_HEAD}$`,
     weight: WEIGHT.medium,
   },
   /** `Recruiting Coordinator | ‹Acme›` */
   afterSenderTitle: {
-    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|founder|acquisition|people|culture|operations)(?:,| [|@·(-]| at|\n) ?${THE}
+    before: regex`
+      (?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|founder|acquisition|people|culture|operations)
+      (?:,| [|@·(-]| at|\n) ?${THE}
       |^[\w ]{0,20}${ENGLISH_TITLE_HEAD} of [\w &]{2,30}(?:,| [|@·-]| at|\n) ?`,
     after: regex`(?: ?[,|·().:<]| - |$| [^\w])`,
     weight: WEIGHT.weak,
@@ -82,7 +88,9 @@ export const SENDER_RULES: ContextRules = {
   /** `【‹南方航空›】` */
   smsSignature: {
     before: regex`(?:^|[:。.!] ?|(?=.{4,20}\]$))\[`,
-    after: regex`(?<!${CHINESE_TITLE_HEAD})(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\](?!:|(?<=\n.*)[${TIME_MASKS}])
+    after: regex`
+      (?<!${CHINESE_TITLE_HEAD})(?:招聘|校招|校园招聘|人事部?|人力资源部?|hr)?\]
+      (?!:|(?<=\n.*)[${TIME_MASKS}])
       (?:(?!\n)|(?<!^\[.*))(?:(?<=[${HAN}]\])|(?= ?[${HAN}]))`,
     weight: WEIGHT.good,
   },
@@ -104,7 +112,9 @@ export const SENDER_RULES: ContextRules = {
   copyright: { before: regex`(?:©|copyright) ?(?:20\d\d )?`, weight: WEIGHT.weak },
   /** `‹Acme› is an equal opportunity employer`, `About ‹Acme›` */
   selfDescription: {
-    after: regex` is (?:an equal|committed|proud|a (?:leading|limited|registered|company))|[成创]立于|始建于|是一家`,
+    after: regex`
+      [ ]is (?:an equal|committed|proud|a (?:leading|limited|registered|company))|[成创]立于
+      |始建于|是一家`,
     weight: WEIGHT.medium,
   },
   /** A Chinese letter ends with the sender's organization. */
@@ -123,6 +133,7 @@ export const SENDER_RULES: ContextRules = {
 
 /** The sender recruits for someone else. */
 export const AGENCY_VOICE = regex`
-  \b(?:my|our|the|end)(?: \w+)? client\b(?! (?:services?|success|team|meeting))|^client(?: name)?:|\bheadhunter
+  \b(?:my|our|the|end)(?: \w+)? client\b(?! (?:services?|success|team|meeting))|^client(?: name)?:
+  |\bheadhunter
   |(?:\bthis is|\bit'?s|\bhere) ${IN_CLAUSE}{1,40}${AGENCY_WORDS}(?=[.,]| here)|猎头|人事顾问|我们客户
   |客户(?:公司|方|确认)|(?<![去在到])客户那边|受.{2,20}委托`;

@@ -11,6 +11,7 @@ import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { CHINESE_NUMBER, ENGLISH_NUMBER, parseNumber } from '../../temporal/numerals';
 import { findMatches, IN_CLAUSE, IN_SENTENCE, regex, type PatternMatch } from '../../text/patterns';
 import { CLOCK_MASK, removeOverlaps, ZONE_MASK } from '../../text/spans';
+import * as terms from './durationTerms';
 
 /** A shorter length usually belongs to one part of the interview or to a chore before it. */
 const MIN_TYPICAL_DURATION_MIN = 15;
@@ -23,7 +24,8 @@ const DURATION_PATTERNS = {
   quarters: regex`(?<quarters>three|\ba|[一三])(?:[- ]quarters? of an hour|刻钟)`,
   /** `1 hr 15 mins`, `an hour and a half`, `一个半小时` */
   hours: regex`
-    (?<!half )(?<hours>${NUMBER}|\ban)(?<half> and a half|个半)?[- 个]{0,2}(?:hours?\b|hrs?\b|h\b|小时|钟头)
+    (?<!half )(?<hours>${NUMBER}|\ban)(?<half> and a half|个半)?[- 个]{0,2}
+    (?:hours?\b|hrs?\b|h\b|小时|钟头)
     (?:(?<trailingHalf> and a half)|(?: and)? ?${MINUTES})?`,
   /** `half an hour`, `半个钟头` */
   halfHour: regex`(?<half>\bhalf(?: an)?[- ](?:hour|hr)\b|半个?(?:小时|钟头?))`,
@@ -39,12 +41,12 @@ const DURATION_RULES: ContextRules = {
   },
   /** `Please allow ‹an hour›` */
   afterLengthVerb: {
-    before: regex`(?:\b(?:last|take|run|allow|plan|planned|set aside|block|budget|expect|book|booked)s?\b|预计|大概|大约|预留|约|聊)${IN_CLAUSE}{0,20}`,
+    before: regex`${terms.LENGTH_VERBS}${IN_CLAUSE}{0,20}`,
     weight: WEIGHT.medium,
   },
   /** `a ‹45-minute› interview`, `‹30分钟›左右` */
   beforeMeetingNoun: {
-    after: regex`(?: [\w-]+){0,3} ?的?(?:${INTERVIEW_TERMS}|\b(?:call|meeting|session|slot|tops|in all|total|on|over|via)\b|左右|就够)`,
+    after: regex`(?: [\w-]+){0,3} ?的?${[...INTERVIEW_TERMS, ...terms.TERMS_AFTER_LENGTH]}`,
     weight: WEIGHT.medium,
   },
   /** `The interview is ‹an hour›` */
@@ -56,12 +58,14 @@ const DURATION_RULES: ContextRules = {
   afterStartTime: { before: regex`[${CLOCK_MASK}${ZONE_MASK}][^\n]{0,40}`, weight: WEIGHT.medium },
   /** `Join ‹10 minutes› early` */
   beforeOffsetWord: {
-    after: regex`'? ?(?:\b(?:early|earlier|before|beforehand|prior|ahead|late|later|after|ago|behind|in advance|notice|away|apart|from|walk|drive|read|break|shifts?|a week|per|a day)\b|[之以]?[前后内]|车程|路程)`,
+    after: regex`'? ?${terms.TERMS_AFTER_OTHER_INTERVAL}`,
     weight: WEIGHT.excluded,
   },
   /** `within ‹2 hours›`, `提前‹10分钟›`, `$18 ‹an hour›` */
   afterOffsetWord: {
-    before: regex`(?:\b(?:within|in|after|first|by|every|back)|提前|提早|迟到|超过|[前后晚走每]|(?:步行|走过[来去]|车程|打车).{0,3}|午休|其中.{0,4}|[$£€][\d.]+) ?(?:\d+ ?[-~] ?)?`,
+    before: regex`
+      (?:${terms.TERMS_BEFORE_OTHER_INTERVAL}|(?:步行|走过[来去]|车程|打车|其中.?).{0,3}|[$£€][\d.]+)
+      [ ]?(?:\d+ ?[-~] ?)?`,
     weight: WEIGHT.excluded,
   },
   /** `a ‹ten-minute› presentation` */

@@ -22,3 +22,20 @@ export const VIRTUAL_LOCATION_TERMS = splitTerms(`
   online, virtual, remote, video, phone, telephone, call, link, tbd, tbc, tba, to be confirmed,
   web conference, see below, 线上, 在线, 远程, 视频, 视讯, 待定, 另行通知
 `);
+
+/** Street types that German, Dutch and the Nordic languages attach to the name. */
+export const STREET_SUFFIXES = splitTerms(`
+  straße, strasse, str, weg, platz, allee, gasse, straat, gracht, laan, gatan, vej
+`);
+
+/** These show that a number is not a house number: `5 ‹minutes› walk`. */
+export const NON_STREET_WORDS = splitTerms(`
+  the, a, an, to, in, on, at, for, of, and, or, is, with, your, our, min, mins, minute, minutes,
+  hour, hours, mile, miles
+`);
+
+/** Before `location` or `address`, these name a place other than the venue. */
+export const OTHER_ADDRESS_QUALIFIERS = splitTerms(`
+  job, work, role, position, registered, mailing, email, e-mail, web, your, 工作, 上班, 注册, 邮寄,
+  邮箱, 下载, 链接
+`);

@@ -3,23 +3,16 @@ import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/cont
 import { preferRecent } from '../../ranking/preferRecent';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getRecencyAt } from '../../segmentation/lines';
-import { findMatches, regex, splitTerms } from '../../text/patterns';
+import { findMatches, regex } from '../../text/patterns';
 import { LINK_MASK, removeOverlaps } from '../../text/spans';
 import { REPLACEMENT_RULES } from '../meetingUrl/extractMeetingUrl';
 import { parseMeetingLink } from '../platform/meetingLinks';
-import { MEETING_SERVICES } from '../platform/platforms';
-
-const MEETING_ID_LABELS = splitTerms(`
-  meeting id, meeting-id, meetingid, mtg id, meeting number, meeting no, meeting code, meeting #,
-  webinar id, room id, room code, meet code, personal meeting id, pmi, besprechungs-id, id de réunion,
-  会议号, 会议号码, 会议id, 会议 id, 会议编号, 会议码, 会议代码, 会议识别码, 会议室号, 会议室id, 入会口令, 会议口令,
-  入会码, 入会号, 面试号, 房间号
-`);
-
-const SERVICE_NAME = regex`${MEETING_SERVICES.flatMap(({ names }) => names)}`;
+import { SERVICE_NAMES } from '../platform/platforms';
+import { MEETING_ID_LABELS } from './meetingIdTerms';
 
 /** Between a label and its value: `: `, ` is `, `(access code): `, `还是` */
-export const LABEL_GAP = regex`(?: ?\([^()\n]{1,20}\))?(?:[\s:.,#=\]("-]|\b(?:is|still|now)\b|[是为还仍改换成]|不变){0,8}`;
+export const LABEL_GAP = regex`
+  (?: ?\([^()\n]{1,20}\))?(?:[\s:.,#=\]("-]|\b(?:is|still|now)\b|[是为还仍改换成]|不变){0,8}`;
 
 /** `934 1827 0556`, `512-338-907` */
 const NUMERIC_ID =
@@ -38,12 +31,16 @@ const MEETING_ID_RULES: ContextRules = {
   labeled: { before: regex`${MEETING_ID_LABELS}${LABEL_GAP}`, weight: WEIGHT.certain },
   /** `#腾讯会议:‹512-338-907›`, `Zoom ID ‹555-208-7741›` */
   afterServiceName: {
-    before: regex`(?:${SERVICE_NAME}|\bmeet|腾讯)[ ,]{0,2}(?:meeting|room|视频|会议室?|面试){0,2} ?(?:id|(?:access )?code|number|号码?)?${LABEL_GAP}`,
+    before: regex`
+      (?:${SERVICE_NAMES}|\bmeet|腾讯)[ ,]{0,2}(?:meeting|room|视频|会议室?|面试){0,2} ?
+      (?:id|(?:access )?code|number|号码?)?${LABEL_GAP}`,
     weight: WEIGHT.certain,
   },
   /** `on Zoom … ID ‹742 6619 0385›` */
   afterShortLabel: {
-    before: regex`(?:${SERVICE_NAME}|${LINK_MASK})[^]{0,300}(?<![a-z] (?<!the |with |and |use ))(?:\bid|\bcode|号码)${LABEL_GAP}`,
+    before: regex`
+      (?:${SERVICE_NAMES}|${LINK_MASK})[^]{0,300}(?<![a-z] (?<!the |with |and |use ))
+      (?:\bid|\bcode|号码)${LABEL_GAP}`,
     weight: WEIGHT.good,
   },
   /** `Phone conference ID: ‹730 265 194›#` */

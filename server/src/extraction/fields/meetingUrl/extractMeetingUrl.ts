@@ -12,7 +12,7 @@ import type { Link } from '../../text/findLinks';
 import { HAN, IN_CLAUSE, regex } from '../../text/patterns';
 import { LINK_MASK } from '../../text/spans';
 import { isHostedBy, parseMeetingLink } from '../platform/meetingLinks';
-import { INTERVIEW_TOOL_HOSTS, MEETING_SERVICES } from '../platform/platforms';
+import { INTERVIEW_TOOL_HOSTS, SERVICE_HOSTS, SERVICE_NAMES } from '../platform/platforms';
 import { JOIN_TERMS, OBSOLETE_TERMS, OTHER_PURPOSE_TERMS } from './linkTerms';
 
 /** The words between a description and its link, which may start the next line. */
@@ -22,13 +22,17 @@ const LINK_GAP = regex`[^.!。\n${LINK_MASK}]{0,40}\n{0,2}[ <]{0,4}`;
 const ROOM_LIKE_URL =
   /\/\/(?:meet|meeting|video|vc|live|interview)\.|\/(?:j|join|rooms?|meet|live)\//i;
 
+/** `https://calendly.com/dana/30min`, `https://acme.com/confirm?id=1`, and the look-alike `zoom.us.acme.com` */
+const OTHER_PURPOSE_URL = regex`
+  ${OTHER_PURPOSE_TERMS}|calendly|aka\.ms|tel\.meet|scheduling|booking|${SERVICE_HOSTS}\.`;
+
 /** For a link that belongs to no known meeting service. */
 const UNKNOWN_LINK_RULES: ContextRules = {
   /** `面试链接:‹…›` */
   afterJoinTerm: { before: regex`${JOIN_TERMS}${LINK_GAP}`, weight: WEIGHT.strong },
   /** `Zoom: ‹https://bit.ly/x›` */
   afterServiceName: {
-    before: regex`${MEETING_SERVICES.flatMap(({ names }) => names)}[^,.!。\n]{0,16}\n?`,
+    before: regex`${SERVICE_NAMES}[^,.!。\n]{0,16}\n?`,
     weight: WEIGHT.weak,
   },
   /** `Link: ‹…›` */
@@ -83,9 +87,6 @@ function scoreLink({ maskedText }: Invitation, { url, span }: Link): number {
     OTHER_PURPOSE_URL.test(url) && WEIGHT.improbable,
   ]);
 }
-
-/** `https://calendly.com/dana/30min`, `https://acme.com/confirm?id=1`, and the look-alike `zoom.us.acme.com` */
-const OTHER_PURPOSE_URL = regex`${OTHER_PURPOSE_TERMS}|calendly|aka\.ms|tel\.meet|scheduling|booking|${MEETING_SERVICES.flatMap(({ hosts }) => hosts)}\.`;
 
 function isSameMeeting(firstUrl: string, secondUrl: string): boolean {
   return firstUrl.startsWith(secondUrl) || secondUrl.startsWith(firstUrl);

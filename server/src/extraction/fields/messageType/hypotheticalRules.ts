@@ -46,7 +46,9 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   },
   /** `‹Reschedule›: https://…` */
   linkTitle: {
-    after: regex`(?:(?<!ed)(?: (?:or|and|\/|\|) \w+| this \w+| here| link| interview)?|[${HAN}]{0,2})[:? ]{0,3}\n?[<(]?${LINK_MASK}`,
+    after: regex`
+      (?:(?<!ed)(?: (?:or|and|\/|\|) \w+| this \w+| here| link| interview)?
+      |[${HAN}]{0,2})[:? ]{0,3}\n?[<(]?${LINK_MASK}`,
     weight: WEIGHT.excluded,
   },
   /** `‹Rescheduling› is not possible`, `‹取消›面试资格`, `‹改约›回2` */

@@ -58,3 +58,20 @@ export const OTHER_SUBJECTS = splitTerms(`
   flight, flights, train, trains, webinar, hotel, class, classes, another candidate,
   other candidate, had a, 航班, 高铁, 宣讲会, 笔试, 名额
 `);
+
+/** A rejection, an offer, or talk about an interview that is over. */
+export const OUTCOME_TERMS = splitTerms(`
+  not move forward, not to move forward, not moving forward, not be moving forward, not to progress,
+  not be progressing, not to proceed, not be proceeding, regret to inform, unsuccessful,
+  not been successful, with other candidates, with another candidate, to another candidate,
+  chosen another candidate, selected another candidate, pleased to offer, offer letter,
+  how did the interview, how did your interview, how was the interview, how was your interview,
+  很遗憾, 未能通过, 未通过, 人才库, 录用通知, 入职通知, 面试咋样, 面试怎么样, 面试如何, 面得咋样,
+  面得怎么样, 面得如何
+`);
+
+/** An advertisement or an automatic notice. */
+export const ANNOUNCEMENT_TERMS = splitTerms(`
+  job alert, verification code, webinar, masterclass, register now, 验证码, 直播课, 公开课, 训练营,
+  宣讲会, 双选会, 招聘会
+`);

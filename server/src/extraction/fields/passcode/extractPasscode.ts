@@ -1,17 +1,15 @@
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
-import { findMatches, regex, splitTerms } from '../../text/patterns';
+import { findMatches, regex } from '../../text/patterns';
 import { LINK_MASK, maskSpans } from '../../text/spans';
 import { LABEL_GAP, removeReplacedDetails } from '../meetingId/extractMeetingId';
 import { REPLACEMENT_RULES } from '../meetingUrl/extractMeetingUrl';
-
-const PASSCODE_LABELS = splitTerms(
-  'passcode, pass code, password, pwd, pw, pass, kenncode, kennung, 密码, 口令',
-);
+import { PASSCODE_LABELS } from './passcodeTerms';
 
 /** `Passcode: r8$Kq2`, `密码1205` */
-const LABELED_PASSCODE = regex`${PASSCODE_LABELS}${LABEL_GAP}(?=(?<value>[\w@$*][\w!@#$%^&*+=?.-]{1,30}[\w!@#$%*+=]))`;
+const LABELED_PASSCODE = regex`
+  ${PASSCODE_LABELS}${LABEL_GAP}(?=(?<value>[\w@$*][\w!@#$%^&*+=?.-]{1,30}[\w!@#$%*+=]))`;
 
 const PASSCODE_RULES: ContextRules = {
   /** `Passcode: ‹otters›` */
@@ -24,7 +22,9 @@ const PASSCODE_RULES: ContextRules = {
   },
   /** `Dial-in passcode: ‹4821›` */
   otherSecret: {
-    before: regex`(?:dial-in|phone|numeric|wi-?fi|portal|login|host|门禁|主持人|登录|电话|(?:入会|会议)(?=口令)) ?${PASSCODE_LABELS}${LABEL_GAP}`,
+    before: regex`
+      (?:dial-in|phone|numeric|wi-?fi|portal|login|host|门禁|主持人|登录|电话
+      |(?:入会|会议)(?=口令)) ?${PASSCODE_LABELS}${LABEL_GAP}`,
     weight: WEIGHT.excluded,
   },
   ...REPLACEMENT_RULES,

@@ -10,7 +10,9 @@ export const FORMAT_LABEL = createLabelPattern([...FORMAT_LABELS, ...LOCATION_LA
 /** `our engineering ‹teams›`, `‹飞书›招聘`: the word does not name the meeting service. */
 export const SERVICE_NAME_RULES: ContextRules = {
   commonNoun: {
-    before: casedRegex`(?<!\b(?:on|over|via|a|ms|microsoft|by|through|thru|using|use|to|its|it's) |[${HAN}:,(] ?|^)(?=teams)`,
+    before: casedRegex`
+      (?<!\b(?:on|over|via|a|ms|microsoft|by|through|thru|using|use|to|its
+      |it's) |[${HAN}:,(] ?|^)(?=teams)`,
     after: regex`(?! ?(?:link|call|meeting|invite|interview|video|id|[${HAN}]))`,
     weight: WEIGHT.excluded,
   },
@@ -25,7 +27,9 @@ export const PLATFORM_RULES: ContextRules = {
   labeled: { before: regex`${FORMAT_LABEL}${IN_SENTENCE}{0,16}`, weight: WEIGHT.certain },
   /** `改成‹钉钉›`, `switching to ‹Zoom›` */
   changedTo: {
-    before: regex`(?:\b(?:switch|mov|chang|convert)\w+${IN_CLAUSE}{0,40} to (?:an? )?|\bnow (?:be )?(?:an? |on |via |held )?|[改换][为成用到采走]?|调整为)`,
+    before: regex`
+      (?:\b(?:switch|mov|chang|convert)\w+${IN_CLAUSE}{0,40} to (?:an? )?
+      |\bnow (?:be )?(?:an? |on |via |held )?|[改换][为成用到采走]?|调整为)`,
     weight: WEIGHT.certain,
   },
   /** `on ‹Zoom› instead` */
@@ -37,7 +41,8 @@ export const PLATFORM_RULES: ContextRules = {
   /** `not on ‹Zoom›`, `不用‹来店里›` */
   negated: {
     before: regex`
-      (?:${NEGATION_TERMS}|\b(?:chang|switch|mov)\w+ from|(?:关闭|退出)[^,。]{0,12}|[由从](?=.{2,8}[改调]))
+      (?:${NEGATION_TERMS}|\b(?:chang|switch|mov)\w+ from|(?:关闭|退出)[^,。]{0,12}
+      |[由从](?=.{2,8}[改调]))
       (?:(?: [\w-]+){0,3} |[${HAN}]{0,4} ?)`,
     weight: WEIGHT.improbable,
   },

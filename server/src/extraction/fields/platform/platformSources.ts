@@ -18,7 +18,8 @@ function createFormatValuePattern(format: RegExp): RegExp {
 
 /** `on Meet`: the verb names the service only after a preposition or in Chinese text. */
 const SHORT_GOOGLE_MEET_NAME = casedRegex`
-  (?<=\b(?:on|over|via) )[Mm]eet\b|(?<=\b(?:a|the) )Meet\b(?! (?:the|and|&))|\b[Mm]eet(?= link| code| ?[${HAN}])`;
+  (?<=\b(?:on|over|via) )[Mm]eet\b|(?<=\b(?:a|the) )Meet\b(?! (?:the|and|&))
+  |\b[Mm]eet(?= link| code| ?[${HAN}])`;
 
 /** `用腾讯` */
 const SHORT_TENCENT_MEETING_NAME = /(?<=[用走])腾讯/;
@@ -55,13 +56,15 @@ const ONSITE_INTERVIEW = regex`
 
 /** `stop by`, `at our office`, `in Room 214`, `来店里` */
 const VISIT = regex`
-  \b(?:come|pop|stop|swing|drop|call|drive) (?:on )?(?:in|by|into|round|over|down)\b(?! \(| using| number| by)
+  \b(?:come|pop|stop|swing|drop|call|drive) (?:on )?(?:in|by|into|round|over|down)\b
+  (?! \(| using| number| by)
   |\b(?:at|to|in) (?:our|the|their) (?:\w+ ){0,2}${terms.PREMISES}|\bin room \d|${terms.VISIT_TERMS}
   |[来到](?:我们?)?(?:公司|我?司|店|门店|厂|园|学?校|医?院|前台|办公室|总部|现场)`;
 
 /** `video interview`, `线上面试` */
 const VIDEO_INTERVIEW = regex`
-  \b(?:video|virtual|online|remote)[- ](?:\w+ )?(?:interview|call|chat|meeting|conference|link|screen|onsite)\b
+  \b(?:video|virtual|online|remote)[- ](?:\w+ )?
+  (?:interview|call|chat|meeting|conference|link|screen|onsite)\b
   |\b(?:by|over|via|on) video\b
   |(?:视频|视讯|视像|线上|在线|远程)(?:面|初试|复试|终面|一面|二面|会议|沟通|交流|形式|链接|进行|聊)
   |${createFormatValuePattern(/video|virtual|online|视频|线上|视讯/)}`;

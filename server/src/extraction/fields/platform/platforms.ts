@@ -79,6 +79,9 @@ export const MEETING_SERVICES: MeetingService[] = [
   },
 ];
 
+export const SERVICE_NAMES = MEETING_SERVICES.flatMap(({ names }) => names);
+export const SERVICE_HOSTS = MEETING_SERVICES.flatMap(({ hosts }) => hosts);
+
 /** These host an interview only when the invitation has no link to a meeting service. */
 export const INTERVIEW_TOOL_HOSTS = splitTerms(`
   coderpad.io, hackerrank.com, hr.gs, codesignal.com, codility.com, karat.io, hirevue.com,

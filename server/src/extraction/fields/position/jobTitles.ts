@@ -6,10 +6,13 @@ export const JOB_NOUN = regex`${JOB_NOUNS}`;
 export const ENGLISH_TITLE_HEAD = regex`${ENGLISH_TITLE_HEADS}|[a-z]{3}(?:ologist|ician)\b`;
 
 /** The lookbehind rejects ordinary words with the ending of a title: 重工, 人员. */
-export const CHINESE_TITLE_HEAD = regex`${CHINESE_TITLE_HEADS}(?<![重化精建员理施加人分]工|工作人员|[试考]官|[成会党全学]员|[到上在该本此]岗)`;
+export const CHINESE_TITLE_HEAD = regex`
+  ${CHINESE_TITLE_HEADS}(?<![重化精建员理施加人分]工|工作人员|[试考]官|[成会党全学]员|[到上在该本此]岗)`;
 
 /** `Software Engineer II`, `Head of Payments`, `Chef de Partie`, `后端开发工程师` */
-const JOB_TITLE = regex`(?<!\w\.)${ENGLISH_TITLE_HEAD}(?:[ -](?:[iv]{1,3}|\d|sr\.?|jr\.?)$| (?:of|in|de|for) |$)|${CHINESE_TITLE_HEAD}$`;
+const JOB_TITLE = regex`
+  (?<!\w\.)${ENGLISH_TITLE_HEAD}(?:[ -](?:[iv]{1,3}|\d|sr\.?|jr\.?)$| (?:of|in|de|for) |$)
+  |${CHINESE_TITLE_HEAD}$`;
 const DEPENDENT_HEAD = regex`${DEPENDENT_HEADS}`;
 
 export function isJobTitle(text: string): boolean {

@@ -17,10 +17,13 @@ import { STAFF_TITLE_RULES, TITLE_RULES, VACANCY_RULES } from './positionRules';
 import { getTitleSpan } from './titleSpans';
 
 /** `Junior QS`, `技术美术` */
-const TITLE_START = regex`^(?:junior|senior|[js]r\.?|trainee|chief|principal|apprentice) \w|^${CHINESE_TITLE_PREFIXES}[${HAN}]{2,6}$(?<!部门?|团队|组)`;
+const TITLE_START = regex`
+  ^(?:junior|senior|[js]r\.?|trainee|chief|principal|apprentice) \w
+  |^${CHINESE_TITLE_PREFIXES}[${HAN}]{2,6}$(?<!部门?|团队|组)`;
 
 /** `‹View› job`: a title without a head word needs an article before it. */
-const NO_DETERMINER = casedRegex`(?:^|[.!?|] )(?=[A-Za-z]+ [a-z])|(?<!\b(?:the|our|an?|for|as|of)) (?=[a-z])| (?=equal)`;
+const NO_DETERMINER = casedRegex`
+  (?:^|[.!?|] )(?=[A-Za-z]+ [a-z])|(?<!\b(?:the|our|an?|for|as|of)) (?=[a-z])| (?=equal)`;
 
 /** As opposed to a sender's headline, `Recruiter | Acme` */
 const INTERVIEW_SUBJECT = regex`${INTERVIEW_TERMS}|${ROUND_MASK}|:`;
@@ -32,7 +35,8 @@ const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 /** `王经理`, `李工`, `张老师`, `manager`: a way to refer to a person. */
 const FORM_OF_ADDRESS = regex`
   ^(?:manager|director|supervisor|president|c[efot]o|vp)$
-  |^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|助理|师傅|科员|负责人|合伙人|[院校园队部科]长)$
+  |^[${HAN}]?(?:经理|主管|总监|主任|老师|医生|教授|律师|顾问|助理|师傅|科员|负责人|合伙人
+  |[院校园队部科]长)$
   |^[^电焊钳普技木瓦车铣护美社漆]工$`;
 
 function isInterviewSubject(text: string, { kind, span }: Line): boolean {

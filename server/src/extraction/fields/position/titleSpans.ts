@@ -14,7 +14,8 @@ const SKILL_PREFIX = regex`(?:高级|资深|初级|中级)? ?${SKILL_WORDS} (?![
 /** `HGV `, `class 2 ` before a lower-case title; `3rd ` before `Grade Teacher` */
 const LOWERCASE_TITLE_PREFIX = casedRegex`
   \b(?:(?:senior|junior|founding|lead|staff|principal|trainee|[js]r) )?
-  (?:[a-z]?[A-Z][\w+#/-]{1,8}|(?:class|level|grade|band|tier|year) \d|(?:head|director|vp|front) of|video|office|team|call|evening|day) (?![^])`;
+  (?:[a-z]?[A-Z][\w+#/-]{1,8}|(?:class|level|grade|band|tier|year) \d|(?:head|director|vp|front) of
+  |video|office|team|call|evening|day) (?![^])`;
 const ORDINAL_PREFIX = /\b\d\d?(?:st|nd|rd|th) $/;
 
 /** A rank that says nothing without its field: `‹Deputy Manager› - Quality` */
@@ -23,7 +24,8 @@ const BARE_RANK = casedRegex`
   (?:Associate|Manager|Director|A?VP|President|Analyst|Lead|Head|Officer|Executive|Specialist)`;
 
 /** `Scientist II‹, Protein Engineering›`, where the qualifier clearly ends */
-const QUALIFIER_WORDS = casedRegex`(?: (?:(?!Interview|Role|Position)[A-Z][\w&/-]{0,20}|(?:&|and)(?= [A-Z]))){1,4}`;
+const QUALIFIER_WORDS = casedRegex`
+  (?: (?:(?!Interview|Role|Position)[A-Z][\w&/-]{0,20}|(?:&|and)(?= [A-Z]))){1,4}`;
 const FIELD_QUALIFIER = casedRegex`
   ,${QUALIFIER_WORDS}(?= ?[.!|()]|$| - | (?:at|with|[Ii]nterviews?|is|has|on)\b| ${JOB_NOUN})
   | -${QUALIFIER_WORDS}(?= ${JOB_NOUN})|(?<=${BARE_RANK}) -${QUALIFIER_WORDS}`;
@@ -36,7 +38,8 @@ const MAX_TITLE_PREFIX_LENGTH = 24;
 
 /** `争议解决部` before `律师助理` */
 const DEPARTMENT_PREFIX = regex`
-  (?:.{2,}${CHINESE_ORGANIZATION_TYPES}|.{1,8}?(?:事业[部群]|部门|[^干内外]部|团队|[^据]中心|[^门酒药网]店(?![长员])))(?=.{3}|[^主经总院]{2})`;
+  (?:.{2,}${CHINESE_ORGANIZATION_TYPES}
+  |.{1,8}?(?:事业[部群]|部门|[^干内外]部|团队|[^据]中心|[^门酒药网]店(?![长员])))(?=.{3}|[^主经总院]{2})`;
 
 function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
   const namePrefix =

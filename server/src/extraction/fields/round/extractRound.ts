@@ -16,35 +16,50 @@ import {
   type PatternMatch,
 } from '../../text/patterns';
 import { removeOverlaps, TIME_MASKS, truncateSpan } from '../../text/spans';
-import { CHINESE_ROUND_TOPICS, ROUND_NAMES, ROUND_ORDINALS, ROUND_TOPICS } from './roundTerms';
+import * as terms from './roundTerms';
 
 const LABELED_ROUND = createLabeledValuePattern(ROUND_LABELS);
 const LABELED_ROUND_END = /[,;。(]| - /;
 
-/** `first-round interview`, `Technical Round 1`, `Round 2`, `Superday` */
-const ENGLISH_ROUND = regex`
-  ${ROUND_ORDINALS}[- ](?:(?:round|stage)(?: interview)?|(?:${ROUND_TOPICS} )?(?:interview|round))\b
-  |${ROUND_NAMES}(?: interview\b)?
-  |${ROUND_TOPICS} (?:interview|(?:phone )?screen(?:ing)?(?! shar)|round(?: \d)?|(?<=(?:intro|ory|ing|ery|ter) )(?:call|chat))\b
-  |\b(?:round|stage) (?:\d|one|two|three)\b`;
-
-/** `技术二面`, `第二轮面试`, `HR面`, `复试` */
-const CHINESE_ROUND = regex`
-  (?:第[一二三四五1-5]|[首终二三]|最后一)轮(?:${CHINESE_ROUND_TOPICS}?面[试谈]?)?|第[一二三]阶段面[试谈]|最终面试
-  |(?:技术|业务|专业)?(?:(?<![见周期拜统第])[一二三四初复终群加]面(?![试谈议])|[初复终]试)
-  |${CHINESE_ROUND_TOPICS} ?面(?![试谈])|(?:技术|业务|专业|综合|半?结构化|合伙人|高管|部门|(?<![${HAN}])主管|第[一二三]次|\bhr ?)面[试谈](?!官)|电话初筛|无领导小组(?:讨论|面试)`;
+/** In order of precedence. */
+const ROUND_PATTERNS = {
+  /** `first-round interview`, `2nd technical interview` */
+  ordinal: regex`
+    ${terms.ROUND_ORDINALS}[- ]
+    (?:(?:round|stage)(?: interview)?|(?:${terms.ROUND_TOPICS} )?(?:interview|round))\b`,
+  /** `Technical Round 1`, `Recruiter Screen` */
+  topic: regex`${terms.ROUND_TOPICS} (?:interview|(?:phone )?screen(?:ing)?(?! shar)|round(?: \d)?)\b`,
+  /** `Superday` */
+  name: regex`${terms.ROUND_NAMES}(?: interview\b)?`,
+  /** `intro call` */
+  call: regex`${terms.CALL_TOPICS} (?:call|chat)\b`,
+  /** `Round 2` */
+  numbered: regex`\b(?:round|stage) (?:\d|one|two|three)\b`,
+  /** `第二轮面试` */
+  ordinalChinese: regex`
+    (?:第[一二三四五1-5]|[首终二三]|最后一)轮(?:${terms.CHINESE_ROUND_TOPICS}?面[试谈]?)?
+    |(?:第[一二三](?:阶段|次)|最终)面[试谈]`,
+  /** `技术二面`, `复试` */
+  abbreviatedChinese: regex`
+    (?:技术|业务|专业)?(?:(?<![见周期拜统第])[一二三四初复终群加]面(?![试谈议])|[初复终]试)`,
+  /** `HR面`, `技术面试`; not the end of the job title in `产品经理面试` */
+  topicChinese: regex`
+    ${terms.CHINESE_ROUND_TOPICS} ?面(?:(?![试谈])|(?<!(?:经理|总监|[${HAN}]主管|人事) ?面)[试谈](?!官))`,
+};
 
 const ROUND_RULES: ContextRules = {
   /** `Your ‹second interview› is on Monday` */
   beforeTime: { after: regex`${IN_SENTENCE}{0,80}[${TIME_MASKS}]`, weight: WEIGHT.weak },
   /** `invite you to a ‹panel interview›`, `进入‹终面›` */
   invitedTo: {
-    before: regex`(?:\b(?:invit|confirm|schedul|book|next step|reach)\w*|进入|参加|安排|接下来|下一步|约)${IN_CLAUSE}{0,40}`,
+    before: regex`
+      (?:\b(?:invit|confirm|schedul|book|next step|reach)\w*|进入|参加|安排|接下来|下一步|约)
+      ${IN_CLAUSE}{0,40}`,
     weight: WEIGHT.medium,
   },
   /** `You passed the ‹phone screen›` */
   afterCompletion: {
-    before: regex`(?:\b(?:passed|passing|cleared|clearing|following|after|completed|completing|enjoyed)(?: \w+){0,2} |(?:通过|经过|完成|过了)(?:(?!进入)[${HAN}]){0,14})`,
+    before: regex`${terms.COMPLETION_TERMS}(?:(?: \w+){0,2} |(?:(?!进入)[${HAN}]){0,14})`,
     weight: WEIGHT.improbable,
   },
   /** `‹一面›过啦` */
@@ -55,7 +70,9 @@ const ROUND_RULES: ContextRules = {
 };
 
 export function findRoundMentions({ maskedText }: Invitation): PatternMatch[] {
-  return [...findMatches(ENGLISH_ROUND, maskedText), ...findMatches(CHINESE_ROUND, maskedText)];
+  return removeOverlaps(
+    Object.values(ROUND_PATTERNS).flatMap(pattern => findMatches(pattern, maskedText)),
+  );
 }
 
 export function extractRound(

@@ -7,7 +7,8 @@ const MAX_GAP_LINE_COUNT = 7;
 const REPLY_PATTERNS = {
   /** `⏎sorry I'm working then` */
   refusal: regex`
-    \n(?=.{0,100}$)(?!.*(?:\b(?:if|should|we)\b|[如若请])).{0,60}${[...UNAVAILABLE_TERMS, ...COUNTER_PROPOSAL_TERMS]}`,
+    \n(?=.{0,100}$)(?!.*(?:\b(?:if|should|we)\b|[如若请])).{0,60}
+    ${[...UNAVAILABLE_TERMS, ...COUNTER_PROPOSAL_TERMS]}`,
   /** `⏎… Could we do Wednesday?⏎` */
   question: regex`\n.{0,300}\b(?:could|can) (?:we|i) (?:do|make|come)\b.{0,100}\?\n(?!\n)`,
   /** `⏎ok you're on for ‹…›` */

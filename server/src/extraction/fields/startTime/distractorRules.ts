@@ -6,7 +6,14 @@ import { HEADING_END, NEAR, TIME_HEAD, TIME_TAIL } from './ruleFragments';
 import * as terms from './startTerms';
 
 /** Like `NEAR`, and never the start of a word for the interview or for coming to it. */
-const NEAR_NOT_INTERVIEW = regex`(?!${INTERVIEW_TERMS}|\b(?:see you|meet you|you come|role|position)\b)${NEAR}`;
+const NEAR_NOT_INTERVIEW = regex`
+  (?!${INTERVIEW_TERMS}|\b(?:see you|meet you|you come|role|position)\b)${NEAR}`;
+
+const CONVERSION_CONNECTOR = regex`
+  \s?\(|(?<=${ZONE_MASK}\)?) ?[/=|]|[,\s(]{1,3}(?:which is|that's|that is|i\.e\.|so|也就是|即|对应)`;
+
+/** `stop by Monday` is not a deadline. */
+const VISIT_PHRASE = /(?:stop|swing|come|drop|pop|call)(?:ping|ing)? by/;
 
 /** `by 2pm ‹for your interview›`, `14:00前‹到›` */
 const ATTENDANCE = regex`${TIME_TAIL}(?:for (?:your|the|an) interview|[之以]?前[到抵来])`;
@@ -16,8 +23,9 @@ export const DISTRACTOR_RULES: ContextRules = {
   /** `Please confirm by ‹Friday 5pm›` */
   deadline: {
     before: regex`
-      (?:\b(?:(?<!(?:stop|swing|come|drop|pop|call)(?:ping|ing)? )by|before|until|till?|later than|after|due|deadline(?: is)?|expires?|cut-?off|valid through)
-      (?: end of day| close of business| eod| cob)?|截止[${HAN}]{0,3}|截至|有效期至?|最[晚迟][于在]?|不[晚迟]于)(?: ${CLOCK_MASK}+)?${TIME_HEAD}`,
+      ${terms.DEADLINE_TERMS}(?<!${VISIT_PHRASE})
+      (?: end of day| close of business| eod| cob|[于在]|时间|日期)?
+      (?: ${CLOCK_MASK}+)?${TIME_HEAD}`,
     after: regex`(?!${ATTENDANCE})`,
     weight: WEIGHT.improbable,
   },
@@ -33,12 +41,14 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `一、资格复审⏎‹6月22日8:30›` */
   underOtherHeading: {
-    before: regex`^(?!.*${INTERVIEW_TERMS})[^\n${CLOCK_MASK}]{0,20}(?:${terms.OTHER_EVENT_TERMS}|${terms.ARRIVAL_TERMS}|deadline|截止)${HEADING_END}`,
+    before: regex`
+      ^(?!.*${INTERVIEW_TERMS})[^\n${CLOCK_MASK}]{0,20}
+      (?:${terms.OTHER_EVENT_TERMS}|${terms.ARRIVAL_TERMS}|deadline|截止)${HEADING_END}`,
     weight: WEIGHT.unlikely,
   },
   /** `I'll ring you on ‹Monday at 5pm› for a quick run-through` */
   beforePreparation: {
-    after: regex`${NEAR}{0,40}\b(?:run[- ]through|prep|briefing|tech check|debrief|with feedback|beforehand)\b|[${HAN}]{0,8}(?:辅导|先给[你您])`,
+    after: regex`${NEAR}{0,40}${terms.PREPARATION_TERMS}`,
     weight: WEIGHT.unlikely,
   },
   /** `‹20:00›直播课` */
@@ -53,7 +63,8 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `9am AEDT (which is ‹2pm› PST)`, `9am ET / ‹2pm› UK` */
   conversion: {
-    before: regex`[${TIME_MASKS}]\)?(?:\s?\(|(?<=${ZONE_MASK}\)?) ?[/=|]|[,\s(]{1,3}(?:which is|that's|that is|i\.e\.|so|也就是|即|对应))${TIME_HEAD}(?<=${CLOCK_MASK}[^${CLOCK_MASK}]{1,90})`,
+    before: regex`
+      [${TIME_MASKS}]\)?${CONVERSION_CONNECTOR}${TIME_HEAD}(?<=${CLOCK_MASK}[^${CLOCK_MASK}]{1,90})`,
     weight: WEIGHT.improbable,
   },
 };
@@ -67,7 +78,9 @@ export const ARRIVAL_RULES: ContextRules = {
   },
   /** `‹8:40›开始签到` */
   beforeArrivalTerm: {
-    after: regex`(?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,8})${terms.ARRIVAL_TERMS}(?! (?:early|\d|a few|by|at ${CLOCK_MASK}))`,
+    after: regex`
+      (?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,8})${terms.ARRIVAL_TERMS}
+      (?! (?:early|\d|a few|by|at ${CLOCK_MASK}))`,
     weight: WEIGHT.unlikely,
   },
   /** `请于‹13:50›前到前台` */

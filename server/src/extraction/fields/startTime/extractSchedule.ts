@@ -24,7 +24,7 @@ export interface Schedule {
   duration?: Candidate<number>;
 }
 
-/** Without a meridiem, both readings of a time from 6:00 to 7:59 are plausible. */
+/** Without a meridiem, 6:30 is read as 18:30 and 7:30 as 07:30, and either may be wrong. */
 const AMBIGUOUS_HOURS = [7, 18];
 
 function getFlagReason({ flagReason, clockTime }: Slot): FlagReason | undefined {

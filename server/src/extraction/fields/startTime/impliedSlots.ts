@@ -6,7 +6,9 @@ import { REVISION_RULES } from './revisionRules';
 import type { Slot } from './slots';
 
 /** `Thursday, same time`, `改到周四,时间不变` */
-const SAME_TIME = regex`\bsame (?:start )?(?:time|slot)|\btime (?:is |stays |remains )+(?:unchanged|the same)|同一?时间|时间(?:.{0,5}不变|照旧|一样)|老时间`;
+const SAME_TIME = regex`
+  \bsame (?:start )?(?:time|slot)|\btime (?:is |stays |remains )+(?:unchanged|the same)|同一?时间
+  |时间(?:.{0,5}不变|照旧|一样)|老时间`;
 
 const TIME_LATER_IN_SENTENCE = regex`[^.!?。\n]{0,60}${CLOCK_MASK}`;
 const TIME_EARLIER_IN_CLAUSE = regex`${CLOCK_MASK}[^.,!?。\n]{0,8}`;

@@ -29,13 +29,17 @@ const INLINE_LIST_GAP = regex`
 const LINE_LIST_GAP = regex`.{0,120}\n(?:.{0,100}\n){0,3}.{0,28}`;
 
 /** `End: ‹3:30 PM›` */
-const END_LABEL = regex`(?:\b(?:ends?|finish(?:es)?|end time|to|until)|结束(?:时间)?(?:\(.{1,12}\))?|[-~至到])(?: at)?[:\s]{0,4}`;
+const END_LABEL = regex`
+  (?:\b(?:ends?|finish(?:es)?|end time|to|until)|结束(?:时间)?(?:\(.{1,12}\))?|[-~至到])
+  (?: at)?[:\s]{0,4}`;
 
 /** What differs between `Option 1: ` and `or option B) ` */
 const ITEM_NUMBERING = new RegExp(`\\b(?:[a-z]|or)\\b|[一二三四五或]|[^a-z${HAN}]`, 'gi');
 
 /** `⏎The second one please`, `⏎选后面那个` */
-const SECOND_SLOT_CHOSEN = regex`.{0,80}\n(?:.{0,60}\n){0,2}.{0,40}(?:the (?:second (?:one|slot|option)|latter)|后面那个|第二个)(?!.*[?吗])`;
+const SECOND_SLOT_CHOSEN = regex`
+  .{0,80}\n(?:.{0,60}\n){0,2}.{0,40}
+  (?:the (?:second (?:one|slot|option)|latter)|后面那个|第二个)(?!.*[?吗])`;
 
 const CHOICE = regex`${CHOICE_TERMS}`;
 const MAX_AGENDA_BREAK_MIN = 90;

@@ -19,6 +19,7 @@ import { DISTRACTOR_RULES } from './distractorRules';
 import { findImpliedSlots } from './impliedSlots';
 import { WITHDRAWAL_RULES } from './revisionRules';
 import { START_RULES } from './startRules';
+import { TIME_CONNECTORS } from './startTerms';
 
 /** A clock time with the date that it belongs to. */
 export interface Slot {
@@ -31,9 +32,11 @@ export interface Slot {
   flagReason?: FlagReason;
 }
 
+type ScoredDate = ContentDate & { weights: number[] };
+
 /** `Monday‹, at ›2pm`, `3月10日‹ 北京时间 ›14:00` */
 const DATE_TO_TIME_GAP = regex`
-  (?:[ \t,.:()\[\]@·|/的于在${ZONE_MASK}-]|\b(?:at|from|between|around|about|say|starting|morning|afternoon|evening|arvo|time)\b|[上下]午){0,40}`;
+  (?:[ \t,.:()\[\]@·|/${ZONE_MASK}-]|${TIME_CONNECTORS}){0,40}`;
 
 /** `2pm‹ ET on ›Monday`, `10am‹ or 11am on ›Monday` */
 const TIME_TO_DATE_GAP = regex`
@@ -85,8 +88,6 @@ function findDistantDate(maskedText: string, span: SourceSpan, line: Line, dates
     });
   return sortByScore(candidates).at(0);
 }
-
-type ScoredDate = ContentDate & { weights: number[] };
 
 export function findSlots(invitation: Invitation): Slot[] {
   const { maskedText, lines, clockTimes } = invitation;

@@ -10,7 +10,8 @@ import * as terms from './startTerms';
 export const START_RULES: ContextRules = {
   /** `Interview time: ‹14:00›` */
   labeled: {
-    before: regex`(?:${createLabelPattern(terms.START_LABELS)}|时间(?:[为是]|定[在于为]))[(), ${ZONE_MASK}]{0,30}`,
+    before: regex`
+      (?:${createLabelPattern(terms.START_LABELS)}|时间(?:[为是]|定[在于为]))[(), ${ZONE_MASK}]{0,30}`,
     weight: WEIGHT.strong,
   },
   /** `The interview itself starts at ‹9:00›` */

@@ -72,3 +72,30 @@ export const ACCEPTANCE_TERMS = splitTerms(`
   ok, okay, sure, perfect, great, done, yes, yep, yeah, cool, no problem, no worries, np, 好的,
   行那, 没问题, 可以的
 `);
+
+export const DEADLINE_TERMS = splitTerms(`
+  by, before, until, till, til, later than, after, due, deadline, deadline is, expire, expires,
+  cutoff, cut-off, valid through, 截止, 截至, 有效期, 有效期至, 最晚, 最迟, 不晚于, 不迟于
+`);
+
+/** What comes before the time that a conversation settles on. */
+export const AGREEMENT_TERMS = splitTerms(`
+  let's say, lets say, let's do, lets do, let's go with, lets go with, let's lock in, lets lock in,
+  make it, make that, actually, so that's, settled on, 那就, 那定, 就定, 那改, 定了, 咁, 咁就
+`);
+
+/** What comes after a time that a reply accepts. */
+export const CONFIRMATION_TERMS = splitTerms(`
+  works, is fine, is good, is great, is perfect, is better, is best, suits me, 吧, 可以, 没问题
+`);
+
+export const PREPARATION_TERMS = splitTerms(`
+  run-through, run through, prep, briefing, tech check, debrief, with feedback, beforehand, 辅导,
+  先给你, 先给您
+`);
+
+/** The words that may stand between a date and its time. */
+export const TIME_CONNECTORS = splitTerms(`
+  at, from, between, around, about, say, starting, morning, afternoon, evening, arvo, time, 上午,
+  下午, 的, 于, 在
+`);

@@ -38,7 +38,8 @@ const GAP_BEFORE_START = regex`[ ,:)的${DATE_MASK}]{0,40}`;
 const TIME_AFTER_ZONE = regex`[ ${DATE_MASK}]{0,20}${CLOCK_MASK}`;
 
 /** `Support is open Monday to Friday, 6am - 4pm ‹PT›` */
-const OPENING_HOURS = regex`(?:\bhours\b|\b(?:is|are) open\b|weekdays|${DATE_MASK} ?(?:-|to|through) ?${DATE_MASK})[^\n]{0,60}`;
+const OPENING_HOURS = regex`
+  (?:\bhours\b|\b(?:is|are) open\b|weekdays|${DATE_MASK} ?(?:-|to|through) ?${DATE_MASK})[^\n]{0,60}`;
 
 function getProximityWeight(invitation: Invitation, { span }: ZoneMention, start?: Candidate) {
   const { maskedText, lines } = invitation;

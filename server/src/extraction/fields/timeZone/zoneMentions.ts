@@ -33,41 +33,55 @@ export interface ZoneMention {
 const IANA_NAME = /\b[A-Z][A-Za-z]{1,10}(?:\/[A-Z][A-Za-z_]{1,20}){1,2}/;
 
 /** `GMT+8`, `UTC-05:00` */
-const NAMED_OFFSET = regex`\b(?:gmt|utc) ?(?<sign>[-+]) ?(?<hours>1[0-4]|0?\d)(?:[:.]?(?<minutes>00|30|45))?(?!\d)`;
+const NAMED_OFFSET = regex`
+  \b(?:gmt|utc) ?(?<sign>[-+]) ?(?<hours>1[0-4]|0?\d)(?:[:.]?(?<minutes>00|30|45))?(?!\d)`;
 
 /** `+08:00` directly after a time */
-const BARE_OFFSET = regex`(?<=${CLOCK_MASK} ?\(?)(?<sign>[-+])(?<hours>1[0-4]|0\d):?(?<minutes>00|30|45)(?!\d)`;
+const BARE_OFFSET = regex`
+  (?<=${CLOCK_MASK} ?\(?)(?<sign>[-+])(?<hours>1[0-4]|0\d):?(?<minutes>00|30|45)(?!\d)`;
 
 /** `东八区` */
 const CHINESE_OFFSET = /东[八8]区/;
 
+/** `All times are in`, `(both` */
+const ALL_TIMES = regex`
+  \btimes(?: are| shown| listed| below){0,3}(?: in)?(?! (?:are|shown|listed|below|in)\b)
+  |[,(] ?(?:all|both)(?: in)?(?! in\b| times)`;
+
 /** Where a zone is expected: after a time, an offset, `Time zone:` or `All times are`. */
 const ZONE_POSITION = regex`
-  (?:${CLOCK_MASK}|(?:gmt|utc) ?[-+][\d:]{1,5}[),]?|time ?zone(?: is)?:?\s?|时区:?\s?|\btimes(?: are| shown| listed| below){0,3}(?: in)?(?! (?:are|shown|listed|below|in)\b)|[,(] ?(?:all|both)(?: in)?(?! in\b| times))
+  (?:${CLOCK_MASK}|(?:gmt|utc) ?[-+][\d:]{1,5}[),]?|(?:time ?zone(?: is)?|时区):?\s?|${ALL_TIMES})
   [ \t]{0,2}[(\[]?`;
 
 /** `2pm est`, `Time (IST)` */
 const POSITIONED_ABBREVIATION = regex`
-  (?=${ZONE_ABBREVIATIONS})(?<=${ZONE_POSITION}|${CLOCK_MASK}(?:,| -| sharp| US) |${DATE_MASK},? \(?|(?:time|slots|时间) ?\(|\ball (?:in )?)[a-z]+`;
+  (?=${ZONE_ABBREVIATIONS})
+  (?<=${ZONE_POSITION}|${CLOCK_MASK}(?:,| -| sharp| US) |${DATE_MASK},? \(?|(?:time|slots|时间) ?\(
+  |\ball (?:in )?)[a-z]+`;
 
 /** `CEST` anywhere. Shorter abbreviations and those that spell words need a time beside them. */
-const STANDALONE_ABBREVIATION = casedRegex`\b(?:[ECMP][SD]T|CES?T|A[ECW][SD]T|NZ[SD]T|UTC|GMT|BST|IST|SGT|HKT|JST)\b|(?<=\()[ECMP]T(?=\))`;
+const STANDALONE_ABBREVIATION = casedRegex`
+  \b(?:[ECMP][SD]T|CES?T|A[ECW][SD]T|NZ[SD]T|UTC|GMT|BST|IST|SGT|HKT|JST)\b|(?<=\()[ECMP]T(?=\))`;
 
 /** `Pacific Standard Time`, `Zurich time`; `name` also holds up to two words before the name. */
 const ENGLISH_NAMED_TIME = regex`
-  (?= time\b)(?<=(?<![${LETTER}])(?<name>(?:[${LETTER}.]{1,20} ){0,2}(?!(?:standard|daylight|summer|local|savings?) )[${LETTER}]{2,20})
-  (?<qualifier>(?: (?:standard|daylight|summer|local|savings?)){0,2})) time(?: ?\(US (?:&|and) Canada\))?`;
+  (?= time\b)(?<=(?<![${LETTER}])
+  (?<name>(?:[${LETTER}.]{1,20} ){0,2}(?!(?:standard|daylight|summer|local|savings?) )[${LETTER}]{2,20})
+  (?<qualifier>(?: (?:standard|daylight|summer|local|savings?)){0,2})) time
+  (?: ?\(US (?:&|and) Canada\))?`;
 
 /** `北京时间`, `美国东部夏令时间` */
 const CHINESE_NAMED_TIME = regex`
-  (?=时间|(?<=令)时)(?<=(?<name>[${HAN}]{2,7})(?<!标准|[夏冬]令|[当本]地)(?<qualifier>标准|[夏冬]令|[当本]地|))时间?`;
+  (?=时间|(?<=令)时)(?<=(?<name>[${HAN}]{2,7})(?<!标准|[夏冬]令|[当本]地)
+  (?<qualifier>标准|[夏冬]令|[当本]地|))时间?`;
 
 /** `‹美东›3月2日晚8点` */
 const CHINESE_US_REGION = regex`美[东西中](?= ?[${DATE_MASK}${CLOCK_MASK}])`;
 
 /** `9am New York`, `(GMT+03:00) Athens`, `Mountain Time - Denver` */
 const POSITIONED_PLACE = regex`
-  (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])(?<=${ZONE_POSITION}|(?: time|时间)(?: - | ?\()|\((?=(?:eastern|central|mountain|pacific)\)))
+  (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])
+  (?<=${ZONE_POSITION}|(?: time|时间)(?: - | ?\()|\((?=(?:eastern|central|mountain|pacific)\)))
   (?!(?:all|both) )(?:[${LETTER}]{2,20}(?: [${LETTER}]{2,20}){0,2}|[${HAN}]{2,6}(?![${HAN}]))`;
 
 /** `2pm London Road`, `10:00 Berlin office`: the place is not a zone. */
