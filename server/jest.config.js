@@ -4,15 +4,6 @@ process.env.TZ = 'Pacific/Chatham';
 module.exports = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/src/**/*.test.ts'],
-  transform: {
-    '\\.ts$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-modules-commonjs'],
-      },
-    ],
-  },
+  transform: { '\\.ts$': '<rootDir>/testing/transformTypeScript.js' },
   testTimeout: 60_000,
 };
