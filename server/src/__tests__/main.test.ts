@@ -14,6 +14,10 @@ const REFERENCE_TIME = '2027-01-12T17:41:00+08:00';
 
 let server;
 
+function cropToOneLine() {
+  return sharp(ENGLISH_CHAT).extract({ left: 40, top: 395, width: 480, height: 48 }).toBuffer();
+}
+
 async function postImage(jpeg) {
   const response = await postExtract(server.url, buildImageRequest(await jpeg, REFERENCE_TIME));
   return { status: response.status, ...(await response.json()) };
@@ -75,7 +79,7 @@ describe('the built server', () => {
       status,
       message: expect.stringMatching(messagePattern),
     });
-    expect((await postImage(ENGLISH_CHAT)).status).toBe(200);
+    expect((await postImage(cropToOneLine())).status).toBe(200);
   });
 });
 

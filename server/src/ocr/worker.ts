@@ -7,4 +7,8 @@ async function createTaskHandler() {
 }
 
 // The entry point of a pool thread. Piscina runs no task on it until this promise resolves.
-export default createTaskHandler();
+export default createTaskHandler().catch(error => {
+  // Piscina replaces this error with "No handler function exported".
+  console.error(`Cannot load the OCR models: ${error}`);
+  throw error;
+});

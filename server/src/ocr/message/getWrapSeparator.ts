@@ -1,22 +1,22 @@
 import { HAN_CHARACTER } from '../recognition/reading';
 
-/** `Date: `, `*Role:*`, `SUMMARY:`, `面试时间:`, also after a misread emoji. */
-const LABEL_START =
-  /^(?:\S{1,2} )?[*_]?(?:[A-Z][a-z]+ ?:\W|[A-Z-]{3,}[:;]|\p{Script=Han}{2,5}(?: ?ID)? ?:)/u;
+/** `Date: `, `*Role:*`, `SUMMARY:`, also after a misread emoji. */
+const LABEL_START = /^(?:\S{1,2} )?[*_]?(?:[A-Z][a-z]+ ?:\W|[A-Z-]{3,}[:;])/;
 
-/** `Meeting ID:`, which can also be the end of a sentence: `Designer role is:` */
-const LONG_LABEL_START = /^[A-Z][A-Za-z]*(?: [A-Za-z]+){0,2} ?:(?: |$)/;
+/** `Meeting ID:`, `面试时间:`. These also end a sentence or a word: `Designer role is:`, `议号:` */
+const POSSIBLE_LABEL_START =
+  /^(?:[A-Z][A-Za-z]*(?: [A-Za-z]+){0,2} ?:(?: |$)|\p{Script=Han}{2,5}(?: ?ID)? ?:)/u;
 
-/** A paragraph that has no label and stops after a word. */
-const UNFINISHED_PROSE = /^[^:]*[a-z]$/;
+/** Prose that stops after a word: English without a label, or Chinese after a comma. */
+const UNFINISHED_PROSE = /^[^:]*[a-z]$|[,。] ?\p{Script=Han}{1,2}$/u;
 
 /** `- `, `2. `, `[岗位]`, `> ` */
-const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|>|\d[.)] |[[【][^\]】]+[\]】])/;
+const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|[>|]|\d[.)] |[[【][^\]】]+[\]】])/;
 
 const SENTENCE_END = /[。!]$/;
 
-/** `王丽 2027/04/15 15:02` on a line of its own. */
-const CHAT_HEADER_END = /^[^\s:：]+ \d{4}[/-]\d+[/-]\d+ \d+:\d\d(?::\d\d)?$/;
+/** `王丽 2027/04/15 15:02`, `Dana, [21.01.2027 18:02]` */
+const CHAT_HEADER_END = /^[^\s:]+ \d{4}[/-]\d+[/-]\d+ \d+:\d\d(?::\d\d)?$|\d:\d\d(?: [AP]M)?\]$/;
 
 /** `https://acme.zo`, `meet.google.com/abc-` */
 const TRAILING_LINK = /(?:https?:|\w\.[a-z]{2,3}\/)[!-~]*$/;
@@ -33,7 +33,7 @@ function startsParagraph(paragraph: string, nextText: string): boolean {
   return (
     [LABEL_START, LIST_ITEM_START, LINK_START].some(pattern => pattern.test(nextText)) ||
     [SENTENCE_END, CHAT_HEADER_END].some(pattern => pattern.test(paragraph)) ||
-    (LONG_LABEL_START.test(nextText) && !UNFINISHED_PROSE.test(paragraph))
+    (POSSIBLE_LABEL_START.test(nextText) && !UNFINISHED_PROSE.test(paragraph))
   );
 }
 

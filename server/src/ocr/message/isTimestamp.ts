@@ -2,11 +2,11 @@ import { getHeight } from '../image/geometry';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 import { isLeftAligned, isMuted, type PageMetrics } from './layout';
 
-/** `4:18 PM`, `下午4:18` */
-const CLOCK = String.raw`(?:凌晨|早上|[上中下]午|晚上)? ?\d{1,2}[:.]\d\d ?(?:[AP]M)?`;
+/** `4:18 PM`, `下午4:18`. Small gray text is often misread, so the patterns are loose. */
+const CLOCK = String.raw`(?:凌晨|.[上午])? ?\d{1,2}[:;.]\d\d ?(?:[AP]M)?`;
 
 /** `Yesterday`, `Mon`, `周一`. A time stamp is never in the future. */
-const RECENT_DAY = String.raw`Today|Yesterday|(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*|[今昨前]天|(?:周|星期).`;
+const RECENT_DAY = String.raw`Today|Yesterday|(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*|[^明后]天|(?:周|星期).`;
 
 /** `3月5日`, `2027/3/5`, `Mar 5, 2027`, `5 Mar` */
 const DATE = [

@@ -1,40 +1,62 @@
 type Repair = [pattern: RegExp, replacement: string];
 
-/** Confusions of similar glyphs, where the context admits only one reading. */
-const REPAIRS: Repair[] = [
-  // `https:/zoom.us`
-  [/\b(?<scheme>https?): ?\/+/g, '$<scheme>://'],
+const LINK_REPAIRS: Repair[] = [
+  // `https:/zoom.us`, `htips://`
+  [/\bht[ti]p(?<secure>s?)[:.] ?\/+/g, 'http$<secure>://'],
   // `usO2web.zoom.us`
   [/\bus[O0]+(?=\dweb\.)/g, 'us0'],
   // `/j/934182705562pwd=`
   [/(?<=\/(?:j|meet)\/\d+)[27](?=pwd|p=)/g, '?'],
+  // `/j/934182705567?pwd=`: a Zoom meeting ID has at most 11 digits.
+  [/(?<=zoom\.us\/j\/\d{11}|\.php)[27](?=\?)/g, ''],
   // `meet.google.com/hrt-bcxo-Ifa`
   [/(?<=meet\.google\.com\/[a-zI1-]{0,11})[I1]/g, 'l'],
-  // `「鹿鸣文化J`
-  [/(?<=「[^」]*\p{Script=Han}) ?[J\]]/gu, '」'],
   // `ve.feishu.cn`
   [/\bve(?=\.(?:feishu|larksuite)\.)/g, 'vc'],
   // `teams.microsoft.com/I/meetup-join`
   [/\/[I1|]?\/(?=meetup-join)/g, '/l/'],
+  // `19%3ameeting ZTgx`: an underline hides an underscore.
+  [/(?<=19%3ameeting) /g, '_'],
+];
+
+const ENGLISH_REPAIRS: Repair[] = [
   // `Could | phone you`
   [/(?<=^|[\s(])\|(?= [a-z]+[ ,]|['’][a-z])/g, 'I'],
   // `Al Engineer`, `Al算法`
   [/\bAl(?= ?\p{Script=Han}| (?:Engineer|Research|Product|Platform|Lab|Scientist)|\/ML)/gu, 'AI'],
+  // `Quillstone Al`
+  [/(?<=\b(?!Dear|Hello|Thanks)[A-Z][a-z]{3,} ?)Al\b(?![ -][A-Z])/g, 'AI'],
   // `Engineer Il`
   [/(?<=[a-z] )[Il]{3}(?![\w'’])/g, 'III'],
   [/(?<=[a-z] )[Il]{2}(?![\w'’])/g, 'II'],
   // `Meeting 1D:`
   [/\b[1l]D(?= ?:)/g, 'ID'],
-  // `14:00一15:00`, `一一一`
-  [/(?<=\d ?)一(?= ?\d)|一{3,}/g, '—'],
-  // `Zoomo`, for `Zoom。`
-  [/(?<=Zoom|Teams|Meet)o\b/g, '。'],
   // `i0S`
   [/\bi0S\b/g, 'iOS'],
 ];
 
+const CHINESE_REPAIRS: Repair[] = [
+  // `3月 2 0 日`: full-width digits
+  [/(?<=\p{Script=Han}[\d ():]{0,30}(?<!\d)\d) (?=\d(?!\d))/gu, ''],
+  // `10;30`, `10;:30`
+  [/(?<=\b\d\d?)(?:;:?|:;)(?=[0-5]\d\b)/g, ':'],
+  // `上午9: 30`, `-19: 40`: a full-width colon
+  [/(?<=\p{Script=Han}[\d ().:-]{0,30}\d) ?: (?=[0-5]\d(?![\d:]| ?分钟))/gu, ':'],
+  // `院上6点`, `明院七点`
+  [/院(?=上 ?[\d一二三四五六七八九十]+ ?[点:])|(?<=[今明]|周.)院/g, '晚'],
+  // `14:00一15:00`, `一一一`
+  [/(?<=\d ?)一(?= ?\d)|一{3,}/g, '—'],
+  // `「鹿鸣文化J`
+  [/(?<=「[^」\n]{0,30}\p{Script=Han}) ?[J\]](?![a-z])/gu, '」'],
+  // `Zoomo`
+  [/(?<=Zoom|Teams|Meet)o\b/g, '。'],
+  // The model has no `哔`.
+  [/哗哩哗哩/g, '哔哩哔哩'],
+];
+
+/** Corrects confusions of similar glyphs, where the context admits only one reading. */
 export function repairText(text: string): string {
-  return REPAIRS.reduce(
+  return [...LINK_REPAIRS, ...ENGLISH_REPAIRS, ...CHINESE_REPAIRS].reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
   );

@@ -50,6 +50,8 @@ export async function createLineReader(language: Language): Promise<LineReader> 
   await tesseract.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
     tessedit_do_invert: '0',
+    // Tesseract would print its diagnostics between the log records. The path is virtual.
+    debug_file: '/dev/null',
     // Otherwise a space follows every Chinese character.
     preserve_interword_spaces: '1',
   });

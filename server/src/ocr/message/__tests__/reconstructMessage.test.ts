@@ -59,6 +59,12 @@ describe('after a line that fills its column', () => {
   });
 });
 
+it('rejoins a Chinese label that wrapped in the middle', () => {
+  const text = reconstructText(buildLine(0, '即将开始,会', FULL_WIDTH), buildLine(1, '议号: 692'));
+
+  expect(text).toBe('即将开始，会议号：692');
+});
+
 it('keeps the line breaks and blank lines that the sender typed', () => {
   const text = reconstructText(buildLine(0, 'Thanks'), buildLine(2, 'Dana'), buildLine(3, 'Acme'));
 
@@ -108,6 +114,12 @@ describe('misread characters', () => {
     ['meet.google.com/hrt-bcxo-Ifa', 'meet.google.com/hrt-bcxo-lfa'],
     ['ve.feishu.cn/j/740216593', 'vc.feishu.cn/j/740216593'],
     ['teams.microsoft.com/I/meetup-join', 'teams.microsoft.com/l/meetup-join'],
+    ['zoom.us/j/812345678907?pwd=a', 'zoom.us/j/81234567890?pwd=a'],
+    ['19%3ameeting ZTgx', '19%3ameeting_ZTgx'],
+    ['Quillstone Al', 'Quillstone AI'],
+    ['定于 ( 4月2 2日 ) 下午 2 : 3 0', '定于 (4月22日) 下午 2:30'],
+    ['09:45-10;:30', '09:45-10:30'],
+    ['明院七点', '明晚七点'],
     ['Could | phone you', 'Could I phone you'],
     ['Al Engineer Il, i0S', 'AI Engineer II, iOS'],
     ['Meeting 1D: 386', 'Meeting ID: 386'],
@@ -119,10 +131,14 @@ describe('misread characters', () => {
     expect(reconstructText(buildLine(0, text))).toBe(expectedText);
   });
 
-  it.each(['Acme | Engineer | Berlin', 'Ask for Al at the desk', '周一14:00'])(
-    'leaves %s as it is',
-    text => {
-      expect(reconstructText(buildLine(0, text))).toBe(text);
-    },
-  );
+  it.each([
+    'Acme | Engineer | Berlin',
+    'Ask for Al at the desk',
+    '周一14:00',
+    'Round 2: 45 minutes',
+    '到医院上班',
+    '会议号 457 309 821 664 0',
+  ])('leaves %s as it is', text => {
+    expect(reconstructText(buildLine(0, text))).toBe(text);
+  });
 });
