@@ -1,5 +1,4 @@
 import { EXTRACTED_FIELDS, type ExtractedField, type ExtractionResult } from '../../../contract';
-import { getCompanyKey } from '../../domain/company';
 import type { Interview } from '../../domain/interview';
 import { normalizeMeetingId } from '../../domain/meeting';
 import { getInterviewStatus } from '../../domain/status';
@@ -25,8 +24,6 @@ const IDENTIFYING_FIELDS = ['meetingId', 'meetingUrl', 'company'] as const;
 
 function getComparisonKey(values: FormValues, field: ComparedField): string | number {
   switch (field) {
-    case 'company':
-      return getCompanyKey(values.company);
     case 'startLocal':
       return getStartMs(values);
     case 'meetingId':

@@ -1,16 +1,18 @@
-import { getCompanyKey } from '../../domain/company';
+import { isSameCompany, normalizeCompany } from '../../domain/company';
 import type { Interview } from '../../domain/interview';
 import { memoizeByIdentity } from '../../domain/memoizeByIdentity';
 
-const getCachedCompanyKey = memoizeByIdentity(({ company }: Interview) => getCompanyKey(company));
+const getNormalizedCompany = memoizeByIdentity(({ company }: Interview) =>
+  normalizeCompany(company),
+);
 
 /** The other interviews with the same company, in the order of `interviews`. */
 export function findOtherRounds(
   interview: Interview,
   interviews: readonly Interview[],
 ): Interview[] {
-  const companyKey = getCachedCompanyKey(interview);
+  const company = getNormalizedCompany(interview);
   return interviews.filter(
-    round => round.id !== interview.id && getCachedCompanyKey(round) === companyKey,
+    round => round.id !== interview.id && isSameCompany(getNormalizedCompany(round), company),
   );
 }

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import type { ExtractionResult } from '../../../../contract';
+import { isSameCompany, normalizeCompany } from '../../../domain/company';
 import {
   DEFAULT_DURATION_MIN,
   type Interview,
@@ -80,6 +81,13 @@ export function getExtractedTimeZone({ timeZone }: ExtractionResult): string | n
   return timeZone !== null && isKnownTimeZone(timeZone) ? timeZone : null;
 }
 
+/** Keeps the known spelling, since a later message often shortens the name. */
+function mergeCompany(oldCompany: string, newCompany: string): string {
+  return isSameCompany(normalizeCompany(oldCompany), normalizeCompany(newCompany))
+    ? oldCompany
+    : newCompany;
+}
+
 /** Puts the extracted values over `values`, and keeps whatever the message does not mention. */
 export function applyExtraction(values: FormValues, result: ExtractionResult): FormValues {
   const timeZone = getExtractedTimeZone(result) ?? values.timeZone;
@@ -92,7 +100,7 @@ export function applyExtraction(values: FormValues, result: ExtractionResult): F
   return {
     ...values,
     ...(keepsStart ? {} : { startLocal: result.startLocal ?? '', timeZone }),
-    company: result.company ?? values.company,
+    company: mergeCompany(values.company, result.company ?? values.company),
     position: result.position ?? values.position,
     round: result.round ?? values.round,
     durationMin: result.durationMin ?? values.durationMin,

@@ -65,7 +65,7 @@ export const HistoryRow = memo(function HistoryRowContent({
                   {interview.company}
                 </AppText>
                 <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
-                  {joinLabels(date, interview.position)}
+                  {joinLabels(date, interview.round, interview.position)}
                 </AppText>
               </View>
             </Touchable>
