@@ -96,7 +96,7 @@ function startsWithVerb(phraseText: string): boolean {
   return firstWord.length === 1 && secondWord.length > 1;
 }
 
-/** Chinese has no capitals, so a phrase is what remains between function words and punctuation. */
+/** Chinese has no capitals, so a phrase is what remains between particles, verbs and punctuation. */
 export function findChinesePhrases(text: string): PhraseSpan[] {
   const protectedTerms = findMatches(PROTECTED_TERM, text);
   const contentText = maskSpans(

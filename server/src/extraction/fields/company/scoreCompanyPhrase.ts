@@ -140,6 +140,10 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
     ((form === 'person' || form === 'givenName') &&
       getContextWeights(text, span, NOT_A_PERSON_RULES).length > 0);
   const isPartOfPhrase = name.length < phrase.text.length;
+  const isAgency = AGENCY_NAME.test(name) && !isPrecededBy(text, span.startIndex, INTERVIEW_WITH);
+  // 会议信息 ends like a company, but it starts with a dictionary word.
+  const isOrdinaryCompound =
+    form === 'trade' && !name.includes(' ') && startsWithOrdinaryWord(name);
 
   return createTextCandidate(invitation, span, [
     ...contextWeights,
@@ -147,17 +151,11 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
     WEIGHTS_BY_FORM[form][isStated ? 'stated' : 'unstated'],
     getSpellingWeight(text, phrase, isStated, form),
     contextScore === 0 && WEIGHT.doubtful,
-    contextScore === 0 &&
-      form === 'trade' &&
-      !name.includes(' ') &&
-      startsWithOrdinaryWord(name) &&
-      WEIGHT.doubtful,
+    contextScore === 0 && isOrdinaryCompound && WEIGHT.doubtful,
     contextScore < WEIGHT.weak && phrase.isLowercase && WEIGHT.improbable,
     isPartOfPhrase && isJobTitle(phrase.text) && WEIGHT.doubtful,
     isPartOfPhrase && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.improbable,
-    AGENCY_NAME.test(name) &&
-      !isPrecededBy(text, span.startIndex, INTERVIEW_WITH) &&
-      WEIGHT.improbable,
+    isAgency && WEIGHT.improbable,
     ...getOtherRoleWeights(evidence, span, form),
   ]);
 }

@@ -51,7 +51,7 @@ export const MEETING_SERVICES: MeetingService[] = [
     platform: 'feishu',
     names: splitTerms('feishu, lark, 飞书'),
     hosts: splitTerms('feishu.cn, larksuite.com, larkoffice.com'),
-    joinPath: /^\/(?:j\/(?<meetingId>\d+)|hire\/|s\/)/,
+    joinPath: /^\/(?:j\/(?<meetingId>\d{6,12})|hire\/|s\/)/,
   },
   {
     platform: 'dingtalk',

@@ -123,14 +123,15 @@ export function groupSlots({ maskedText }: Invitation, slots: ScoredSlot[]): Slo
   for (const slot of slots) {
     const previousSlot = openList.at(-1);
     const lastSlot = lists.at(-1)?.at(-1);
-    if (slot.isDistractor || slot.epochDay < slot.line.message.sentDay) {
-      lists.push([slot]);
-    } else if (
+    // The label of "Hours: Sat 12:00, Sun 10:00" rules out the second time as well.
+    const continuesDistractor =
       lastSlot?.isDistractor &&
       lastSlot.line === slot.line &&
       previousSlot?.line !== slot.line &&
-      continuesList(maskedText, lastSlot, slot)
-    ) {
+      continuesList(maskedText, lastSlot, slot);
+    if (slot.isDistractor || slot.epochDay < slot.line.message.sentDay) {
+      lists.push([slot]);
+    } else if (continuesDistractor) {
       lists.push([{ ...slot, score: lastSlot.score, isDistractor: true }]);
     } else if (previousSlot && continuesList(maskedText, previousSlot, slot)) {
       openList.push(slot);
