@@ -49,6 +49,8 @@ const flagReasonSchema = z.enum([
   'ambiguous_date_order',
   'weekday_mismatch',
   'ambiguous_meridiem',
+  'distant_date',
+  'zone_times_disagree',
   'ambiguous_time_zone',
   'ocr_token',
   'narrow_image',

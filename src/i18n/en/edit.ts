@@ -34,6 +34,8 @@ export const edit = {
     ambiguous_date_order: 'The day and month could be the other way round.',
     weekday_mismatch: "The invitation's weekday doesn't match its date.",
     ambiguous_meridiem: "The invitation doesn't say morning or afternoon.",
+    distant_date: 'This date is unusually far from today. Check the month and year.',
+    zone_times_disagree: "The invitation's times in two zones don't agree. Ask which is right.",
     ambiguous_time_zone: 'The invitation could mean more than one time zone.',
     ocr_token: 'Read from a screenshot, where I, l and 1 look alike.',
     narrow_image: 'The text in the screenshot was very small.',

@@ -34,6 +34,8 @@ export const edit = {
     ambiguous_date_order: '月和日的顺序可能相反。',
     weekday_mismatch: '邀请里的星期和日期对不上。',
     ambiguous_meridiem: '邀请里没有写明上午还是下午。',
+    distant_date: '这个日期离今天较远，请核对年份和月份。',
+    zone_times_disagree: '邀请里两个时区的时间对不上，请向对方确认。',
     ambiguous_time_zone: '邀请里的写法可能指多个时区。',
     ocr_token: '识别自截图，I、l 和 1 容易混淆。',
     narrow_image: '截图里的文字太小。',
