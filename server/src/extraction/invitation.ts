@@ -1,9 +1,10 @@
 import moment from 'moment-timezone';
 import type { SourceSpan } from '../../../contract';
+import { findAddressSpans } from './fields/location/findAddressSpans';
 import { findZoneMentions, type ZoneMention } from './fields/timeZone/zoneMentions';
 import { combineWeights } from './ranking/contextRules';
 import type { Candidate } from './ranking/rankCandidates';
-import type { Line } from './segmentation/lines';
+import { getLineAt, type Line } from './segmentation/lines';
 import { segmentText } from './segmentation/segmentText';
 import { findClockTimes, type ClockTime } from './temporal/clockTimes';
 import { findDateMentions, type DateMention } from './temporal/dateMentions';
@@ -14,6 +15,7 @@ import { foldText } from './text/foldText';
 import { normalizeText } from './text/normalizeText';
 import { HAN_CHARACTER } from './text/patterns';
 import {
+  BOUNDARY_MASK,
   CLOCK_MASK,
   DATE_MASK,
   EMAIL_MASK,
@@ -37,6 +39,7 @@ export interface Invitation {
   clockTimes: ClockTime[];
   dateMentions: DateMention[];
   zoneMentions: ZoneMention[];
+  addressSpans: SourceSpan[];
   dateContext: DateContext;
   referenceOffsetMin: number;
 }
@@ -76,8 +79,23 @@ export function parseInvitation(text: string, referenceTime: string): Invitation
     clockTimes,
     dateMentions,
     zoneMentions,
+    addressSpans: findAddressSpans(maskedText),
     dateContext,
     referenceOffsetMin,
+  };
+}
+
+/** Returns a copy of `invitation` without the text, links and addresses of `removedLines`. */
+export function removeLines(invitation: Invitation, removedLines: Line[]): Invitation {
+  const { foldedText, maskedText, webLinks, addressSpans, lines } = invitation;
+  const isRetained = (span: SourceSpan) =>
+    !removedLines.includes(getLineAt(lines, span.startIndex));
+  return {
+    ...invitation,
+    foldedText: maskSpans(foldedText, removedLines, BOUNDARY_MASK),
+    maskedText: maskSpans(maskedText, removedLines, BOUNDARY_MASK),
+    webLinks: webLinks.filter(({ span }) => isRetained(span)),
+    addressSpans: addressSpans.filter(isRetained),
   };
 }
 

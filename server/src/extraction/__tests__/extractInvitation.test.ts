@@ -1,3 +1,4 @@
+import { extractInvitation } from '..';
 import { extractLines } from './extractLines';
 
 function getHighlightedText(result, field) {
@@ -23,6 +24,10 @@ describe('extractInvitation', () => {
 
   it('flags nothing in an unambiguous invitation', () => {
     expect(extractLines(sentence).flagReasons).toEqual({});
+  });
+
+  it('flags nothing in an invitation four months ahead', () => {
+    expect(extractInvitation(sentence, '2027-01-08T10:00:00+08:00').flagReasons).toEqual({});
   });
 
   it.each([

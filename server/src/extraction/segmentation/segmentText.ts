@@ -58,11 +58,13 @@ export function segmentText(input: SegmentationInput): Line[] {
   let message: Message = { recency: 0, sentDay: input.dateContext.anchorDay };
   let sectionKind: LineKind = 'body';
   let bodyLineCount = 0;
+  const openings = new Set<string>();
 
   function startMessage(recencyChange: number) {
     message = { ...message, recency: message.recency + recencyChange };
     sectionKind = 'body';
     bodyLineCount = 0;
+    openings.clear();
   }
 
   return rawLines.map((line, lineIndex): Line => {
@@ -92,8 +94,12 @@ export function segmentText(input: SegmentationInput): Line[] {
       return { span, kind, contentIndex, message };
     }
 
-    if (speakers.has(getSpeaker(text))) {
+    const opening = linePatterns.MESSAGE_OPENING.exec(text)?.[0];
+    if (speakers.has(getSpeaker(text)) || (opening && openings.has(opening))) {
       startMessage(1);
+    }
+    if (opening) {
+      openings.add(opening);
     }
     sectionKind = getSectionKind(text, sectionKind, bodyLineCount);
     if (sectionKind === 'body' && isSubject(line, previousLine, bodyLineCount)) {

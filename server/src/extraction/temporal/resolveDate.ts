@@ -17,8 +17,11 @@ export interface DateContext {
 /** A date without a year that lies at most this far back stays in the past. */
 const RECENT_PAST_DAYS = 14;
 
-/** Interviews are rarely scheduled further ahead. */
+/** Most interviews are scheduled at most this far ahead. */
 export const SCHEDULING_HORIZON_DAYS = 100;
+
+/** A date that lies further ahead probably has a wrong month or year. */
+const DISTANT_FUTURE_DAYS = 180;
 
 const MAX_YEAR_DISTANCE = 10;
 
@@ -26,6 +29,10 @@ function isNearAnchor(epochDay: EpochDay, anchorDay: EpochDay): boolean {
   return (
     epochDay >= anchorDay - RECENT_PAST_DAYS && epochDay <= anchorDay + SCHEDULING_HORIZON_DAYS
   );
+}
+
+export function isDistantDay(epochDay: EpochDay, anchorDay: EpochDay): boolean {
+  return epochDay < anchorDay - RECENT_PAST_DAYS || epochDay > anchorDay + DISTANT_FUTURE_DAYS;
 }
 
 /** Without a year, takes the year that fits the weekday, else the next occurrence. */

@@ -1,4 +1,4 @@
-import { MAX_COMPANY_LENGTH, type SourceSpan } from '../../../../../contract';
+import { MAX_COMPANY_LENGTH } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { areSameName } from '../../phrases/areSameName';
 import type { PhraseIndex } from '../../phrases/findPhrases';
@@ -48,7 +48,6 @@ function expandName(text: string, winner: Candidate, candidates: Candidate[]): C
 export function extractCompany(
   invitation: Invitation,
   phraseIndex: PhraseIndex,
-  addressSpans: SourceSpan[],
 ): Candidate | undefined {
   const { text, phrases } = phraseIndex;
   const agencyRecencies = findMatches(AGENCY_VOICE, text).map(({ span }) =>
@@ -60,7 +59,6 @@ export function extractCompany(
     domainLabels: listDomainLabels(invitation),
     personIndex: createPersonIndex(invitation, phraseIndex),
     agencyRecency: agencyRecencies.length > 0 ? Math.min(...agencyRecencies) : undefined,
-    addressSpans,
   };
   const candidates = [
     ...findLabeledCandidates(invitation, text),

@@ -32,7 +32,6 @@ interface CompanyEvidence {
   personIndex: PersonIndex;
   /** The recency of the oldest message that an agency wrote, if any. */
   agencyRecency?: number;
-  addressSpans: SourceSpan[];
 }
 
 /** `stated` applies when the context alone says that the name is a company. */
@@ -110,9 +109,11 @@ function getSpellingWeight(
 
 /** Evidence that the phrase is a person, a venue or a part of the job title. */
 function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
-  const { text, personIndex, addressSpans } = evidence;
+  const { invitation, text, personIndex } = evidence;
   const name = sliceSpan(text, span);
-  const isInAddress = addressSpans.some(addressSpan => areOverlapping(addressSpan, span));
+  const isInAddress = invitation.addressSpans.some(addressSpan =>
+    areOverlapping(addressSpan, span),
+  );
   const isOrdinary = form !== 'legal' && name.split(/ & | /).every(isEnglishWord);
   const ordinaryWordWeights = isOrdinary ? getContextWeights(text, span, ORDINARY_WORD_RULES) : [];
   if (isOrganizationForm(form)) {

@@ -94,7 +94,7 @@ function isWithinLimits({ value }: Candidate<number>): boolean {
 /** A duration that follows from an end time, `scheduledDuration`, comes before a stated length. */
 export function extractDuration(
   { maskedText }: Invitation,
-  scheduledDuration: Candidate<number> | undefined,
+  scheduledDuration?: Candidate<number>,
 ): Candidate<number> | undefined {
   if (scheduledDuration && isWithinLimits(scheduledDuration)) {
     return scheduledDuration;

@@ -39,3 +39,9 @@ export const OTHER_ADDRESS_QUALIFIERS = splitTerms(`
   job, work, role, position, registered, mailing, email, e-mail, web, your, 工作, 上班, 注册, 邮寄,
   邮箱, 下载, 链接
 `);
+
+export const LOCATION_QUESTIONS = splitTerms(`
+  what's the address, whats the address, what is the address, what address, which address,
+  which location, where is, where are you, where do i, where should i, whereabouts, 哪里, 哪儿, 在哪,
+  什么地方, 什么位置, 发个地址, 发下地址, 边度
+`);

@@ -1,4 +1,4 @@
-import { MAX_LOCATION_LENGTH, type SourceSpan } from '../../../../../contract';
+import { MAX_LOCATION_LENGTH } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
@@ -21,7 +21,7 @@ import { CHINESE_ADDRESS_PREFIX, CHINESE_NAME_CHARACTER } from './findAddressSpa
 
 /** Chinese messages often omit the colon: `地址朝阳区望京SOHO` */
 const LABELED_LOCATION = regex`
-  (?:${createLabelPattern(LOCATION_LABELS)}|地[址点](?=${CHINESE_NAME_CHARACTER}{2,4}[市区县]))
+  (?:${createLabelPattern(LOCATION_LABELS)}|📍 ?|地[址点](?=${CHINESE_NAME_CHARACTER}{2,4}[市区县]))
   ${LABEL_VALUE}`;
 
 /** Where a labelled address ends and directions begin. */
@@ -37,6 +37,11 @@ const LOCATION_RULES: ContextRules = {
     before: regex`
       (?:\b(?:at|to|is|address)|📍|地址|地点|${CHINESE_ADDRESS_PREFIX})[: ]{0,2}
       |\bat ${IN_SENTENCE}{1,50}[,(] ?`,
+    weight: WEIGHT.good,
+  },
+  /** `地址是哪里?⏎‹…›`, `What's the address?⏎‹…›` */
+  afterQuestion: {
+    before: regex`${terms.LOCATION_QUESTIONS}.{0,30}\n(?:.{0,40}\n)?.{0,30}`,
     weight: WEIGHT.good,
   },
   /** `Wednesday 9:45. ‹Unit 6 Tollgate Business Park›` */
@@ -61,11 +66,8 @@ const LOCATION_RULES: ContextRules = {
   },
 };
 
-export function extractLocation(
-  invitation: Invitation,
-  addressSpans: SourceSpan[],
-): Candidate | undefined {
-  const { foldedText, maskedText, lines } = invitation;
+export function extractLocation(invitation: Invitation): Candidate | undefined {
+  const { foldedText, maskedText, lines, addressSpans } = invitation;
   const labeledSpans = findLabeledValues(LABELED_LOCATION, foldedText)
     .map(({ span }) => truncateSpan(foldedText, span, LOCATION_END))
     .filter(span => !VIRTUAL_LOCATION.test(sliceSpan(foldedText, span)));

@@ -1,5 +1,4 @@
 import type { SourceSpan } from '../../../../../contract';
-import type { Invitation } from '../../invitation';
 import {
   casedRegex,
   findMatches,
@@ -59,11 +58,12 @@ export const CHINESE_NAME_CHARACTER = regex`(?!${CHINESE_ADDRESS_PREFIX}|[址点
 const CHINESE_ADDRESS = regex`
   (?<!${CHINESE_NAME_CHARACTER})
   (?:${CHINESE_NAME_CHARACTER}{2,8}[市区县][${HAN}]{1,16}|${CHINESE_NAME_CHARACTER}{2,16})
-  (?:[路街道巷弄里段村] ?\d{1,5}(?:-\d{1,4})? ?号(?!线)
-  |(?:大厦|广场|中心|园区?|大楼|[东南西北]区)[a-z\d一二三四五六七八九十]{1,4}(?:[座栋幢楼层期]|号楼))
+  (?:[路街道巷弄里段村] ?\d{1,5}(?:-\d{1,4})? ?[号弄巷](?!线)
+  |(?:大厦|广场|中心|园区?|大楼|[东南西北]区)[a-z\d一二三四五六七八九十]{1,4}(?:[座栋幢楼层期]|号楼)
+  |[a-z\d]{1,4}(?:[座栋幢]|号楼))
   (?:(?!面试|参加|进行|举行|[的从]|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
 
-export function findAddressSpans({ maskedText }: Invitation): SourceSpan[] {
+export function findAddressSpans(maskedText: string): SourceSpan[] {
   const streetAddresses = Object.values(STREET_PATTERNS)
     .flatMap(pattern => findMatches(pattern, maskedText))
     .map(({ span }) => {

@@ -3,7 +3,7 @@ import { createTextCandidate, type Invitation } from '../../invitation';
 import { areSameName } from '../../phrases/areSameName';
 import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
-import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
+import { flagCandidate, rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { ROUND_LABELS } from '../../text/labelTerms';
@@ -15,7 +15,7 @@ import {
   regex,
   type PatternMatch,
 } from '../../text/patterns';
-import { removeOverlaps, TIME_MASKS, truncateSpan } from '../../text/spans';
+import { areInOneSentence, removeOverlaps, TIME_MASKS, truncateSpan } from '../../text/spans';
 import * as terms from './roundTerms';
 
 const LABELED_ROUND = createLabeledValuePattern(ROUND_LABELS);
@@ -75,11 +75,14 @@ export function findRoundMentions({ maskedText }: Invitation): PatternMatch[] {
   );
 }
 
-export function extractRound(
-  invitation: Invitation,
-  roundMentions: PatternMatch[],
-): Candidate | undefined {
+/** In `Final round: Monday` the word `round` is part of the value, not a label. */
+function endsLabel({ span }: PatternMatch, valueIndex: number): boolean {
+  return span.endIndex < valueIndex && valueIndex - span.endIndex <= ': '.length;
+}
+
+export function extractRound(invitation: Invitation, start?: Candidate): Candidate | undefined {
   const { maskedText, lines } = invitation;
+  const roundMentions = findRoundMentions(invitation);
   const labeledCandidates = findLabeledValues(LABELED_ROUND, maskedText)
     .filter(({ span }) => !roundMentions.some(mention => endsLabel(mention, span.startIndex)))
     .map(({ span }) => truncateSpan(maskedText, span, LABELED_ROUND_END))
@@ -88,6 +91,7 @@ export function extractRound(
   const mentionCandidates = roundMentions.map(({ span }) =>
     createTextCandidate(invitation, span, [
       getLineAt(lines, span.startIndex).kind === 'subject' ? WEIGHT.strong : WEIGHT.good,
+      start !== undefined && areInOneSentence(maskedText, span, start.span) && WEIGHT.good,
       ...getContextWeights(maskedText, span, ROUND_RULES),
     ]),
   );
@@ -95,7 +99,8 @@ export function extractRound(
   return rankCandidates(preferRecent(candidates, lines), areSameName);
 }
 
-/** In `Final round: Monday` the word `round` is part of the value, not a label. */
-function endsLabel({ span }: PatternMatch, valueIndex: number): boolean {
-  return span.endIndex < valueIndex && valueIndex - span.endIndex <= ': '.length;
+/** Another invitation of `thread` may be an earlier proposal or the previous round, hence the flag. */
+export function extractInheritedRound(thread: Invitation): Candidate | undefined {
+  const round = extractRound(thread);
+  return round && flagCandidate(round, 'low_confidence');
 }

@@ -1,6 +1,6 @@
 import type { FlagReason } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
-import type { ContextRules } from '../../ranking/contextRules';
+import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
 import {
   flagCandidate,
@@ -8,10 +8,14 @@ import {
   rankCandidates,
   type Candidate,
 } from '../../ranking/rankCandidates';
+import type { Line } from '../../segmentation/lines';
+import { isDistantDay } from '../../temporal/resolveDate';
 import { applyOrder } from './applyOrder';
+import { findConversion, type Conversion } from './conversions';
 import { ARRIVAL_RULES, DISTRACTOR_RULES } from './distractorRules';
+import { findOtherInvitationLines } from './otherInvitations';
 import { WITHDRAWAL_RULES } from './revisionRules';
-import { scoreSlot } from './scoreSlot';
+import { scoreSlot, type ScoredSlot } from './scoreSlot';
 import { groupSlots } from './slotGroups';
 import { findSlots, type Slot } from './slots';
 
@@ -22,35 +26,60 @@ export interface Schedule {
   isRevision: boolean;
   /** From the end of a range, or from the last session of an agenda. */
   duration?: Candidate<number>;
+  /** The lines that belong to another start, such as the previous round's invitation. */
+  otherInvitationLines: Line[];
 }
 
 /** Without a meridiem, 6:30 is read as 18:30 and 7:30 as 07:30, and either may be wrong. */
 const AMBIGUOUS_HOURS = [7, 18];
 
-function getFlagReason({ flagReason, clockTime }: Slot): FlagReason | undefined {
+function getFlagReason(slot: Slot, conversion: Conversion | undefined): FlagReason | undefined {
+  const { flagReason, clockTime, epochDay, line } = slot;
+  if (conversion && !conversion.isSameInstant) {
+    return 'zone_times_disagree';
+  }
+  if (flagReason) {
+    return flagReason;
+  }
+  if (isDistantDay(epochDay, line.message.sentDay)) {
+    return 'distant_date';
+  }
   const isMeridiemAmbiguous =
     !clockTime.hasMeridiem && AMBIGUOUS_HOURS.includes(Math.floor(clockTime.minuteOfDay / 60));
-  return flagReason ?? (isMeridiemAmbiguous ? 'ambiguous_meridiem' : undefined);
+  return isMeridiemAmbiguous ? 'ambiguous_meridiem' : undefined;
+}
+
+/** A date with a time needs no supporting words when the text offers no other start. */
+function isUncontested(start: ScoredSlot, slots: ScoredSlot[]): boolean {
+  return (
+    start.dateSource === 'adjacent' &&
+    !start.isDistractor &&
+    slots.every(slot => slot.isDistractor || slot.value === start.value)
+  );
 }
 
 function rankSlots(
   invitation: Invitation,
   distractorRules: ContextRules,
-  flagReason?: FlagReason,
+  defaultFlagReason?: FlagReason,
 ): Schedule | undefined {
   const slots = findSlots(invitation).map(slot => scoreSlot(invitation, slot, distractorRules));
   const groups = groupSlots(invitation, slots).filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
   const orderedGroups = applyOrder(invitation.maskedText, groups);
-  const start = rankCandidates(preferRecent(orderedGroups, invitation.lines));
-  const group = groups.find(({ span }) => span === start?.span);
-  if (!start || !group) {
+  const winner = rankCandidates(preferRecent(orderedGroups, invitation.lines));
+  const group = groups.find(({ span }) => span === winner?.span);
+  if (!winner || !group) {
     return undefined;
   }
+  const conversion = findConversion(invitation, group, slots);
+  const score = isUncontested(group, slots) ? Math.max(winner.score, WEIGHT.good) : winner.score;
+  const flagReason = getFlagReason(group, conversion) ?? defaultFlagReason;
   return {
-    start: flagCandidate(start, getFlagReason(group) ?? flagReason),
-    alternativeStarts: group.alternativeStarts,
+    start: flagCandidate({ ...winner, score }, flagReason),
+    alternativeStarts: group.alternativeStarts.filter(start => start !== conversion?.wallTime),
     isRevision: group.isRevision,
-    duration: groups.find(({ value, duration }) => value === start.value && duration)?.duration,
+    duration: groups.find(({ value, duration }) => value === winner.value && duration)?.duration,
+    otherInvitationLines: findOtherInvitationLines(invitation.lines, group, slots),
   };
 }
 

@@ -21,7 +21,7 @@ export interface ScoredSlot extends Slot, Candidate {
 const FOUR_DIGIT_YEAR = /^\d{4}-/;
 
 export function scoreSlot(
-  { maskedText }: Invitation,
+  { maskedText, clockTimes }: Invitation,
   slot: Slot,
   distractorRules: ContextRules,
 ): ScoredSlot {
@@ -30,12 +30,16 @@ export function scoreSlot(
   const revisionWeights = getContextWeights(maskedText, span, REVISION_RULES);
   const isRevision = revisionWeights.length > 0;
   const distractorWeights = isRevision ? [] : getContextWeights(maskedText, span, distractorRules);
+  const startWeights = getContextWeights(maskedText, span, START_RULES);
+  // A past time is usually a timestamp or an earlier step, but users also record past interviews.
+  const isOnlyStatedStart =
+    clockTimes.length === 1 && startWeights.some(weight => weight >= WEIGHT.medium);
   const hasOwnDate = dateSource === 'adjacent' || dateSource === 'sentence';
   const isInChat = recency > 1;
   const value = formatWallTime(epochDay, clockTime.minuteOfDay);
   const score = combineWeights([
     dateSource === 'adjacent' ? WEIGHT.medium : WEIGHT.weak,
-    ...getContextWeights(maskedText, span, START_RULES),
+    ...startWeights,
     ...revisionWeights,
     ...distractorWeights,
     clockTime.durationMin !== undefined && WEIGHT.slight,
@@ -45,7 +49,7 @@ export function scoreSlot(
     Number(clockTime.durationMin) >= MAX_DURATION_MIN && WEIGHT.unlikely,
     line.kind === 'signature' && WEIGHT.doubtful,
     line.kind === 'footer' && WEIGHT.improbable,
-    epochDay < sentDay && WEIGHT.unlikely,
+    epochDay < sentDay && !isOnlyStatedStart && WEIGHT.unlikely,
     epochDay > sentDay + SCHEDULING_HORIZON_DAYS && WEIGHT.doubtful,
     !FOUR_DIGIT_YEAR.test(value) && WEIGHT.excluded,
   ]);

@@ -3,7 +3,6 @@ import type { Invitation } from '../../invitation';
 import { WEIGHT } from '../../ranking/contextRules';
 import { flagCandidate, sortByScore, type Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
-import { formatWallTime } from '../../temporal/epochDays';
 import {
   isFollowedBy,
   isPrecededBy,
@@ -41,14 +40,14 @@ const TIME_AFTER_ZONE = regex`[ ${DATE_MASK}]{0,20}${CLOCK_MASK}`;
 const OPENING_HOURS = regex`
   (?:\bhours\b|\b(?:is|are) open\b|weekdays|${DATE_MASK} ?(?:-|to|through) ?${DATE_MASK})[^\n]{0,60}`;
 
-function getProximityWeight(invitation: Invitation, { span }: ZoneMention, start?: Candidate) {
+function getProximityWeight(invitation: Invitation, { span }: ZoneMention, start: Candidate) {
   const { maskedText, lines } = invitation;
   const line = getLineAt(lines, span.startIndex);
   if (span.startIndex < line.contentIndex) {
     return WEIGHT.none;
   }
-  const startLine = start && getLineAt(lines, start.span.endIndex);
-  if (start && startLine === line) {
+  const startLine = getLineAt(lines, start.span.endIndex);
+  if (startLine === line) {
     const isAttached =
       span.startIndex < start.span.startIndex
         ? matchesEntirely(sliceBetween(maskedText, span, start.span), GAP_BEFORE_START)
@@ -59,7 +58,7 @@ function getProximityWeight(invitation: Invitation, { span }: ZoneMention, start
   if (line.kind === 'footer' || isPrecededBy(maskedText, span.startIndex, OPENING_HOURS)) {
     return WEIGHT.none;
   }
-  return line.message === startLine?.message && line.kind !== 'signature'
+  return line.message === startLine.message && line.kind !== 'signature'
     ? WEIGHT.good
     : WEIGHT.medium;
 }
@@ -98,7 +97,7 @@ function rankZones(invitation: Invitation, mention: ZoneMention, wallTime: strin
   );
 }
 
-export function extractTimeZone(invitation: Invitation, start?: Candidate): Candidate | undefined {
+export function extractTimeZone(invitation: Invitation, start: Candidate): Candidate | undefined {
   const [mention] = sortByScore(
     invitation.zoneMentions.map(zoneMention => ({
       ...zoneMention,
@@ -109,9 +108,8 @@ export function extractTimeZone(invitation: Invitation, start?: Candidate): Cand
     return undefined;
   }
   const { span, score } = mention;
-  const wallTime = start?.value ?? formatWallTime(invitation.dateContext.anchorDay, 0);
   const isAmbiguous = isFollowedBy(invitation.foldedText, span.startIndex, AMBIGUOUS_ABBREVIATION);
-  const [best, runnerUp] = rankZones(invitation, mention, wallTime);
+  const [best, runnerUp] = rankZones(invitation, mention, start.value);
   if (!best) {
     return undefined;
   }

@@ -78,10 +78,11 @@ const CHINESE_NAMED_TIME = regex`
 /** `‹美东›3月2日晚8点` */
 const CHINESE_US_REGION = regex`美[东西中](?= ?[${DATE_MASK}${CLOCK_MASK}])`;
 
-/** `9am New York`, `(GMT+03:00) Athens`, `Mountain Time - Denver` */
+/** `9am New York`, `(GMT+03:00) Athens`, `Mountain Time - Denver`, `6pm your time in Berlin` */
 const POSITIONED_PLACE = regex`
   (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])
-  (?<=${ZONE_POSITION}|(?: time|时间)(?: - | ?\()|\((?=(?:eastern|central|mountain|pacific)\)))
+  (?<=${ZONE_POSITION}|(?: time|时间)(?: - | ?\()|${CLOCK_MASK} (?:your|my|our|local) time in[ ]
+  |\((?=(?:eastern|central|mountain|pacific)\)))
   (?!(?:all|both) )(?:[${LETTER}]{2,20}(?: [${LETTER}]{2,20}){0,2}|[${HAN}]{2,6}(?![${HAN}]))`;
 
 /** `2pm London Road`, `10:00 Berlin office`: the place is not a zone. */

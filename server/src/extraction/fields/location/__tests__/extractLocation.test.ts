@@ -26,4 +26,16 @@ describe('the location', () => {
 
     expect(result.location).toBeNull();
   });
+
+  it('is the answer to a question about the address', () => {
+    const result = extractLines('好的，地址是哪里？', '嘉定区安拓路56弄20号楼，到了给我打电话');
+
+    expect(result.location).toBe('嘉定区安拓路56弄20号楼');
+  });
+
+  it('follows a map pin', () => {
+    const result = extractLines('📍 Rose Cottage, Little Wenlock');
+
+    expect(result.location).toBe('Rose Cottage, Little Wenlock');
+  });
 });

@@ -109,3 +109,37 @@ describe('alternative starts', () => {
     expect(result.alternativeStartsLocal).toEqual([]);
   });
 });
+
+describe('the flag of the start', () => {
+  it.each([
+    'Interview on Thursday, March 18 at 12:00 PM ET / 6:00 PM CET.',
+    'Interview on Tuesday, March 16 at 9:00 AM PT (6:00 PM your time in Berlin).',
+    'Interview on March 18 at 9pm ET (March 18 at 9am Beijing time)',
+    '面试时间：3月18日 北京时间 16:30 / 巴黎时间 10:30',
+  ])('reports that the zones disagree in %s', text => {
+    expect(extractLines(text).flagReasons.startLocal).toBe('zone_times_disagree');
+  });
+
+  it.each([
+    'Interview on March 18 at 12:00 PM ET / 5:00 PM CET.',
+    'Interview on March 18 at 9pm ET (9am Beijing time)',
+  ])('is absent when the zones agree in %s', text => {
+    expect(extractLines(text).flagReasons).toEqual({});
+  });
+
+  it.each(['Interview on 12 November at 14:00', 'Interview on 12 May 2026 at 14:00'])(
+    'reports the distant date in %s',
+    text => {
+      expect(extractLines(text).flagReasons.startLocal).toBe('distant_date');
+    },
+  );
+
+  it.each([
+    'Monday 3/15 at 9am PST',
+    'Great, Monday 3/15 at 9am PST.',
+    'Interview on 12 July at 14:00',
+    'Interview on 5 March at 14:00',
+  ])('is absent for the only time in %s', text => {
+    expect(extractLines(text).confidence.startLocal).toBeGreaterThanOrEqual(0.7);
+  });
+});
