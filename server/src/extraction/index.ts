@@ -15,7 +15,11 @@ import {
   extractRound,
   findRoundMentions,
 } from './fields/round/extractRound';
-import { extractCancelledSchedule, extractSchedule } from './fields/startTime/extractSchedule';
+import {
+  extractCancelledSchedule,
+  extractSchedule,
+  type Schedule,
+} from './fields/startTime/extractSchedule';
 import { extractTimeZone } from './fields/timeZone/extractTimeZone';
 import { parseInvitation, removeLines, type Invitation } from './invitation';
 import { findPhrases } from './phrases/findPhrases';

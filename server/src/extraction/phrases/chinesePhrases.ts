@@ -13,6 +13,7 @@ import {
   isFollowedBy,
   isPrecededBy,
   regex,
+  type PatternMatch,
 } from '../text/patterns';
 import { areOverlapping, BOUNDARY_MASK, createSpan, maskSpans, sliceSpan } from '../text/spans';
 import * as terms from './chineseTerms';
@@ -51,10 +52,23 @@ const FINAL_WORD = regex`[师员岗]|经理|主管|总监|助理|顾问|专家|�
 const VERB_COMPLEMENT = /[到了过给去于完]$/;
 const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
 
+/** `想和您‹探讨›`, `过来‹做›` */
+const BEFORE_VERB = /[与和跟约请找][你您]|[过前]来|嚟/;
+
+/** `鲜‹到›家超市`: a clause does not start with one character and a particle before a trade word. */
+const CLAUSE_FIRST_CHARACTER = regex`(?:^|[ :|\]["@])(?![${terms.BOUNDARY_CHARACTERS}${terms.COMMON_VERB_CHARACTERS}])[${HAN}]`;
+
 function startsBrand(text: string, span: SourceSpan): boolean {
   return (
     isFollowedBy(text, span.endIndex, BRAND_REMAINDER) ||
     isPrecededBy(text, span.startIndex, NAME_OPENER)
+  );
+}
+
+function isInsideBrand(text: string, span: SourceSpan): boolean {
+  return (
+    isFollowedBy(text, span.endIndex, BRAND_REMAINDER) &&
+    isPrecededBy(text, span.startIndex, CLAUSE_FIRST_CHARACTER)
   );
 }
 
@@ -72,12 +86,14 @@ function isFunctionWord(text: string, span: SourceSpan, tag: string): boolean {
   }
   return (
     terms.BOUNDARY_CHARACTERS.includes(word) &&
+    !isInsideBrand(text, span) &&
     !(terms.BRAND_CHARACTERS.includes(word) && startsBrand(text, span))
   );
 }
 
-function findFunctionWords(text: string): { span: SourceSpan }[] {
-  return findMatches(HAN_RUN, text, MAX_RUN_COUNT).flatMap(run => {
+/** `contentText` is `text` with its boundary terms masked. */
+function findFunctionWords(text: string, contentText: string): { span: SourceSpan }[] {
+  return findMatches(HAN_RUN, contentText, MAX_RUN_COUNT).flatMap(run => {
     let endIndex = run.span.startIndex;
     return tagChineseWords(run.value).flatMap(({ word, tag }) => {
       const span = createSpan(endIndex, word.length);
@@ -87,13 +103,26 @@ function findFunctionWords(text: string): { span: SourceSpan }[] {
   });
 }
 
-/** In `‹聊›抗体研究员` a whole word follows the verb; in a brand another single character does. */
-function startsWithVerb(phraseText: string): boolean {
-  if (!terms.COMMON_VERB_CHARACTERS.includes(phraseText[0])) {
-    return false;
+function getLeadingVerbLength(text: string, { value, span }: PatternMatch): number {
+  const isVerbExpected = isPrecededBy(text, span.startIndex, BEFORE_VERB);
+  if (!isVerbExpected && !terms.COMMON_VERB_CHARACTERS.includes(value[0])) {
+    return 0;
   }
-  const [firstWord, secondWord] = tagChineseWords(phraseText).map(({ word }) => word);
-  return firstWord.length === 1 && secondWord.length > 1;
+  const [{ word, tag }, nextWord] = tagChineseWords(value);
+  if (
+    isVerbExpected &&
+    nextWord &&
+    (tag.startsWith('v') || terms.CONVERSATION_VERBS.includes(word)) &&
+    !CHINESE_TITLE_PREFIXES.includes(word)
+  ) {
+    return word.length;
+  }
+  // In `‹聊›抗体研究员` a whole word follows the verb; in a brand another single character does.
+  return terms.COMMON_VERB_CHARACTERS.includes(word) &&
+    word.length === 1 &&
+    nextWord.word.length > 1
+    ? 1
+    : 0;
 }
 
 /** Chinese has no capitals, so a phrase is what remains between particles, verbs and punctuation. */
@@ -104,13 +133,16 @@ export function findChinesePhrases(text: string): PhraseSpan[] {
     findMatches(BOUNDARY_TERM, text, MAX_RUN_COUNT),
     BOUNDARY_MASK,
   );
-  const functionWords = findFunctionWords(contentText).filter(
+  const functionWords = findFunctionWords(text, contentText).filter(
     ({ span }) => !protectedTerms.some(term => areOverlapping(term.span, span)),
   );
   return findMatches(PHRASE, maskSpans(contentText, functionWords, BOUNDARY_MASK), MAX_RUN_COUNT)
     .filter(({ value }) => HAN_CHARACTER.test(value) && value.length <= MAX_PHRASE_LENGTH)
-    .map(({ value, span }) => ({
-      span: { ...span, startIndex: span.startIndex + (startsWithVerb(value) ? 1 : 0) },
+    .map(match => ({
+      span: {
+        ...match.span,
+        startIndex: match.span.startIndex + getLeadingVerbLength(text, match),
+      },
       isLowercase: false,
     }));
 }

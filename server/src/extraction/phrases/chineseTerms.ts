@@ -19,7 +19,8 @@ export const BOUNDARY_TERMS = splitTerms(`
   本次, 谨启, 敬上, 头部, 知名, 某, 自选, 选择, 入职, 没能, 未能, 约定, 个位, 约下, 聊下, 确定,
   咨询下, 了解, 透过, 考虑, 匹配, 合适, 符合, 录用, 录取, 举行, 举办, 开展, 本轮, 下一轮, 新一轮,
   初步, 正式, 准时, 按时, 本所, 本校, 本院, 本行, 本处, 本中心, 携带, 参观, 当面, 谈谈, 聊一聊,
-  谈一谈, 见面, 期间, 含有, 当天, 顺祝, 我会, 遗憾, 邮件, 短信, 乙职
+  谈一谈, 见面, 期间, 含有, 当天, 顺祝, 我会, 遗憾, 邮件, 短信, 乙职, 洽谈, 详谈, 详聊, 莅临, 前往, 抵达,
+  暂停, 决定, 不要, 大家, 下辖, 下属, 顺颂, 上嚟, 过嚟, 成立于, 创立于, 简介, 现在, 另行
 `);
 
 /** Boundaries when they are words of their own, as opposed to the 和 in 仁和 or the 想 in 理想. */
@@ -34,3 +35,6 @@ export const FUNCTION_WORD_TAGS = splitTerms('r, p, c, d, u, y, e');
 
 /** Verbs and adverbs of one character. They start a predicate far more often than a name. */
 export const COMMON_VERB_CHARACTERS = '能会要再先没有说看做打发用点带叫问聊走过进写填下见个面谈';
+
+/** jieba tags these as nouns, as in the title 国际交流专员. */
+export const CONVERSATION_VERBS = splitTerms('交流, 会面, 对接, 约见');

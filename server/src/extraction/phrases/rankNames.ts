@@ -1,3 +1,4 @@
+import { WEIGHT } from '../ranking/contextRules';
 import { flagCandidate, rankCandidates, type Candidate } from '../ranking/rankCandidates';
 import { areSameName } from './areSameName';
 import { hasDoubtfulBoundary } from './hasDoubtfulBoundary';
@@ -5,7 +6,7 @@ import { hasDoubtfulBoundary } from './hasDoubtfulBoundary';
 /** A name that the text gives only once needs this score to go unflagged. */
 const MIN_UNREPEATED_SCORE = 0.78;
 
-/** Ranks names, and flags a winner that rests on one modest mention or has no clear ends. */
+/** Ranks names, and flags a winner that has a credible rival, one modest mention or no clear ends. */
 export function rankNames(text: string, candidates: Candidate[]): Candidate | undefined {
   const winner = rankCandidates(candidates, areSameName);
   if (!winner) {
@@ -16,6 +17,12 @@ export function rankNames(text: string, candidates: Candidate[]): Candidate | un
   const isDelimited = mentions.some(
     ({ value, span }) => value === winner.value && !hasDoubtfulBoundary(text, span),
   );
+  const hasRival = candidates.some(
+    candidate => candidate.score >= WEIGHT.good && !mentions.includes(candidate),
+  );
+  if (hasRival) {
+    return flagCandidate(winner, 'multiple_candidates');
+  }
   return isCorroborated && isDelimited
     ? winner
     : flagCandidate(winner, winner.flagReason ?? 'low_confidence');

@@ -19,7 +19,10 @@ const MERIDIEM = regex`
   [ap]\. ?m\b\.?|[ap]m(?![a-z])|(?<=\d)[ap](?![a-z\d])(?! [a-z]+ (?:st|street|rd|road)\b)
   |in the ${DAY_PERIOD}|noon\b|[上下]午(?! ?[\d一二两三四五六七八九十])`;
 
-const LEADING_PERIOD = regex`(?:(?<![最提])(?<period>${DAY_PERIOD})(?: at|的)? ?)?`;
+/** `3/12 ‹PM›7:00`, as written in Taiwan; not the end of `6 PM` */
+const LEADING_MERIDIEM = /\b[ap]m(?<!(?<![\d/])\d\d? ?[ap]m)(?= ?\d\d?:)/;
+
+const LEADING_PERIOD = regex`(?:(?<![最提])(?<period>${DAY_PERIOD}|${LEADING_MERIDIEM})(?: at|的)? ?)?`;
 const TRAILING_MERIDIEM = regex`(?: ?(?<meridiem>${MERIDIEM}))?`;
 
 /** Rejects digits that continue a number, a price, a code or a UTC offset. */
@@ -81,8 +84,8 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   /** `9am`, `630pm`, `10 in the morning` */
   withMeridiem: {
     pattern: regex`
-      ${NUMBER_START}\b(?<hour>${HOUR_OF_12})(?:(?:[ ,](?=[134][05]))?(?<minute>${MINUTE}))?
-      (?!a\b(?!\.m)) ?(?<meridiem>(?![上下])${MERIDIEM})`,
+      ${NUMBER_START}\b(?<hour>${HOUR_OF_12})(?:(?:[ ,](?=15|30|45))?(?<minute>${MINUTE}))?
+      (?!a\b(?!\.m)) ?(?<meridiem>(?![上下]|${LEADING_MERIDIEM})${MERIDIEM})`,
   },
   /** `ten o'clock`, `two thirty pm`, `nine in the morning` */
   spoken: {

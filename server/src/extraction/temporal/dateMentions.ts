@@ -17,6 +17,8 @@ export interface DateMention {
   /** Monday is 0. */
   weekday?: number;
   dayOffset?: number;
+  /** `dayOffset` counts from the previous date in the text instead of from the sent day. */
+  isAfterPreviousDate?: boolean;
   weekOffset?: number;
   monthOffset?: number;
 }
@@ -78,7 +80,7 @@ function parseDayOffset(relativeDay: string): number {
 }
 
 function parseDateMention({ span, groups }: PatternMatch): DateMention {
-  const { year, month, day, first, second, weekday } = groups;
+  const { year, month, day, first, second, weekday, followingDay } = groups;
   const { relativeDay, extraWeek, dayPrefix, dayCount, weekModifier, monthModifier } = groups;
   return {
     span,
@@ -89,6 +91,7 @@ function parseDateMention({ span, groups }: PatternMatch): DateMention {
     ...(weekday && { weekday: parseWeekday(weekday) }),
     ...(relativeDay && { dayOffset: parseDayOffset(relativeDay) + (extraWeek ? 7 : 0) }),
     ...(dayPrefix && { dayOffset: OFFSET_BY_MODIFIER[dayPrefix.toLowerCase()] }),
+    ...(followingDay && { dayOffset: 1, isAfterPreviousDate: true }),
     ...(dayCount && { dayOffset: parseNumber(dayCount) }),
     ...(weekModifier && { weekOffset: OFFSET_BY_MODIFIER[weekModifier.toLowerCase()] }),
     ...(monthModifier && { monthOffset: OFFSET_BY_MODIFIER[monthModifier] }),

@@ -57,6 +57,8 @@ export const DATE_PATTERNS = {
   relativeDay: regex`
     (?<extraWeek>\b(?:a|one) week (?:from )?)?
     (?<relativeDay>${RELATIVE_DAYS.flatMap(({ terms }) => terms)})`,
+  /** `the ‹following morning›`, `次日` */
+  followingDay: regex`(?<followingDay>\bthe (?:following|next) (?:day|morning|afternoon)|[次翌]日|第二天)`,
   /** `明` in `明早10点` and `明晚` */
   abbreviatedDay: regex`(?<![说证注表])(?<dayPrefix>[今明听])(?=[早晚朝${CLOCK_MASK}])`,
   /** `this afternoon` */

@@ -63,7 +63,7 @@ export const CHINESE_VENDORS = splitTerms(`
 /** What follows a company name in a sender's line: 青梧科技‹人力资源部›. */
 export const CHINESE_DEPARTMENT_WORDS = splitTerms(`
   人力资源, 人力行政, 人力部, 人事, 人资, 招聘, 招募, 人才招聘, 人才团队, 人才发展, 行政部, 行政人事, 组织部, 组织人事,
-  综合部, 综合管理部, 办公室, 校园, hr, hrbp
+  综合部, 综合管理部, 办公室, 院办, 人才办, 校园, hr, hrbp
 `);
 
 /** Phrases that stand where a company name would. */
@@ -82,4 +82,5 @@ export const CHINESE_SURNAMES = `
   盛童欧甄项曲成游裴席卫查屈鲍霍翁隋甘景柏宁柯阮桂闵解柴华车冉房边吉饶瞿戚丘古米池滕晋苑邬臧宫苟褚廉简
   娄符奚穆郎乔蓝蒲卓屠岑晏麦佟冼
   单缪阎毕邝蔺荆裘郗鄢仲巩訾阚窦亓雍迟谌禹殷栾卞闾濮小老阿
+  闻胥厉匡逯矫乜谈桑楚燕应项祖宗戎郁惠封储伊仇栗索赫岑滕阳习昝邸蒙穆湛冷沙商南原明慕容司上皇诸夏侯荀
 `;

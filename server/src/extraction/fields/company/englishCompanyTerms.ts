@@ -86,7 +86,8 @@ export const GENERIC_NAME_WORDS = splitTerms(`
   practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
   official, confidential, crew, shared, corporate, business, employee, candidate, experience,
   relations, cancel, accept, decline, directors, trustees, user, guests, capital, letter, shortlist,
-  strictly, calendar, service, plan, disregard, prior, revised, ai, tools
+  strictly, calendar, service, plan, disregard, prior, revised, ai, tools, app, chair, christmas, easter,
+  thanksgiving
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`
@@ -114,7 +115,8 @@ export const WELL_KNOWN_EMPLOYERS = splitTerms(`
 
 /** What an employer does in a recruiter's report: `Acme ‹liked your› resume`. */
 export const HIRING_VERBS = splitTerms(`
-  would like to, would love to, would like a, wants to, want to, wants you, want you, keen, hiring,
+  would like to, would love to, would be pleased, would be delighted, confirmed your, need to move,
+  would like a, wants to, want to, wants you, want you, keen, hiring,
   recruiting for, pleased to, excited to, delighted to, interested in, impressed, looking for,
   come back, came back, got back, requested, shortlisted, selected you, liked your, loved your,
   like your, reviewed your, filled, frozen, put the, paused, pulled the, invited you, invites you,

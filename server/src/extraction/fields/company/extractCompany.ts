@@ -4,7 +4,13 @@ import { areSameName } from '../../phrases/areSameName';
 import type { PhraseIndex } from '../../phrases/findPhrases';
 import { rankNames } from '../../phrases/rankNames';
 import { WEIGHT } from '../../ranking/contextRules';
-import { MIN_CANDIDATE_SCORE, sortByScore, type Candidate } from '../../ranking/rankCandidates';
+import {
+  flagCandidate,
+  MIN_CANDIDATE_SCORE,
+  rankCandidates,
+  sortByScore,
+  type Candidate,
+} from '../../ranking/rankCandidates';
 import { getRecencyAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { COMPANY_LABELS } from '../../text/labelTerms';
@@ -14,7 +20,7 @@ import { listDomainLabels } from './domains';
 import { LEGAL_SUFFIXES } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm } from './nameForms';
 import { createPersonIndex } from './personNames';
-import { scoreCompanyPhrase } from './scoreCompanyPhrase';
+import { scoreCompanyPhrase, type CompanyCandidate } from './scoreCompanyPhrase';
 import { AGENCY_VOICE } from './senderRules';
 
 /** `Employer: Acme`; not `Current employer: Acme` or `Message from the employer: …` */
@@ -27,11 +33,28 @@ const LABELED_COMPANY_END = regex`
   [;。|<${ALL_MASKS}]|,(?! ?${LEGAL_SUFFIXES})
   | - |\((?![${HAN}]{2,4}\).{0,10}公司|\w+\) (?:ltd|limited))|(?<=[a-z]{4})\.(?: |$)`;
 
+function isWithinLengthLimit({ value }: Candidate): boolean {
+  return value.length <= MAX_COMPANY_LENGTH;
+}
+
 function findLabeledCandidates(invitation: Invitation, text: string): Candidate[] {
   return findLabeledValues(LABELED_COMPANY, text)
     .map(({ span }) => truncateSpan(text, span, LABELED_COMPANY_END))
     .filter(span => getNameForm(sliceSpan(text, span)) !== 'generic')
-    .map(span => createTextCandidate(invitation, span, [WEIGHT.certain]));
+    .map(span => createTextCandidate(invitation, span, [WEIGHT.certain]))
+    .filter(isWithinLengthLimit);
+}
+
+/**
+ * Nearly every invitation names the employer, in more wordings than rules can list. So a proper name
+ * that is not explained as a person, a location or a product is offered for review.
+ */
+function rankProperNames(candidates: CompanyCandidate[]): Candidate | undefined {
+  const winner = rankCandidates(
+    candidates.map(candidate => ({ ...candidate, score: candidate.fallbackScore })),
+    areSameName,
+  );
+  return winner && flagCandidate(winner, winner.flagReason ?? 'low_confidence');
 }
 
 /** Replaces `NIWS` or `Lakemere` by the full name, when the text has one. */
@@ -54,16 +77,16 @@ export function extractCompany(
     getRecencyAt(invitation.lines, span),
   );
   const evidence = {
+    ...phraseIndex,
     invitation,
-    text,
     domainLabels: listDomainLabels(invitation),
     personIndex: createPersonIndex(invitation, phraseIndex),
     agencyRecency: agencyRecencies.length > 0 ? Math.min(...agencyRecencies) : undefined,
   };
-  const candidates = [
-    ...findLabeledCandidates(invitation, text),
-    ...phrases.map(phrase => scoreCompanyPhrase(evidence, phrase)),
-  ].filter(({ value }) => value.length <= MAX_COMPANY_LENGTH);
-  const winner = rankNames(text, candidates);
+  const phraseCandidates = phrases
+    .map(phrase => scoreCompanyPhrase(evidence, phrase))
+    .filter(isWithinLengthLimit);
+  const candidates = [...findLabeledCandidates(invitation, text), ...phraseCandidates];
+  const winner = rankNames(text, candidates) ?? rankProperNames(phraseCandidates);
   return winner && expandName(text, winner, candidates);
 }

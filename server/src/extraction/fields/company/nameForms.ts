@@ -3,13 +3,13 @@ import {
   isEnglishWord,
   isGivenName,
   startsWithOrdinaryWord,
-  tagChineseWords,
 } from '../../phrases/dictionaries';
 import { isLabel } from '../../text/labels';
 import { HAN_CHARACTER, matchesEntirely, regex } from '../../text/patterns';
 import {
   CHINESE_TITLE_HEAD,
   ENGLISH_TITLE_HEAD,
+  endsWithAgentNoun,
   hasInnerTitleHead,
   isJobTitle,
 } from '../position/jobTitles';
@@ -61,6 +61,9 @@ const TRADE_NAME = regex`
   |.{3}${INSTITUTION_ENDING}$
   |^${[...english.WELL_KNOWN_EMPLOYERS, ...chinese.WELL_KNOWN_EMPLOYERS]}`;
 
+/** `宠物美容`: two industry words without a brand */
+const LINE_OF_BUSINESS = regex`${chinese.CHINESE_INDUSTRY_WORDS}{2}`;
+
 /** `Guest Services`, `Asset Management` */
 const DEPARTMENT_LIKE_NAME = regex`
   ^\w+ (?:services?|management|engineering|finance|security|legal|practice|resources
@@ -70,7 +73,7 @@ const DEPARTMENT_LIKE_NAME = regex`
 const BRAND_SPELLING = /[&+]|(?<!\bMa?)[a-z][A-Z]/;
 
 const CHINESE_SITE_SUFFIX = /(?:总部|办公室|团队|地区|基地|[站场])$/;
-const LEADING_RANK = /^(?:[AS]?VP|Professor|Prof|Director|Manager|Head) /;
+const LEADING_RANK = /^(?:[AS]?VP|Professor|Prof|Director|Manager|Head|Lead|Chief|Asst\.?)(?: |$)/;
 const INITIAL = /^[A-Z]\.$/;
 
 const VENDOR_NAME = regex`
@@ -106,7 +109,7 @@ function isGenericName(name: string): boolean {
 
 function getChineseNameForm(name: string): NameForm {
   if (TRADE_NAME.test(name)) {
-    return 'trade';
+    return matchesEntirely(name, LINE_OF_BUSINESS) ? 'ordinary' : 'trade';
   }
   if (isJobTitle(name)) {
     return 'title';
@@ -116,9 +119,7 @@ function getChineseNameForm(name: string): NameForm {
     return isNounPhrase(name) ? 'ordinary' : 'prose';
   }
   if (name.length <= MAX_PERSON_NAME_PARTS) {
-    return chinese.CHINESE_SURNAMES.includes(name[0]) || tagChineseWords(name[0])[0].tag === 'nr'
-      ? 'person'
-      : 'unknown';
+    return chinese.CHINESE_SURNAMES.includes(name[0]) ? 'person' : 'unknown';
   }
   if (name.length > MAX_CHINESE_BRAND_LENGTH) {
     return 'prose';
@@ -137,13 +138,13 @@ function isTradeWord(word: string): boolean {
 function getLatinNameForm(name: string): NameForm {
   const [firstWord, ...laterWords] = name.split(' ');
   const startsAsProse = isEnglishWord(firstWord);
-  if (isJobTitle(name) || matchesEntirely(name, ENGLISH_TITLE_HEAD)) {
+  if (isJobTitle(name) || matchesEntirely(name, ENGLISH_TITLE_HEAD) || LEADING_RANK.test(name)) {
     return 'title';
   }
   if (TRADE_NAME.test(name) && !(startsAsProse && DEPARTMENT_LIKE_NAME.test(name))) {
     return 'trade';
   }
-  if ((startsAsProse && hasInnerTitleHead(name)) || LEADING_RANK.test(name)) {
+  if ((startsAsProse && hasInnerTitleHead(name)) || endsWithAgentNoun(name)) {
     return 'title';
   }
   if (BRAND_SPELLING.test(name)) {

@@ -5,7 +5,7 @@ import { GREETINGS } from '../../segmentation/segmentTerms';
 import { createLabelPattern } from '../../text/labels';
 import { PERSON_LABELS, RECIPIENT_LABELS } from '../../text/labelTerms';
 import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
-import { BOUNDARY_MASK, CLOCK_MASK } from '../../text/spans';
+import { BOUNDARY_MASK, CLOCK_MASK, TIME_MASKS } from '../../text/spans';
 import { ENGLISH_TITLE_HEAD } from '../position/jobTitles';
 import { DEPARTMENT } from './companySpans';
 import { PERSON_INTRODUCTIONS } from './contextTerms';
@@ -21,7 +21,7 @@ const PERSON_RULES: ContextRules = {
   /** `Interviewer: ‹Dana Lee›` */
   labeled: {
     before: createLabelPattern([...PERSON_LABELS, ...RECIPIENT_LABELS]),
-    after: regex`(?! ?${DEPARTMENT})`,
+    after: regex`(?! ?(?:${DEPARTMENT}|interviews))`,
     weight: WEIGHT.improbable,
   },
   /** `with ‹Dana Lee›, our Head of Design` */
@@ -32,12 +32,12 @@ const PERSON_RULES: ContextRules = {
   /** `‹Dana Lee› is inviting you`, `‹费晓鸥› 邀请您参加腾讯会议` */
   meetingHost: {
     after: regex`
-      (?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})
+      [ ](?:is inviting|invite[sd]) you to an? ${IN_SENTENCE}{0,30}(?:meeting|${BOUNDARY_MASK})
       | ?邀请?[你您](?:参加|加入)${IN_CLAUSE}{0,12}(?:会议|${BOUNDARY_MASK})| sent the following`,
     weight: WEIGHT.improbable,
   },
-  /** `‹Mandy› HR:` as the sender of a chat message */
-  chatSender: { after: regex`(?<=[a-z]) (?:hr|人资|人事)[\t:]`, weight: WEIGHT.unlikely },
+  /** `[17:21] ‹Dana›:` as the sender of a chat message */
+  chatSender: { before: regex`[${TIME_MASKS}](?:\]| -) `, after: /:/, weight: WEIGHT.doubtful },
   /** `‹Dana›,` alone on a line */
   salutation: { before: regex`^`, after: regex`,$`, weight: WEIGHT.improbable },
   /** `This is ‹Dana› from Acme` */

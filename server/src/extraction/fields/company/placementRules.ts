@@ -1,7 +1,7 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern } from '../../text/labels';
 import { LOCATION_LABELS, POSITION_LABELS } from '../../text/labelTerms';
-import { HAN, IN_CLAUSE, regex } from '../../text/patterns';
+import { casedRegex, HAN, IN_CLAUSE, regex } from '../../text/patterns';
 import { SKILL_WORDS } from '../position/chineseTitleTerms';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
 import { CAREER_TERMS, FORMER_EMPLOYER_LABELS, TOOL_CREDITS } from './contextTerms';
@@ -13,7 +13,7 @@ export const PLACEMENT_RULES: ContextRules = {
   /** `your interview with ‹Acme›` */
   afterInterviewWith: {
     before: regex`
-      (?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?|process) (?:with|w\/)|you're meeting
+      (?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?) (?:with|w\/)|you're meeting
       |heard back from) ${THE}`,
     weight: WEIGHT.medium,
   },
@@ -37,7 +37,7 @@ export const PLACEMENT_RULES: ContextRules = {
     before: regex`
       (?:\b(?:greetings|holidays|hello|news|reminder|update|invitation|message) from
       |${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
-      |(?:founder|owner|ceo|cto|principal) of|\bi (?:run|own|manage)) ${THE}`,
+      |(?:founder|owner|ceo|cto|principal|managing partner|president) of|\bi (?:run|own|manage)) ${THE}`,
     weight: WEIGHT.medium,
   },
   /** `‹Acme› has decided` */
@@ -64,7 +64,7 @@ export const PLACEMENT_RULES: ContextRules = {
   quotedPartnerChinese: { before: /[与和来]"/, after: /"/, weight: WEIGHT.good },
   /** `Your six years at ‹Honeywell›` */
   afterCareerTerm: {
-    before: regex`${CAREER_TERMS}(?: \w+)? (?:at|with) `,
+    before: regex`${CAREER_TERMS}(?: \w+(?<!${ENGLISH_TITLE_HEAD}))? (?:at|with) `,
     weight: WEIGHT.improbable,
   },
   /** `what you did with paid social at ‹Namshi›`, `your two seasons at ‹Chalkridge›` */
@@ -109,6 +109,8 @@ export const PLACEMENT_RULES: ContextRules = {
     after: regex`[^,。\n]{0,20}(?:合作|的.{0,2}供应商|领投)`,
     weight: WEIGHT.unlikely,
   },
+  /** `本公司‹前海办事处›`, `我校‹材料学院›` */
+  ownUnitChinese: { before: regex`[本我](?:公司|集团|[司校院行])的?`, weight: WEIGHT.unlikely },
   /** `Venue: ‹Hilton Hotel›` */
   venue: { before: regex`${createLabelPattern(LOCATION_LABELS)}.{0,80}`, weight: WEIGHT.doubtful },
   /** `Powered by ‹Acme›` */
@@ -124,27 +126,13 @@ export const SUBJECT_RULES: ContextRules = {
   beforeJobTitle: {
     before: regex`(?:^|[-|/·:_\]]|<>| x) ?`,
     after: regex` ?[-|/·:_(] ?[^-|/·:_\n]{0,40}(?:${ENGLISH_TITLE_HEAD}|${CHINESE_TITLE_HEAD})`,
-    weight: WEIGHT.slight,
+    weight: WEIGHT.weak,
   },
   /** `仓储主管(‹谷雨鲜生›)`, `Data Engineer | ‹Acme›` */
   afterJobTitle: {
     before: regex`(?:${ENGLISH_TITLE_HEAD}(?: \w{1,3})?|${CHINESE_TITLE_HEAD}) ?[@|/-] ?|[${HAN}]\(`,
     after: regex`\)|$| ?[|@(/-]`,
-    weight: WEIGHT.slight,
-  },
-};
-
-/** For a phrase of dictionary words, which these contexts explain otherwise. */
-export const ORDINARY_WORD_RULES: ContextRules = {
-  /** `Software Engineer, ‹Payments›` */
-  afterTitleComma: {
-    before: regex`${ENGLISH_TITLE_HEAD}(?: [iv]{1,3})?(?:, | \()`,
-    weight: WEIGHT.doubtful,
-  },
-  /** `‹User› Interview` */
-  interviewKind: {
-    before: regex`(?=[a-z]+ (?:interview|round|screen|call))`,
-    weight: WEIGHT.unlikely,
+    weight: WEIGHT.weak,
   },
 };
 
@@ -157,16 +145,31 @@ export const NOT_A_PERSON_RULES: ContextRules = {
     before: /(?:\bhere|(?:[,.!] |\bis |'[sm] )[A-Z][a-z]+) (?:from|in) /,
     weight: WEIGHT.none,
   },
+  /** `Thanks, Tess, ‹Marlowe Finch›` */
+  afterSigner: {
+    before: casedRegex`(?:[.!,-] ?|^)(?!Thanks|Cheers|Best|Regards)[A-Z][a-z]+(?:, | \()`,
+    after: regex`\)?\.?(?![^])`,
+    weight: WEIGHT.none,
+  },
   /** `Office Manager⏎‹Marlowe Finch›`, `Data Engineer | ‹Marlowe Finch›` */
   afterTitle: {
-    before: regex`(?:${ENGLISH_TITLE_HEAD}|resources)(?:\n|, | \| )`,
+    before: regex`(?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|office)(?:\n|, | \| | of )`,
     weight: WEIGHT.none,
   },
-  /** `‹Marlowe Finch› has filled the role` */
-  beforeEmployerVerb: {
-    after: regex` (?:(?:has|have) filled|want to|are )| ?那边`,
+  /** `‹Marlowe Finch› have confirmed`: only an organization takes a plural verb. */
+  beforePluralVerb: {
+    before: /(?<! and |& )/,
+    after: regex` (?:have|are|were|want|need|has filled)\b| ?那边`,
     weight: WEIGHT.none,
   },
-  /** `Next steps with ‹Marlowe Finch›` */
-  afterProcess: { before: regex`(?:steps?|process|application|onsite) with `, weight: WEIGHT.none },
+  /** `the ‹Marlowe Finch› office`, `来‹万家汇›` */
+  afterArticle: {
+    before: regex`\b(?:the|an?|your|into|welcom\w+(?: you)? to) |[来在]|加入|投递|应聘`,
+    weight: WEIGHT.none,
+  },
+  /** `‹万家汇›⏎人力资源部`, `‹万家汇›的收银员` */
+  beforeUnitChinese: {
+    after: regex`\s?(?:人力|人事[部处科]|(?:校园|[校社秋春在])?招|20\d\d ?[届年][校春秋])|的[${HAN}]{1,6}${CHINESE_TITLE_HEAD}|向您发出|诚挚?邀`,
+    weight: WEIGHT.none,
+  },
 };

@@ -3,7 +3,7 @@ import { ROUND_MASK } from '../../text/spans';
 
 export const MEETING_NOUN = regex`
   \b(?:interview\w*|call|chat|conversation|meeting|screen|round|stage|onsite|visit|discussion|trial
-  |schedule|application|appointment)|${ROUND_MASK}`;
+  |schedule|application|appointment|process|journey)|${ROUND_MASK}`;
 
 /** An optional article, or the Indian honorific for a firm. */
 export const THE = /(?:the |m\/s\.? )?/;

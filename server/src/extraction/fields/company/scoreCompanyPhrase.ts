@@ -1,13 +1,13 @@
 import type { SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
-import { isEnglishWord, startsWithOrdinaryWord } from '../../phrases/dictionaries';
-import type { Phrase } from '../../phrases/findPhrases';
+import { isProperNoun, startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { HAN_CHARACTER, isFollowedBy, isPrecededBy, regex } from '../../text/patterns';
 import { areOverlapping, sliceSpan } from '../../text/spans';
-import { isJobTitle, JOB_NOUN } from '../position/jobTitles';
+import { ENGLISH_TITLE_HEAD, isJobTitle, JOB_NOUN } from '../position/jobTitles';
 import { CHINESE_AGENCY_WORDS } from './chineseCompanyTerms';
 import { getCompanySpan } from './companySpans';
 import { getDomainWeight } from './domains';
@@ -15,23 +15,22 @@ import { EMPLOYER_RULES } from './employerRules';
 import { AGENCY_WORDS } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm, type NameForm } from './nameForms';
 import type { PersonIndex } from './personNames';
-import {
-  NOT_A_PERSON_RULES,
-  ORDINARY_WORD_RULES,
-  PLACEMENT_RULES,
-  SUBJECT_RULES,
-} from './placementRules';
+import { NOT_A_PERSON_RULES, PLACEMENT_RULES, SUBJECT_RULES } from './placementRules';
 import { MEETING_NOUN } from './ruleFragments';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
-interface CompanyEvidence {
+interface CompanyEvidence extends PhraseIndex {
   invitation: Invitation;
-  text: string;
   domainLabels: string[];
   personIndex: PersonIndex;
   /** The recency of the oldest message that an agency wrote, if any. */
   agencyRecency?: number;
+}
+
+export interface CompanyCandidate extends Candidate {
+  /** The score when being a proper name counts as evidence by itself. */
+  fallbackScore: number;
 }
 
 /** `stated` applies when the context alone says that the name is a company. */
@@ -42,13 +41,25 @@ const WEIGHTS_BY_FORM: Record<NameForm, { unstated: number; stated: number }> = 
   unknown: { unstated: WEIGHT.none, stated: WEIGHT.none },
   vendor: { unstated: WEIGHT.none, stated: WEIGHT.none },
   person: { unstated: WEIGHT.unlikely, stated: WEIGHT.secondary },
-  givenName: { unstated: WEIGHT.doubtful, stated: WEIGHT.none },
+  givenName: { unstated: WEIGHT.unlikely, stated: WEIGHT.none },
   ordinary: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
   title: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
   place: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
   prose: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
   generic: { unstated: WEIGHT.excluded, stated: WEIGHT.excluded },
 };
+
+const PROPER_NAME_FORMS: NameForm[] = ['legal', 'trade', 'brand', 'unknown'];
+
+/** `in ‹Fresno›`, `a ‹Swiss› bank`, `after ‹Easter›` */
+const BEFORE_OTHER_NOUN = regex`\b(?:in|near|on|an?(?: [a-z]+ed)?|our|before|after|using) `;
+
+/** `Department of Chemistry`, `材料学院`: the employer only when the text names no larger body */
+const ORGANIZATION_UNIT = regex`
+  ^(?:department|faculty|school|division) of |^.{2}(?:学院|委员会|办事处|分公司|工作室|分行|支行)$`;
+
+/** `Software Engineer, ‹Core Payments›` */
+const BEFORE_TITLE_QUALIFIER = regex`${ENGLISH_TITLE_HEAD}(?: [iv]{1,3})?(?:, | \(| - )`;
 
 const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
 
@@ -88,6 +99,25 @@ function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: N
   ];
 }
 
+function isStatedAsCompany(
+  text: string,
+  span: SourceSpan,
+  form: NameForm,
+  weights: (number | false)[],
+) {
+  const bestWeight = Math.max(...weights.map(Number));
+  if (form === 'person' || form === 'givenName') {
+    return (
+      bestWeight >= WEIGHT.good || getContextWeights(text, span, NOT_A_PERSON_RULES).length > 0
+    );
+  }
+  // An unlisted Chinese brand looks like any other words, so its context has to be enough.
+  const isPossibleBrand =
+    HAN_CHARACTER.test(sliceSpan(text, span)) &&
+    (form === 'unknown' || (form === 'ordinary' && span.endIndex - span.startIndex > 2));
+  return bestWeight >= (isPossibleBrand ? WEIGHT.medium : WEIGHT.good);
+}
+
 /** Capitals mark a name only in the middle of a Latin sentence. */
 function getSpellingWeight(
   text: string,
@@ -114,39 +144,65 @@ function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: 
   const isInAddress = invitation.addressSpans.some(addressSpan =>
     areOverlapping(addressSpan, span),
   );
-  const isOrdinary = form !== 'legal' && name.split(/ & | /).every(isEnglishWord);
-  const ordinaryWordWeights = isOrdinary ? getContextWeights(text, span, ORDINARY_WORD_RULES) : [];
   if (isOrganizationForm(form)) {
-    return [...ordinaryWordWeights, isInAddress && !name.endsWith('公司') && WEIGHT.doubtful];
+    return [isInAddress && !name.endsWith('公司') && WEIGHT.doubtful];
   }
   return [
-    ...ordinaryWordWeights,
     ...personIndex.getWeights(name),
     isInAddress && WEIGHT.improbable,
     isFollowedBy(text, span.endIndex, JOB_NOUN_AFTER) && WEIGHT.unlikely,
   ];
 }
 
-export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): Candidate {
+/** Chinese has no capitals, so there a proper name also needs a context that suits a company. */
+function isProperName(
+  { text, personIndex }: CompanyEvidence,
+  span: SourceSpan,
+  form: NameForm,
+  contextScore: number,
+) {
+  const name = sliceSpan(text, span);
+  if (
+    !PROPER_NAME_FORMS.includes(form) ||
+    personIndex.getWeights(name).length > 0 ||
+    isPrecededBy(text, span.startIndex, BEFORE_OTHER_NOUN)
+  ) {
+    return false;
+  }
+  if (HAN_CHARACTER.test(name)) {
+    return (
+      contextScore >= WEIGHT.weak &&
+      HAN_CHARACTER.test(name[0]) &&
+      name.length > 2 &&
+      !startsWithOrdinaryWord(name)
+    );
+  }
+  const isCapitalizedPhrase = name.includes(' ') && name !== name.toLowerCase();
+  const hasNameContext =
+    contextScore > 0 && !isPrecededBy(text, span.startIndex, BEFORE_TITLE_QUALIFIER);
+  return (
+    name.split(' ').some(isProperNoun) ||
+    (isCapitalizedPhrase && (form === 'trade' || hasNameContext))
+  );
+}
+
+export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): CompanyCandidate {
   const { invitation, text } = evidence;
-  const span = getCompanySpan(text, phrase);
+  const span = getCompanySpan(evidence, phrase);
   const name = sliceSpan(text, span);
   const form = getNameForm(name);
   const contextWeights = getContextEvidence(evidence, span, form);
   const contextScore = combineWeights(contextWeights.filter(weight => Number(weight) > 0));
   const domainWeight =
     form === 'vendor' ? WEIGHT.none : getDomainWeight(name, evidence.domainLabels);
-  const isStated =
-    [...contextWeights, domainWeight].some(weight => Number(weight) >= WEIGHT.good) ||
-    ((form === 'person' || form === 'givenName') &&
-      getContextWeights(text, span, NOT_A_PERSON_RULES).length > 0);
+  const isStated = isStatedAsCompany(text, span, form, [...contextWeights, domainWeight]);
   const isPartOfPhrase = name.length < phrase.text.length;
   const isAgency = AGENCY_NAME.test(name) && !isPrecededBy(text, span.startIndex, INTERVIEW_WITH);
   // 会议信息 ends like a company, but it starts with a dictionary word.
   const isOrdinaryCompound =
     form === 'trade' && !name.includes(' ') && startsWithOrdinaryWord(name);
 
-  return createTextCandidate(invitation, span, [
+  const weights = [
     ...contextWeights,
     domainWeight,
     WEIGHTS_BY_FORM[form][isStated ? 'stated' : 'unstated'],
@@ -156,7 +212,13 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
     contextScore < WEIGHT.weak && phrase.isLowercase && WEIGHT.improbable,
     isPartOfPhrase && isJobTitle(phrase.text) && WEIGHT.doubtful,
     isPartOfPhrase && AGENCY_SUFFIX.test(phrase.text) && WEIGHT.improbable,
+    ORGANIZATION_UNIT.test(name) && WEIGHT.doubtful,
     isAgency && WEIGHT.improbable,
     ...getOtherRoleWeights(evidence, span, form),
-  ]);
+  ];
+  const isName = isProperName(evidence, span, form, contextScore);
+  return {
+    ...createTextCandidate(invitation, span, weights),
+    fallbackScore: combineWeights([...weights, isName && WEIGHT.medium]),
+  };
 }

@@ -41,7 +41,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   /** `Reply X to ‹cancel›` */
   bareVerb: {
     before: regex`(?<!${INTENT_TERMS}(?: \w+ly| go ahead and)? |[${HAN}] ?|interview |^subject: |\[)`,
-    after: regex`(?<=\bcancel|\bre-?schedule)(?! request| notice| of\b)`,
+    after: regex`(?<=\bcancel|\bre-?schedule)(?! request| notice| of\b| ?[到至了])`,
     weight: WEIGHT.excluded,
   },
   /** `‹Reschedule›: https://…` */

@@ -12,12 +12,12 @@ export const CANCELLATION_PATTERNS = {
   cancellationTerm: regex`${terms.CANCELLATION_TERMS}`,
   /** `will not be going ahead` */
   notGoingAhead: regex`
-    (?:\bnot|n't|\bwont|no longer)(?: be)?
+    (?:\bnot|\bcannot|\bunable to|n't|\bwont|no longer)(?: be)?(?: able to)?
     [ ](?:go(?:ing)? ahead|tak(?:e|ing) place|happening
     |(?:proceed(?:ing)? with|holding) (?:the|your) ${INTERVIEW_TERMS})`,
   /** `Thursday's interview is off` */
   interviewIsOff: regex`
-    \b(?:is off|no longer (?:needed|required))\b(?<=${INTERVIEW_TERMS}${IN_CLAUSE}{0,70})(?! sick)`,
+    \b(?:is off|(?:no longer|(?:not|n't) be) (?:needed|required))\b(?<=${INTERVIEW_TERMS}${IN_CLAUSE}{0,70})(?! sick)`,
   /** `we must withdraw the invitation` */
   invitationWithdrawn: regex`\bwithdraw(?:ing|n)? (?:the|our|your) (?:invitation|interview)`,
 };
@@ -27,7 +27,7 @@ export const IMPLIED_CANCELLATION_PATTERNS = {
   closedVacancy: regex`${terms.CLOSED_VACANCY_TERMS}`,
   /** `不用过来了` */
   noNeedToComeChinese: regex`
-    (?:不用|不必|[无不]需|先别|别|唔使)再?(?:(?:过?来|跑|到场|参加|上?嚟)(?:[了啦]|面试)|前来)`,
+    (?:不用|不必|[无不]需|先别|别|唔使)再?(?:(?:过?来|跑(?:一趟)?|到场|参加|上?嚟)(?:[了啦]|面试)|前来)`,
 };
 
 export const RESCHEDULING_PATTERNS = {
@@ -53,7 +53,9 @@ export const RESCHEDULING_PATTERNS = {
     \b(?:new|revised|updated|previous|original|former) (?:interview |start )?
     (?:time|date|slot|schedule)\b`,
   /** `Updated: Final interview`, `change of interview time` */
-  changeHeading: regex`^(?:status: )?updated\b|\bchange (?:of|in|to) (?:your |the )?${MEETING_NOUN}`,
+  changeHeading: regex`^(?:status: )?updated\b|^(?:主题: ?)?已更新:|\bchange (?:of|in|to) (?:your |the )?${MEETING_NOUN}`,
+  /** `Monday at 11 rather than Friday` */
+  insteadOfTime: regex`\b(?:instead of|rather than)(?: on| at)? ${TIME}`,
   /** `is now on Friday` */
   nowAtTime: regex`\b(?:is now|will now (?:be(?: held)?|take place|start))(?: on| at)? ${TIME}`,
   /** `Sorry, I can't make your interview. I'll call on Thursday instead.` */
@@ -63,7 +65,7 @@ export const RESCHEDULING_PATTERNS = {
     |(?:can'?t|cannot|no longer|unable to) (?:make|do) (?:your|our))\b.{0,240})`,
   /** `改到周五` */
   movedToTimeChinese: regex`
-    (?:[改挪换推调延移]|调整|变更|提前|更新)[到至为成在]了?(?=[ :]{0,2}${TIME})|改(?=${TIME})`,
+    (?:[改挪换推调延移]|调整|变更|提前|更新)[到至为成在]了?(?=[ :]{0,2}${TIME})|[改换](?=${TIME})`,
   /** `面试时间已调整` */
   interviewChangedChinese: regex`
     (?:时间|日程|会议|面试|安排)(?:已经?|有所?|需要?|[作做]了)?被?

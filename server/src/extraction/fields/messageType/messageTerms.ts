@@ -9,16 +9,17 @@ export const CANCELLATION_TERMS = splitTerms(`
   cancel, canceled, cancelled, canceling, cancelling, cancelation, cancellation, call off,
   call it off, called off, calling off, stand down, standing down, stood down, off the calendar,
   out of the diary, removed from the calendar, 取消, 撤销, 终止, 中止, 不再进行, 不再安排, 不再举行,
-  不再继续, 不进行了, 不安排了, 不面了, 面试黄了
+  不再继续, 不进行了, 不安排了, 不做了, 不约了, 不面了, 面试黄了
 `);
 
 /** These cancel an interview when the message offers no other time. */
 export const CLOSED_VACANCY_TERMS = splitTerms(`
   on hold, hiring freeze, frozen, been filled, was filled, filled the, been withdrawn, has closed,
-  no longer available, no longer hiring, pause hiring, paused hiring, hired someone,
+  no longer available, no longer hiring, pause hiring, paused hiring, hired someone, to someone else,
+  pulled the, sent in error,
   no need to come, no need to attend, no need to join, don't need to come, don't come, dont come,
   do not come, do not attend, don't worry about coming, 暂停, 冻结, 招满, 补满, 招到人, 不招了,
-  岗位关闭, 职位关闭
+  合适人选, 岗位关闭, 职位关闭
 `);
 
 export const RESCHEDULING_TERMS = splitTerms(`

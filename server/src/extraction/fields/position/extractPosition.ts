@@ -3,7 +3,7 @@ import { createTextCandidate, type Invitation } from '../../invitation';
 import type { PhraseIndex } from '../../phrases/findPhrases';
 import { rankNames } from '../../phrases/rankNames';
 import { WEIGHT } from '../../ranking/contextRules';
-import type { Candidate } from '../../ranking/rankCandidates';
+import { flagCandidate, type Candidate } from '../../ranking/rankCandidates';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { POSITION_LABELS } from '../../text/labelTerms';
 import { HAN, regex } from '../../text/patterns';
@@ -20,6 +20,9 @@ const LABELED_POSITION_END = regex`
   [;。|<"\]\t${ALL_MASKS}]| ?\((?:[^()]{0,30}[\d,]|[^()]{30})
   |[ ,-]{1,3}(?:[a-z#-]{0,5}\d{5}|(?:req|ref|job id)\b|[$£€₹]|[\d.]+k?-[\d.]+[k千万元])
   |(?<=[${HAN})]) ?,| (?:at|with|·) |(?<=[a-z)]{4})\.(?: |$)`;
+
+/** `Plinth Engineering Manager`, `极客湾视频剪辑`: long enough to start with an unrecognized company */
+const LONG_TITLE = regex`^(?:\w+ ){2}\w|[${HAN}]{7}`;
 
 function findLabeledSpans(text: string): SourceSpan[] {
   return findLabeledValues(LABELED_POSITION, text).map(({ value, span }) => {
@@ -41,8 +44,10 @@ export function extractPosition(
       .filter(phrase => !labeledSpans.some(span => areOverlapping(span, phrase.span)))
       .flatMap(phrase => scoreTitlePhrase(invitation, text, phrase, companyName)),
   ];
-  return rankNames(
+  const winner = rankNames(
     text,
     candidates.filter(({ value }) => value !== '' && value.length <= MAX_POSITION_LENGTH),
   );
+  const mayIncludeCompany = winner && !company && LONG_TITLE.test(winner.value);
+  return mayIncludeCompany ? flagCandidate(winner, 'low_confidence') : winner;
 }

@@ -1,3 +1,4 @@
+import { isAgentNoun, isGivenName, isProperNoun } from '../../phrases/dictionaries';
 import { matchesEntirely, regex } from '../../text/patterns';
 import { CHINESE_TITLE_HEADS } from './chineseTitleTerms';
 import { DEPENDENT_HEADS, ENGLISH_TITLE_HEADS, JOB_NOUNS } from './englishTitleTerms';
@@ -11,7 +12,8 @@ export const CHINESE_TITLE_HEAD = regex`
 
 /** `Software Engineer II`, `Head of Payments`, `Chef de Partie`, `后端开发工程师` */
 const JOB_TITLE = regex`
-  (?<!\w\.)${ENGLISH_TITLE_HEAD}(?:[ -](?:[iv]{1,3}|\d|sr\.?|jr\.?)$| (?:of|in|de|for) |$)
+  (?<!\w\.|& (?=partner))${ENGLISH_TITLE_HEAD}(?:[ -](?:[iv]{1,3}|\d|sr\.?|jr\.?|program(?:me)?|scheme)$
+  | (?:of|in|de|for) |$)
   |${CHINESE_TITLE_HEAD}$`;
 const DEPENDENT_HEAD = regex`${DEPENDENT_HEADS}`;
 
@@ -24,4 +26,15 @@ const TITLE_WITH_FIELD = regex`\S ${ENGLISH_TITLE_HEAD} `;
 
 export function hasInnerTitleHead(text: string): boolean {
   return TITLE_WITH_FIELD.test(text);
+}
+
+/** `Kiln Setter`: an unlisted title, as opposed to the person `Dana Walker` */
+export function endsWithAgentNoun(text: string): boolean {
+  const [firstWord, ...laterWords] = text.split(' ');
+  return (
+    /^[A-Z]/.test(firstWord) &&
+    isAgentNoun(laterWords.at(-1) ?? '') &&
+    !isProperNoun(firstWord) &&
+    !isGivenName(firstWord)
+  );
 }

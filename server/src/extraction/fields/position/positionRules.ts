@@ -14,7 +14,7 @@ const QUALIFIER = regex`
   |-[^\s,。]{1,10})?`;
 
 /** `投‹了我们的›` */
-const CHINESE_DETERMINER = /[了的过]{0,2}是?(?:我们|我?公司|我.|本.|那?个|一[位名个])?的?/;
+const CHINESE_DETERMINER = /[了的过]{0,2}是?(?:我们|[我本]?公司|我.|本.|那?个|一[位名个])?的?/;
 const PREVIOUS_TITLE_HEAD = regex`(?<=${CHINESE_TITLE_HEAD}|[a-z] [a-z]+|${ENGLISH_TITLE_HEAD})`;
 
 /** The text says that this is the job, whether or not it has a known head word. */
@@ -94,8 +94,8 @@ export const TITLE_RULES: ContextRules = {
   /** `‹Data Engineer› interview`, `‹数据分析师›的二面` */
   beforeInterview: {
     after: regex`
-      ${QUALIFIER}${QUOTE}[的嘅]? ?(?:视频|线上|线下|电话|现场)?
-      (?:interview|application|candidate|面[试谈](?!官)|试讲|${ROUND_MASK})`,
+      ${QUALIFIER}${QUOTE}[的嘅]? ?(?:视频|线上|线下|电话|现场|(?:(?:tele)?phone|video|virtual) )?
+      (?:interview|discussion|application|candidate|面[试谈](?!官)|试讲|${ROUND_MASK})`,
     weight: WEIGHT.good,
   },
   /** `‹Data Engineer› at Acme` */
@@ -107,7 +107,7 @@ export const TITLE_RULES: ContextRules = {
   },
   /** `at ‹Norte Executive›`, `ask for ‹Big Ray›`, `由‹厂长›面谈` */
   otherParty: {
-    before: regex`\b(?:at|from|ask for|closed${IN_SENTENCE}{0,50} for(?: the)?) |由 ?`,
+    before: regex`\b(?:at|from|ask for|hi|dear|closed${IN_SENTENCE}{0,50} for(?: the)?) |由 ?`,
     weight: WEIGHT.unlikely,
   },
   /** `the ‹Process Engineer› opening has been filled` */
@@ -158,7 +158,8 @@ export const STAFF_TITLE_RULES: ContextRules = {
   /** `our ‹nurse manager› would like`, `ask for the ‹manager›` */
   afterPossessive: {
     before: regex`
-      \b(?:our|my|their|your|(?:with|meet|ask for|to|by|and|i'm|i am)(?: the| an?)?|(?:^|[.!,] )the) `,
+      \b(?:our|my|their|(?:meet|ask for|to|by|and|i'm|i am)(?: the| an?)?|with (?:the|an?)
+      |(?:^|[.!,] )the) `,
     after: regex`(?! interview| application| ${ROUND_MASK})`,
     weight: WEIGHT.unlikely,
   },

@@ -1,7 +1,11 @@
 import type { SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
 import { areSameName } from '../../phrases/areSameName';
-import { isEnglishWord, startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import {
+  endsWithActivity,
+  isEnglishWord,
+  startsWithOrdinaryWord,
+} from '../../phrases/dictionaries';
 import type { Phrase } from '../../phrases/findPhrases';
 import { getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
@@ -12,7 +16,7 @@ import { ROUND_MASK, sliceSpan } from '../../text/spans';
 import { getNameForm, isOrganizationForm, type NameForm } from '../company/nameForms';
 import { CHINESE_TITLE_PREFIXES, GENERIC_TITLES } from './chineseTitleTerms';
 import { RECRUITING_TITLE_WORDS } from './englishTitleTerms';
-import { hasInnerTitleHead, isJobTitle } from './jobTitles';
+import { endsWithAgentNoun, hasInnerTitleHead, isJobTitle } from './jobTitles';
 import { STAFF_TITLE_RULES, TITLE_RULES, VACANCY_RULES } from './positionRules';
 import { getTitleSpan } from './titleSpans';
 
@@ -47,13 +51,13 @@ function isInterviewSubject(text: string, { kind, span }: Line): boolean {
 function isDescriptive(title: string, form: NameForm): boolean {
   const titleWords = title.split(' ');
   const isOrdinary = HAN_CHARACTER.test(title)
-    ? title.length >= 4 && startsWithOrdinaryWord(title)
+    ? title.length >= 4 && (startsWithOrdinaryWord(title) || endsWithActivity(title))
     : titleWords.length > 1 &&
       /^[A-Z]/.test(title) &&
       titleWords.every(
         (word, index) => isEnglishWord(word) || (index > 0 && AGENT_NOUN.test(word)),
       );
-  return isOrdinary && (form === 'brand' || form === 'unknown');
+  return isOrdinary && ['brand', 'unknown', 'ordinary'].includes(form);
 }
 
 /** A phrase without a known head word counts only where a job title is expected. */
@@ -93,6 +97,7 @@ function getListedTitleWeights(text: string, span: SourceSpan, title: string, li
     ...getContextWeights(text, span, TITLE_RULES),
     kind === 'subject' && (isInSubject ? WEIGHT.good : WEIGHT.medium),
     ...(vacancyWeights.length > 0 || isInSubject ? [] : staffWeights),
+    kind === 'footer' && WEIGHT.unlikely,
     GENERIC_TITLES.includes(title) && WEIGHT.unlikely,
     vacancyWeights.length === 0 && FORM_OF_ADDRESS.test(title) && WEIGHT.improbable,
   ];
@@ -111,7 +116,8 @@ export function scoreTitlePhrase(
   const hasHead = isJobTitle(phrase.text) || isJobTitle(title);
   const isTitleLike =
     hasHead ||
-    ((hasInnerTitleHead(title) || TITLE_START.test(title)) && getNameForm(title) !== 'legal');
+    ((hasInnerTitleHead(title) || endsWithAgentNoun(title) || TITLE_START.test(title)) &&
+      getNameForm(title) !== 'legal');
   const line = getLineAt(invitation.lines, span.startIndex);
   const weights = isTitleLike
     ? [

@@ -30,15 +30,19 @@ const FIELD_QUALIFIER = casedRegex`
   ,${QUALIFIER_WORDS}(?= ?[.!|()]|$| - | (?:at|with|[Ii]nterviews?|is|has|on)\b| ${JOB_NOUN})
   | -${QUALIFIER_WORDS}(?= ${JOB_NOUN})|(?<=${BARE_RANK}) -${QUALIFIER_WORDS}`;
 
+/** `软件工程师‹(影像方向)›`, `Assistant Manager‹ (Rolling Stock)›` */
+const BRACKETED_FIELD = casedRegex`
+  [ ]?\([^()\n]{1,16}方向\)|(?<=${BARE_RANK}) \([A-Z][a-z]+(?: [A-Z&][a-z]*){0,3}\)`;
+
 /** Without capitals, only the head word shows where a title ends: `‹narrative designer› contract` */
 const UP_TO_LAST_HEAD = regex`.*${ENGLISH_TITLE_HEAD}(?: de \w+)?`;
 
 const NAME_SEPARATOR = /(?:'s)? /;
 const MAX_TITLE_PREFIX_LENGTH = 24;
 
-/** `争议解决部` before `律师助理` */
+/** `争议解决部` before `律师助理`; not the line of business in `投资银行分析师` */
 const DEPARTMENT_PREFIX = regex`
-  (?:.{2,}${CHINESE_ORGANIZATION_TYPES}
+  (?:(?!(?:私人|投资|零售|商业)银行).{2,}${CHINESE_ORGANIZATION_TYPES}
   |.{1,8}?(?:事业[部群]|部门|[^干内外]部|团队|[^据]中心|[^门酒药网]店(?![长员])))(?=.{3}|[^主经总院]{2})`;
 
 function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
@@ -52,12 +56,23 @@ function getCompanyPrefixLength({ text }: Phrase, companyName: string): number {
 }
 
 function getQualifierLength(text: string, titleEndIndex: number, companyName: string): number {
-  const qualifier = matchAt(text, titleEndIndex, FIELD_QUALIFIER) ?? '';
-  const qualifierWords = qualifier.replace(/^\W+/, '');
+  const qualifier =
+    matchAt(text, titleEndIndex, FIELD_QUALIFIER) ??
+    matchAt(text, titleEndIndex, BRACKETED_FIELD) ??
+    '';
+  const qualifierWords = qualifier.replace(/^[ ,(-]+|\)$/g, '');
   const isOtherName =
     areSameName(qualifier, companyName) ||
     ['place', 'person', 'legal'].includes(getNameForm(qualifierWords));
   return isOtherName ? 0 : qualifier.length;
+}
+
+function getTitlePrefixLength(text: string, phrase: Phrase): number {
+  const { startIndex } = phrase.span;
+  const latinPattern = phrase.isLowercase ? LOWERCASE_TITLE_PREFIX : ORDINAL_PREFIX;
+  const pattern = HAN_CHARACTER.test(phrase.text) ? SKILL_PREFIX : latinPattern;
+  const precedingText = text.slice(Math.max(0, startIndex - MAX_TITLE_PREFIX_LENGTH), startIndex);
+  return pattern.exec(precedingText)?.[0].trimStart().length ?? 0;
 }
 
 /** Drops the company before the title in `phrase`, and adds the neighbouring words of the title. */
@@ -66,17 +81,9 @@ export function getTitleSpan(text: string, phrase: Phrase, companyName: string):
   const titleText = (phrase.isLowercase && matchAt(phrase.text, 0, UP_TO_LAST_HEAD)) || phrase.text;
   const endIndex = startIndex + titleText.length;
   const companyPrefixLength = getCompanyPrefixLength(phrase, companyName);
-  if (companyPrefixLength > 0) {
-    return { startIndex: startIndex + companyPrefixLength, endIndex };
-  }
-  let prefixPattern = phrase.isLowercase ? LOWERCASE_TITLE_PREFIX : ORDINAL_PREFIX;
-  if (HAN_CHARACTER.test(phrase.text)) {
-    prefixPattern = SKILL_PREFIX;
-  }
-  const precedingText = text.slice(Math.max(0, startIndex - MAX_TITLE_PREFIX_LENGTH), startIndex);
-  const prefix = prefixPattern.exec(precedingText)?.[0].trimStart() ?? '';
+  const startOffset = companyPrefixLength || -getTitlePrefixLength(text, phrase);
   const qualifierLength = isJobTitle(titleText)
     ? getQualifierLength(text, endIndex, companyName)
     : 0;
-  return { startIndex: startIndex - prefix.length, endIndex: endIndex + qualifierLength };
+  return { startIndex: startIndex + startOffset, endIndex: endIndex + qualifierLength };
 }

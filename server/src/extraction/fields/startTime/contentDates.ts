@@ -35,13 +35,18 @@ function inheritWeekOffset(mention: DateMention, earlierMentions: DateMention[])
 /** Resolves each date outside headers and timestamps from the day on which its message was sent. */
 export function resolveContentDates(invitation: Invitation): ContentDate[] {
   const { dateMentions, dateContext, lines } = invitation;
-  const dates = dateMentions.flatMap((writtenMention, mentionIndex) => {
+  const dates: (ContentDate & { mention: DateMention })[] = [];
+  for (const [mentionIndex, writtenMention] of dateMentions.entries()) {
     const mention = inheritWeekOffset(writtenMention, dateMentions.slice(0, mentionIndex));
     const { span } = mention;
     const line = getLineAt(lines, span.startIndex);
-    const date = resolveDate(mention, { ...dateContext, anchorDay: line.message.sentDay });
-    return date && span.startIndex >= line.contentIndex ? { ...date, span, line, mention } : [];
-  });
+    const previousDate = mention.isAfterPreviousDate ? dates.at(-1) : undefined;
+    const anchorDay = previousDate?.epochDay ?? line.message.sentDay;
+    const date = resolveDate(mention, { ...dateContext, anchorDay });
+    if (date && span.startIndex >= line.contentIndex) {
+      dates.push({ ...date, span, line, mention });
+    }
+  }
 
   const fullDates = dates.filter(({ flagReason }) => flagReason === undefined);
   return dates.map(({ mention, ...date }) => {

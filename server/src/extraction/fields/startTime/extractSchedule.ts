@@ -12,6 +12,7 @@ import type { Line } from '../../segmentation/lines';
 import { isDistantDay } from '../../temporal/resolveDate';
 import { applyOrder } from './applyOrder';
 import { findConversion, type Conversion } from './conversions';
+import { demoteSharedRanges } from './demoteSharedRanges';
 import { ARRIVAL_RULES, DISTRACTOR_RULES } from './distractorRules';
 import { findOtherInvitationLines } from './otherInvitations';
 import { WITHDRAWAL_RULES } from './revisionRules';
@@ -58,12 +59,26 @@ function isUncontested(start: ScoredSlot, slots: ScoredSlot[]): boolean {
   );
 }
 
+/** The order of a message decides between two well-supported times, and order is weak evidence. */
+function hasRival(start: ScoredSlot, groups: ScoredSlot[]): boolean {
+  return (
+    !start.isRevision &&
+    groups.some(
+      ({ line, value, score }) =>
+        line.message === start.line.message && value !== start.value && score >= WEIGHT.good,
+    )
+  );
+}
+
 function rankSlots(
   invitation: Invitation,
   distractorRules: ContextRules,
   defaultFlagReason?: FlagReason,
 ): Schedule | undefined {
-  const slots = findSlots(invitation).map(slot => scoreSlot(invitation, slot, distractorRules));
+  const slots = demoteSharedRanges(
+    invitation.maskedText,
+    findSlots(invitation).map(slot => scoreSlot(invitation, slot, distractorRules)),
+  );
   const groups = groupSlots(invitation, slots).filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
   const orderedGroups = applyOrder(invitation.maskedText, groups);
   const winner = rankCandidates(preferRecent(orderedGroups, invitation.lines));
@@ -73,7 +88,9 @@ function rankSlots(
   }
   const conversion = findConversion(invitation, group, slots);
   const score = isUncontested(group, slots) ? Math.max(winner.score, WEIGHT.good) : winner.score;
-  const flagReason = getFlagReason(group, conversion) ?? defaultFlagReason;
+  const flagReason =
+    getFlagReason(group, conversion) ??
+    (hasRival(group, groups) ? 'multiple_candidates' : defaultFlagReason);
   return {
     start: flagCandidate({ ...winner, score }, flagReason),
     alternativeStarts: group.alternativeStarts.filter(start => start !== conversion?.wallTime),

@@ -80,7 +80,7 @@ export const WITHDRAWAL_RULES: ContextRules = {
   changedFrom: {
     before: regex`
       (?:${terms.CHANGE_VERBS}${IN_CLAUSE}{0,80} from
-      |[由从](?=${IN_CLAUSE}{1,50}[改调推延挪提变]))${TIME_HEAD}`,
+      |[由从](?=${IN_CLAUSE}{1,50}(?:[改调推延挪提变]|${terms.CHANGE_VERBS})))${TIME_HEAD}`,
     weight: WEIGHT.improbable,
   },
   /** `We need to reschedule your interview on ‹Monday at 2pm›` */

@@ -51,4 +51,29 @@ describe('the company', () => {
 
     expect(result.company).toBeNull();
   });
+
+  it('is the only proper name when no rule knows its wording', () => {
+    const result = extractLines("Hi Sam, here's some reading about Orbisa before we meet.");
+
+    expect(result).toMatchObject({ company: 'Orbisa', flagReasons: { company: 'low_confidence' } });
+  });
+
+  it('is not a town', () => {
+    const result = extractLines('We are hiring a Welder in Fresno.');
+
+    expect(result.company).toBeNull();
+  });
+
+  it.each([
+    ['Topic: Ravelin Labs Research Scientist Interview', 'Ravelin Labs', 'Research Scientist'],
+    ['通知：金穗粮油质检员面试改期', '金穗粮油', '质检员'],
+  ])('is split from the job title in %s', (text, company, position) => {
+    expect(extractLines(text)).toMatchObject({ company, position });
+  });
+
+  it('may look like a person when it takes a plural verb', () => {
+    const result = extractLines('Harlow Grant have confirmed your interview.');
+
+    expect(result.company).toBe('Harlow Grant');
+  });
 });

@@ -40,4 +40,11 @@ describe('the platform', () => {
 
     expect(result).toMatchObject({ platform: 'onsite', meetingUrl: null });
   });
+
+  it.each(['Please report to the main entrance at 9am.', '请于明天10:00到售楼处面试'])(
+    'is on site without an address in %s',
+    text => {
+      expect(extractLines(text).platform).toBe('onsite');
+    },
+  );
 });

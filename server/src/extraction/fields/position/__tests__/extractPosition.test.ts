@@ -9,6 +9,9 @@ describe('the position', () => {
     ['Thanks for applying for the Fleet Wrangler role.', 'Fleet Wrangler'],
     ['您应聘的古籍修复职位已通过筛选', '古籍修复'],
     ['想约你面试 Java 开发工程师', 'Java 开发工程师'],
+    ['【联影医疗】面试通知：软件工程师（影像方向），本周五下午两点', '软件工程师（影像方向）'],
+    ['Subject: Interview - Kiln Setter - Ternwell', 'Kiln Setter'],
+    ['希望与您交流光学工程师岗位', '光学工程师'],
   ])('reads %s', (text, expectedPosition) => {
     expect(extractLines(text).position).toBe(expectedPosition);
   });
@@ -29,5 +32,11 @@ describe('the position', () => {
     );
 
     expect(result.position).toBeNull();
+  });
+
+  it('is flagged when it may start with the missing company', () => {
+    const result = extractLines('Subject: Plinth Engineering Manager interview');
+
+    expect(result.flagReasons.position).toBe('low_confidence');
   });
 });

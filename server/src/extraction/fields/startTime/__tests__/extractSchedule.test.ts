@@ -79,6 +79,25 @@ describe('the start', () => {
     expect(result.startLocal).toBe('2027-03-12T14:00');
   });
 
+  it("is the reader's own slot in a session for all candidates", () => {
+    const result = extractLines('Interviews are held on March 12, 1pm-5pm. Your slot is 2pm.');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it('counts the following day from the previous date', () => {
+    const result = extractLines('3月11日9:00笔试，次日下午2点面试');
+
+    expect(result.startLocal).toBe('2027-03-12T14:00');
+  });
+
+  it.each([
+    ['Interview March 12 10am', '2027-03-12T10:00'],
+    ['面試時間：3/12 PM7:00', '2027-03-12T19:00'],
+  ])('does not take the day for the hour in %s', (text, expectedStart) => {
+    expect(extractLines(text).startLocal).toBe(expectedStart);
+  });
+
   it('is empty when the text has a date and no time', () => {
     const result = extractLines('Your interview is on March 12.');
 
