@@ -4,7 +4,7 @@ import {
   CHINESE_ORGANIZATION_TYPES,
   WELL_KNOWN_EMPLOYERS,
 } from '../fields/company/chineseCompanyTerms';
-import { CITY_NAMES } from '../fields/company/placeTerms';
+import { CITY_NAMES } from '../fields/company/locationTerms';
 import { CHINESE_TITLE_PREFIXES } from '../fields/position/chineseTitleTerms';
 import {
   findMatches,

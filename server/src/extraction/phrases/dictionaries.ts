@@ -21,7 +21,7 @@ const RARE_ENGLISH_WORDS = loadEnglishWords([40, 50, 55, 60]);
 
 const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}\p{L}{2,}$/u;
 
-/** jieba's tags for the names of people, places, organizations and brands, and for Latin words */
+/** jieba's tags for the names of people, locations, organizations and brands, and for Latin words */
 const PROPER_NOUN_TAG = /^(?:n[rstz]|eng)/;
 
 /** Splits Chinese text into dictionary words with their parts of speech. */

@@ -9,7 +9,7 @@ import {
   regex,
   type PatternMatch,
 } from '../text/patterns';
-import { BOUNDARY_MASK, maskSpans, ROUND_MASK, sliceSpan, sortByPosition } from '../text/spans';
+import { BOUNDARY_MASK, maskSpans, ROUND_MASK, sliceSpan, sortByStartIndex } from '../text/spans';
 import { findChinesePhrases } from './chinesePhrases';
 import { startsWithOrdinaryWord } from './dictionaries';
 import { findLatinPhrases } from './latinPhrases';
@@ -58,7 +58,10 @@ export function findPhrases(maskedText: string, roundMentions: PatternMatch[]): 
   const products = findMatches(MEETING_PRODUCT, maskedText);
   const text = maskSpans(maskSpans(maskedText, rounds, ROUND_MASK), products, BOUNDARY_MASK);
   const unlabeledText = maskSpans(text, findMatches(NEXT_LABEL, text), BOUNDARY_MASK);
-  const phrases = sortByPosition([...findChinesePhrases(text), ...findLatinPhrases(unlabeledText)]);
+  const phrases = sortByStartIndex([
+    ...findChinesePhrases(text),
+    ...findLatinPhrases(unlabeledText),
+  ]);
   return {
     text,
     phrases: phrases

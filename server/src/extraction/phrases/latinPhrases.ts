@@ -35,7 +35,7 @@ const MID_SENTENCE = /[a-z] /;
 const POSSESSED_NOUN = regex`
   [ ](?!(?:on|at|in|for|is|has|and|to|here|about|would|this|tomorrow|interview)\b)[a-z]`;
 
-function toWord(token: PatternMatch | undefined): string {
+function getLowercaseWord(token: PatternMatch | undefined): string {
   return token?.value.toLowerCase() ?? '';
 }
 
@@ -44,7 +44,7 @@ function isNameToken(token: PatternMatch | undefined): boolean {
     token !== undefined &&
     NAME_SPELLING.test(token.value) &&
     !REQUISITION_NUMBER.test(token.value) &&
-    !BOUNDARY_WORDS.has(toWord(token))
+    !BOUNDARY_WORDS.has(getLowercaseWord(token))
   );
 }
 
@@ -74,18 +74,20 @@ function findTokenRuns(text: string): PatternMatch[][] {
 
 /** In `at Acme and ‹Dana› will call`, the word after `and` is the subject of the next clause. */
 function startsClause(tokens: PatternMatch[], index: number): boolean {
-  const wordBeforeName = toWord(tokens.slice(0, index - 1).findLast(token => !isNameToken(token)));
+  const wordBeforeName = getLowercaseWord(
+    tokens.slice(0, index - 1).findLast(token => !isNameToken(token)),
+  );
   return (
     /^(?:at|with|from|for)$/.test(wordBeforeName) &&
-    /^(?:has|will|would|can|wants)$/.test(toWord(tokens[index + 1])) &&
-    toWord(tokens[index + 2]) !== 'been'
+    /^(?:has|will|would|can|wants)$/.test(getLowercaseWord(tokens[index + 1])) &&
+    getLowercaseWord(tokens[index + 2]) !== 'been'
   );
 }
 
 /** Returns how many tokens from `index` continue the capitalized name that ends before it. */
 function countNameContinuation(tokens: PatternMatch[], index: number): number {
-  const word = toWord(tokens[index]);
-  const isGradeOne = word === 'i' && !COMMON_WORDS.has(toWord(tokens[index + 1]));
+  const word = getLowercaseWord(tokens[index]);
+  const isGradeOne = word === 'i' && !COMMON_WORDS.has(getLowercaseWord(tokens[index + 1]));
   if (isNameToken(tokens[index]) || terms.LOWERCASE_SUFFIXES.includes(word) || isGradeOne) {
     return 1;
   }
@@ -94,7 +96,7 @@ function countNameContinuation(tokens: PatternMatch[], index: number): number {
     : [];
   const isConnector =
     terms.NAME_CONNECTORS.includes(word) ||
-    prepositionHeads?.includes(toWord(tokens[index - 1])) ||
+    prepositionHeads?.includes(getLowercaseWord(tokens[index - 1])) ||
     /^\d{1,3}$/.test(word);
   if (word === 'and' && startsClause(tokens, index + 1)) {
     return 0;
@@ -104,7 +106,7 @@ function countNameContinuation(tokens: PatternMatch[], index: number): number {
 }
 
 function countLowercaseContinuation(tokens: PatternMatch[], index: number): number {
-  const connectorCount = ['&', '+'].includes(toWord(tokens[index])) ? 1 : 0;
+  const connectorCount = ['&', '+'].includes(getLowercaseWord(tokens[index])) ? 1 : 0;
   const nextToken = tokens.at(index + connectorCount);
   return nextToken && isContentWord(nextToken) ? connectorCount + 1 : 0;
 }
@@ -112,8 +114,8 @@ function countLowercaseContinuation(tokens: PatternMatch[], index: number): numb
 function startsName(text: string, token: PatternMatch, nextToken?: PatternMatch): boolean {
   return (
     isNameToken(token) &&
-    (!COMMON_WORDS.has(toWord(token)) ||
-      (terms.NAME_OPENING_WORDS.includes(toWord(token)) && isNameToken(nextToken)) ||
+    (!COMMON_WORDS.has(getLowercaseWord(token)) ||
+      (terms.NAME_OPENING_WORDS.includes(getLowercaseWord(token)) && isNameToken(nextToken)) ||
       /^(?:IT|US)$/.test(token.value) ||
       isPrecededBy(text, token.span.startIndex, MID_SENTENCE))
   );

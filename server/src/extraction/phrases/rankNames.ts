@@ -1,12 +1,12 @@
 import { WEIGHT } from '../ranking/contextRules';
 import { flagCandidate, rankCandidates, type Candidate } from '../ranking/rankCandidates';
 import { areSameName } from './areSameName';
-import { hasDoubtfulBoundary } from './hasDoubtfulBoundary';
+import { hasAmbiguousBoundary } from './hasAmbiguousBoundary';
 
 /** A name that the text gives only once needs this score to go unflagged. */
 const MIN_UNREPEATED_SCORE = 0.78;
 
-/** Ranks names, and flags a winner that has a credible rival, one modest mention or no clear ends. */
+/** Ranks names, and flags a winner that has a credible competitor, one modest mention or no clear ends. */
 export function rankNames(text: string, candidates: Candidate[]): Candidate | undefined {
   const winner = rankCandidates(candidates, areSameName);
   if (!winner) {
@@ -15,12 +15,12 @@ export function rankNames(text: string, candidates: Candidate[]): Candidate | un
   const mentions = candidates.filter(({ value }) => areSameName(value, winner.value));
   const isCorroborated = mentions.length > 1 || winner.score >= MIN_UNREPEATED_SCORE;
   const isDelimited = mentions.some(
-    ({ value, span }) => value === winner.value && !hasDoubtfulBoundary(text, span),
+    ({ value, span }) => value === winner.value && !hasAmbiguousBoundary(text, span),
   );
-  const hasRival = candidates.some(
+  const hasCompetingCandidate = candidates.some(
     candidate => candidate.score >= WEIGHT.good && !mentions.includes(candidate),
   );
-  if (hasRival) {
+  if (hasCompetingCandidate) {
     return flagCandidate(winner, 'multiple_candidates');
   }
   return isCorroborated && isDelimited

@@ -50,7 +50,7 @@ export function rankCandidates<Value>(
   const scoredCandidates = candidates.filter(({ score }) => score > 0);
   const groups: Candidate<Value>[][] = [];
   for (const candidate of sortByScore(scoredCandidates).slice(0, MAX_RANKED_CANDIDATES)) {
-    const group = groups.find(([leader]) => areEquivalent(leader.value, candidate.value));
+    const group = groups.find(([bestMember]) => areEquivalent(bestMember.value, candidate.value));
     if (!group) {
       groups.push([candidate]);
     } else if (!group.some(member => areOverlapping(member.span, candidate.span))) {
@@ -59,10 +59,10 @@ export function rankCandidates<Value>(
   }
 
   const [winner, runnerUp] = sortByScore(
-    groups.map(([leader, ...others]) => ({
-      ...leader,
+    groups.map(([bestMember, ...others]) => ({
+      ...bestMember,
       score: combineWeights([
-        leader.score,
+        bestMember.score,
         ...others.map(({ score }, index) => score * AGREEMENT_SHARE ** (index + 1)),
       ]),
     })),

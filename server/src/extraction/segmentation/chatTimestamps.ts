@@ -53,8 +53,8 @@ export function getTimestampLength(lines: RawLine[], lineIndex: number, isInChat
   const isFuture = line.isFuture && (prefix?.[0] ?? text).includes(DATE_MASK);
   const sender = TIMESTAMP_LINE.exec(text)?.groups?.sender;
   // Chat apps label the last six days by weekday alone, which otherwise reads as a future day.
-  const isWeekdayStamp = line.isWeekdayOnly && (isInChat || Boolean(sender) || line.isNearTop);
-  if ((isFuture && !isWeekdayStamp) || !line.hasTimestampFormat) {
+  const isWeekdayTimestamp = line.isWeekdayOnly && (isInChat || Boolean(sender) || line.isNearTop);
+  if ((isFuture && !isWeekdayTimestamp) || !line.hasTimestampFormat) {
     return 0;
   }
   if (prefix) {

@@ -62,7 +62,6 @@ export function splitLines(input: SegmentationInput): RawLine[] {
         span,
         quoteDepth: prefix.split('>').length - 1,
         isNearTop: lines.length < TOP_LINE_COUNT,
-
         hasTimestampFormat:
           !firstTime ||
           (firstTime.durationMin === undefined &&

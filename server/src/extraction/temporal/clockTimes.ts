@@ -8,7 +8,7 @@ import {
   regex,
   type PatternMatch,
 } from '../text/patterns';
-import { joinSpans, removeOverlaps, sliceBetween } from '../text/spans';
+import { joinSpans, mergeConsecutive, removeOverlaps, sliceBetween } from '../text/spans';
 import { CLOCK_PATTERNS } from './clockPatterns';
 import { MINUTES_PER_DAY } from './epochDays';
 import { parseNumber } from './numerals';
@@ -107,14 +107,9 @@ export function findClockTimes(text: string): ClockTime[] {
   const singleTimes = Object.values(CLOCK_PATTERNS).flatMap(({ pattern, needsDate = false }) =>
     findMatches(pattern, text).map(match => parseClockTime(text, match, needsDate)),
   );
-  const clockTimes: ClockTime[] = [];
-  for (const clockTime of removeOverlaps(singleTimes)) {
-    const previousTime = clockTimes.at(-1);
-    if (previousTime && isRange(text, previousTime, clockTime)) {
-      clockTimes.splice(-1, 1, createRange(previousTime, clockTime));
-    } else {
-      clockTimes.push(clockTime);
-    }
-  }
-  return clockTimes;
+  return mergeConsecutive(
+    removeOverlaps(singleTimes),
+    (start, end) => isRange(text, start, end),
+    createRange,
+  );
 }

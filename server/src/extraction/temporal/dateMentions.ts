@@ -1,7 +1,19 @@
 import { strict as chronoParser } from 'chrono-node';
 import type { SourceSpan } from '../../../../contract';
-import { findMatches, matchesEntirely, regex, type PatternMatch } from '../text/patterns';
-import { createSpan, joinSpans, removeOverlaps, sliceBetween } from '../text/spans';
+import {
+  findMatches,
+  findMatchesOfEach,
+  matchesEntirely,
+  regex,
+  type PatternMatch,
+} from '../text/patterns';
+import {
+  createSpan,
+  joinSpans,
+  mergeConsecutive,
+  removeOverlaps,
+  sliceBetween,
+} from '../text/spans';
 import { DATE_PATTERNS } from './datePatterns';
 import { parseNumber } from './numerals';
 import { MONTH_NAMES, RELATIVE_DAYS, WEEKDAY_PREFIXES } from './temporalTerms';
@@ -139,18 +151,11 @@ function mergeMentions(text: string, first: DateMention, second: DateMention): D
 export function findDateMentions(text: string): DateMention[] {
   const dateParts = removeOverlaps([
     ...findMonthNameDates(text),
-    ...Object.values(DATE_PATTERNS).flatMap(pattern =>
-      findMatches(pattern, text).map(parseDateMention),
-    ),
+    ...findMatchesOfEach(DATE_PATTERNS, text).map(parseDateMention),
   ]);
-  const mentions: DateMention[] = [];
-  for (const datePart of dateParts) {
-    const previousMention = mentions.at(-1);
-    if (previousMention && areOneDate(text, previousMention, datePart)) {
-      mentions.splice(-1, 1, mergeMentions(text, previousMention, datePart));
-    } else {
-      mentions.push(datePart);
-    }
-  }
-  return mentions;
+  return mergeConsecutive(
+    dateParts,
+    (first, second) => areOneDate(text, first, second),
+    (first, second) => mergeMentions(text, first, second),
+  );
 }

@@ -93,6 +93,14 @@ export function findMatches(
   return matches;
 }
 
+/** Returns the matches of each pattern in turn, so that `removeOverlaps` prefers earlier patterns. */
+export function findMatchesOfEach(
+  patternByName: Record<string, RegExp>,
+  text: string,
+): PatternMatch[] {
+  return Object.values(patternByName).flatMap(pattern => findMatches(pattern, text));
+}
+
 /** Returns the text that `pattern` matches from exactly `index`. */
 export function matchAt(text: string, index: number, pattern: RegExp): string | undefined {
   return getStickyVariant(pattern, index).exec(text)?.[0];

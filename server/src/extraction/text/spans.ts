@@ -57,7 +57,7 @@ export function truncateSpan(text: string, span: SourceSpan, terminator: RegExp)
   return createSpan(span.startIndex, (head ?? '').trimEnd().length);
 }
 
-export function sortByPosition<Item extends Spanned>(items: Item[]): Item[] {
+export function sortByStartIndex<Item extends Spanned>(items: Item[]): Item[] {
   return items.toSorted((first, second) => first.span.startIndex - second.span.startIndex);
 }
 
@@ -69,13 +69,31 @@ export function removeOverlaps<Item extends Spanned>(items: Item[]): Item[] {
       disjointItems.push(item);
     }
   }
-  return sortByPosition(disjointItems);
+  return sortByStartIndex(disjointItems);
+}
+
+/** Replaces each run of consecutive `items` that `canMerge` accepts by its merged item. */
+export function mergeConsecutive<Item>(
+  items: Item[],
+  canMerge: (first: Item, second: Item) => boolean,
+  merge: (first: Item, second: Item) => Item,
+): Item[] {
+  const mergedItems: Item[] = [];
+  for (const item of items) {
+    const previousItem = mergedItems.at(-1);
+    if (previousItem && canMerge(previousItem, item)) {
+      mergedItems.splice(-1, 1, merge(previousItem, item));
+    } else {
+      mergedItems.push(item);
+    }
+  }
+  return mergedItems;
 }
 
 /** Overwrites the span of each item with `mask`. The length of `text` does not change. */
 export function maskSpans(text: string, items: Spanned[], mask: string): string {
   let maskedText = '';
-  for (const { span } of sortByPosition(items)) {
+  for (const { span } of sortByStartIndex(items)) {
     maskedText += text.slice(maskedText.length, span.startIndex);
     maskedText = maskedText.padEnd(span.endIndex, mask);
   }

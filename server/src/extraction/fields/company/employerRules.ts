@@ -3,7 +3,7 @@ import { HAN, regex } from '../../text/patterns';
 import { ROUND_MASK } from '../../text/spans';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
 import { HIRING_VERBS } from './englishCompanyTerms';
-import { MEETING_NOUN, QUOTE, THE } from './ruleFragments';
+import { HIRING_STEP_NOUN, QUOTE, OPTIONAL_THE } from './ruleFragments';
 
 /** Rejects a description in place of a name: `my client (‹family owned dealership›` */
 const NOT_LOWERCASE_END = /(?<![ (][a-z]{4,})/;
@@ -17,12 +17,12 @@ export const EMPLOYER_RULES: ContextRules = {
   afterJob: {
     before: regex`
       (?:${JOB_NOUN}|${ENGLISH_TITLE_HEAD}(?: [iv\d]{1,3})?${TITLE_QUALIFIER}?)"?
-      (?: \([^()\n]{1,30}\))? (?:here |over |with us |open )?(?:at|@|with|within) ${THE}`,
+      (?: \([^()\n]{1,30}\))? (?:here |over |with us |open )?(?:at|@|with|within) ${OPTIONAL_THE}`,
     weight: WEIGHT.good,
   },
   /** `your interview at ‹Acme›` */
   afterInterviewAt: {
-    before: regex`${MEETING_NOUN} (?:with us )?(?:here )?(?:at|@) ${THE}`,
+    before: regex`${HIRING_STEP_NOUN} (?:with us )?(?:here )?(?:at|@) ${OPTIONAL_THE}`,
     weight: WEIGHT.good,
   },
   /** `Thank you for your interest in ‹Acme›` */
@@ -30,13 +30,13 @@ export const EMPLOYER_RULES: ContextRules = {
     before: regex`
       \b(?:interest in(?: joining| working (?:at|with|for))?
       |appl(?:ying|ied|ication) (?:to|with|at)(?: join| work at)?
-      |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|on behalf of) ${THE}`,
+      |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|on behalf of) ${OPTIONAL_THE}`,
     weight: WEIGHT.good,
   },
   /** `our client ‹Acme›`, `The company is ‹Acme›` */
   afterClient: {
     before: regex`
-      (?:\b(?:client|company|employer)(?:,| is(?: called)?| called| -)? \(?${THE}
+      (?:\b(?:client|company|employer)(?:,| is(?: called)?| called| -)? \(?${OPTIONAL_THE}
       |(?:客户|公司|企业|单位|甲方)(?:公司)?[是叫为]|客户${QUOTE})`,
     after: NOT_LOWERCASE_END,
     weight: WEIGHT.strong,

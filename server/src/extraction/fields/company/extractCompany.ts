@@ -21,7 +21,7 @@ import { LEGAL_SUFFIXES } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm } from './nameForms';
 import { createPersonIndex } from './personNames';
 import { scoreCompanyPhrase, type CompanyCandidate } from './scoreCompanyPhrase';
-import { AGENCY_VOICE } from './senderRules';
+import { AGENCY_WORDING } from './senderRules';
 
 /** `Employer: Acme`; not `Current employer: Acme` or `Message from the employer: …` */
 const LABELED_COMPANY = regex`
@@ -73,7 +73,7 @@ export function extractCompany(
   phraseIndex: PhraseIndex,
 ): Candidate | undefined {
   const { text, phrases } = phraseIndex;
-  const agencyRecencies = findMatches(AGENCY_VOICE, text).map(({ span }) =>
+  const agencyRecencies = findMatches(AGENCY_WORDING, text).map(({ span }) =>
     getRecencyAt(invitation.lines, span),
   );
   const evidence = {

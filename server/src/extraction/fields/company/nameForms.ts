@@ -16,7 +16,7 @@ import {
 import { isCityOrCountry } from '../timeZone/zoneNames';
 import * as chinese from './chineseCompanyTerms';
 import * as english from './englishCompanyTerms';
-import { CITY_NAMES } from './placeTerms';
+import { CITY_NAMES } from './locationTerms';
 
 /** What a phrase looks like without its context. */
 export type NameForm =
@@ -28,7 +28,7 @@ export type NameForm =
   | 'person' // Shawna Kuehl, 池一诺
   | 'givenName' // Svenja, which may also be a brand
   | 'title' // Data Engineer
-  | 'place' // Chennai
+  | 'location' // Chennai
   | 'ordinary' // 事项, 青藤
   | 'prose' // 预计
   | 'generic'; // Human Resources, 公司
@@ -91,13 +91,13 @@ const QUANTITY_OR_CODE =
 const MAX_PERSON_NAME_PARTS = 3;
 const MAX_CHINESE_BRAND_LENGTH = 7;
 
-function isPlaceName(name: string): boolean {
+function isLocationName(name: string): boolean {
   return isCityOrCountry(name) || CITY_NAMES.includes(name.toLowerCase());
 }
 
 function isGenericName(name: string): boolean {
   const isGenericWord = (word: string) =>
-    matchesEntirely(word, GENERIC_WORD) || (word !== name && isPlaceName(word));
+    matchesEntirely(word, GENERIC_WORD) || (word !== name && isLocationName(word));
   return (
     name.length < 2 ||
     QUANTITY_OR_CODE.test(name) ||
@@ -177,8 +177,8 @@ export function getNameForm(name: string): NameForm {
   if (LEGAL_NAME.test(name)) {
     return 'legal';
   }
-  if (isPlaceName(name.replace(CHINESE_SITE_SUFFIX, ''))) {
-    return 'place';
+  if (isLocationName(name.replace(CHINESE_SITE_SUFFIX, ''))) {
+    return 'location';
   }
   return HAN_CHARACTER.test(name) ? getChineseNameForm(name) : getLatinNameForm(name);
 }

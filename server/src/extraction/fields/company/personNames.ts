@@ -54,11 +54,6 @@ const PERSON_RULES: ContextRules = {
   },
   /** `From: ‹Lee›, Dana <dana@acme.com>` */
   surnameFirst: { before: /: "?/, after: /, [A-Z][a-z]+"? </, weight: WEIGHT.improbable },
-  /** `‹Svenja› at Acme` */
-  beforeAffiliation: {
-    before: regex`\b(?:from|with) (?=[a-z]+ (?:at|from) )`,
-    weight: WEIGHT.doubtful,
-  },
   /** `Guests⏎‹Dana Lee›` */
   guestList: {
     before: regex`^(?:guests|attendees|invitees|participants):?\n(?:[^\n]{1,60}\n){0,3}`,

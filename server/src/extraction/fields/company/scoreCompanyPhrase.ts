@@ -1,6 +1,6 @@
 import type { SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
-import { isProperNoun, startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import { isEnglishWord, isProperNoun, startsWithOrdinaryWord } from '../../phrases/dictionaries';
 import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
@@ -15,8 +15,8 @@ import { EMPLOYER_RULES } from './employerRules';
 import { AGENCY_WORDS } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm, type NameForm } from './nameForms';
 import type { PersonIndex } from './personNames';
-import { NOT_A_PERSON_RULES, PLACEMENT_RULES, SUBJECT_RULES } from './placementRules';
-import { MEETING_NOUN } from './ruleFragments';
+import { NOT_A_PERSON_RULES, NAME_CONTEXT_RULES, SUBJECT_RULES } from './nameContextRules';
+import { HIRING_STEP_NOUN } from './ruleFragments';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
@@ -44,7 +44,7 @@ const WEIGHTS_BY_FORM: Record<NameForm, { unstated: number; stated: number }> = 
   givenName: { unstated: WEIGHT.unlikely, stated: WEIGHT.none },
   ordinary: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
   title: { unstated: WEIGHT.improbable, stated: WEIGHT.doubtful },
-  place: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
+  location: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
   prose: { unstated: WEIGHT.improbable, stated: WEIGHT.unlikely },
   generic: { unstated: WEIGHT.excluded, stated: WEIGHT.excluded },
 };
@@ -59,7 +59,7 @@ const ORGANIZATION_UNIT = regex`
   ^(?:department|faculty|school|division) of |^.{2}(?:学院|委员会|办事处|分公司|工作室|分行|支行)$`;
 
 /** `Software Engineer, ‹Core Payments›` */
-const BEFORE_TITLE_QUALIFIER = regex`${ENGLISH_TITLE_HEAD}(?: [iv]{1,3})?(?:, | \(| - )`;
+const BEFORE_TITLE_QUALIFIER = regex`${ENGLISH_TITLE_HEAD}(?: [iv]{1,3})?(?:, | \()`;
 
 const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
 
@@ -67,7 +67,7 @@ const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
 const AGENCY_SUFFIX = / recruitment(?: ltd| limited| group)?$/i;
 
 /** Agencies also hire for themselves: `your interview with ‹Acme Staffing›` */
-const INTERVIEW_WITH = regex`${MEETING_NOUN} (?:with|at) `;
+const INTERVIEW_WITH = regex`${HIRING_STEP_NOUN} (?:with|at) `;
 
 const JOB_NOUN_AFTER = regex`"? ?(?:${JOB_NOUN}|岗位|职位|一职)`;
 const SENTENCE_START = regex`^|[.!?:] `;
@@ -75,11 +75,11 @@ const SENTENCE_START = regex`^|[.!?:] `;
 function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
   const { invitation, text, agencyRecency } = evidence;
   const employerWeights = getContextWeights(text, span, EMPLOYER_RULES);
-  const placementWeights = getContextWeights(text, span, PLACEMENT_RULES);
+  const nameContextWeights = getContextWeights(text, span, NAME_CONTEXT_RULES);
   if (form === 'vendor') {
     // A vendor signs, titles and hosts other companies' invitations, so only a sentence counts.
-    return placementWeights.some(weight => weight > 0)
-      ? [...employerWeights, ...placementWeights]
+    return nameContextWeights.some(weight => weight > 0)
+      ? [...employerWeights, ...nameContextWeights]
       : [];
   }
   const { kind, message } = getLineAt(invitation.lines, span.startIndex);
@@ -90,7 +90,7 @@ function getContextEvidence(evidence: CompanyEvidence, span: SourceSpan, form: N
     kind === 'signature' || combineWeights(senderWeights) > combineWeights(employerWeights);
   return [
     ...employerWeights,
-    ...placementWeights,
+    ...nameContextWeights,
     ...senderWeights,
     ...(kind === 'subject' ? [WEIGHT.weak, ...getContextWeights(text, span, SUBJECT_RULES)] : []),
     kind === 'signature' && WEIGHT.slight,
@@ -137,6 +137,13 @@ function getSpellingWeight(
   return isUnmarked ? WEIGHT.doubtful : WEIGHT.none;
 }
 
+function isTitleQualifier(text: string, span: SourceSpan): boolean {
+  return (
+    sliceSpan(text, span).split(/ & | /).every(isEnglishWord) &&
+    isPrecededBy(text, span.startIndex, BEFORE_TITLE_QUALIFIER)
+  );
+}
+
 /** Evidence that the phrase is a person, a venue or a part of the job title. */
 function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
   const { invitation, text, personIndex } = evidence;
@@ -149,6 +156,7 @@ function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: 
   }
   return [
     ...personIndex.getWeights(name),
+    isTitleQualifier(text, span) && WEIGHT.doubtful,
     isInAddress && WEIGHT.improbable,
     isFollowedBy(text, span.endIndex, JOB_NOUN_AFTER) && WEIGHT.unlikely,
   ];
@@ -178,8 +186,7 @@ function isProperName(
     );
   }
   const isCapitalizedPhrase = name.includes(' ') && name !== name.toLowerCase();
-  const hasNameContext =
-    contextScore > 0 && !isPrecededBy(text, span.startIndex, BEFORE_TITLE_QUALIFIER);
+  const hasNameContext = contextScore > 0 && !isTitleQualifier(text, span);
   return (
     name.split(' ').some(isProperNoun) ||
     (isCapitalizedPhrase && (form === 'trade' || hasNameContext))

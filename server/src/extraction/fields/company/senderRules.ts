@@ -6,7 +6,7 @@ import { TIME_MASKS } from '../../text/spans';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD } from '../position/jobTitles';
 import { CHINESE_DEPARTMENT_WORDS } from './chineseCompanyTerms';
 import { AGENCY_WORDS, DEPARTMENT_WORDS } from './englishCompanyTerms';
-import { QUOTE, THE } from './ruleFragments';
+import { QUOTE, OPTIONAL_THE } from './ruleFragments';
 
 /** The text names this as the sender's organization, which is the employer unless it is an agency. */
 export const SENDER_RULES: ContextRules = {
@@ -16,7 +16,7 @@ export const SENDER_RULES: ContextRules = {
       (?:\b(?:this is|it'?s|i'?m|i am|my name is)\b(?! \w+ing\b)
       (?:${IN_SENTENCE}|(?<=\b[dm]rs?|\bms)\.){1,50}
       |\bhere,?|(?:^|[,.!-] )[a-z]+(?: in \w+)?)
-      [ ](?:from|at|with|w\/|@|(?<=${ENGLISH_TITLE_HEAD} )of) ${THE}`,
+      [ ](?:from|at|with|w\/|@|(?<=${ENGLISH_TITLE_HEAD} )of) ${OPTIONAL_THE}`,
     weight: WEIGHT.medium,
   },
   /** `这里是‹青梧科技›` */
@@ -49,7 +49,7 @@ export const SENDER_RULES: ContextRules = {
   afterSenderTitle: {
     before: regex`
       (?:${ENGLISH_TITLE_HEAD}|${DEPARTMENT_WORDS}|founder|acquisition|people|culture|operations)
-      (?:,| [|@·(-]| at|\n) ?${THE}
+      (?:,| [|@·(-]| at|\n) ?${OPTIONAL_THE}
       |^[\w ]{0,20}${ENGLISH_TITLE_HEAD} of [\w &]{2,30}(?:,| [|@·-]| at|\n) ?`,
     after: regex`(?: ?[,|·().:<]| - |$| [^\w])`,
     weight: WEIGHT.weak,
@@ -65,20 +65,12 @@ export const SENDER_RULES: ContextRules = {
     after: /[,.!]| here/,
     weight: WEIGHT.good,
   },
-  /** `‹拾味调味品›⏎柴先生·人事经理`, as on a job board's interview card */
-  aboveContactChinese: {
-    before: regex`^`,
-    after: regex`\n(?:联系人 )?.{1,2}(?:先生|女士) ?·`,
-    weight: WEIGHT.good,
-  },
   /** `HR小鹿(‹蜂巢云盘›):`, `‹金桂轩› Amy姐:` as the sender of a chat message */
   chatSender: {
     before: regex`^(?:\[.{1,30}\] )?(?:[^:(\n]{1,16}\()?`,
     after: regex`(?<=[${HAN}])\):| \S{1,6}(?:[姐哥总]|先生|女士|经理|老师):`,
     weight: WEIGHT.medium,
   },
-  /** `Noel in ‹Acme› here` */
-  beforeHere: { before: /\b(?:in|at|from|with) /, after: / here\b/, weight: WEIGHT.medium },
   /** `Reply YES. -‹Acme›` */
   trailingSignature: {
     before: regex`(?:[.!\d] |\n)- ?`,
@@ -125,14 +117,14 @@ export const SENDER_RULES: ContextRules = {
   },
   /** A line of its own, as in a signature or a letterhead */
   ownLine: {
-    before: regex`^ ?${THE}`,
+    before: regex`^ ?${OPTIONAL_THE}`,
     after: regex`(?:, \w+\.?)?(?:$| [|·])`,
     weight: WEIGHT.slight,
   },
 };
 
 /** The sender recruits for someone else. */
-export const AGENCY_VOICE = regex`
+export const AGENCY_WORDING = regex`
   \b(?:my|our|the|end)(?: \w+)? client\b(?! (?:services?|success|team|meeting))|^client(?: name)?:
   |\bheadhunter
   |(?:\bthis is|\bit'?s|\bhere) ${IN_CLAUSE}{1,40}${AGENCY_WORDS}(?=[.,]| here)|猎头|人事顾问|我们客户

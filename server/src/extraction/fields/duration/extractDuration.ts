@@ -9,7 +9,13 @@ import {
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { CHINESE_NUMBER, ENGLISH_NUMBER, parseNumber } from '../../temporal/numerals';
-import { findMatches, IN_CLAUSE, IN_SENTENCE, regex, type PatternMatch } from '../../text/patterns';
+import {
+  findMatchesOfEach,
+  IN_CLAUSE,
+  IN_SENTENCE,
+  regex,
+  type PatternMatch,
+} from '../../text/patterns';
 import { CLOCK_MASK, removeOverlaps, ZONE_MASK } from '../../text/spans';
 import * as terms from './durationTerms';
 
@@ -99,9 +105,7 @@ export function extractDuration(
   if (scheduledDuration && isWithinLimits(scheduledDuration)) {
     return scheduledDuration;
   }
-  const matches = Object.values(DURATION_PATTERNS).flatMap(pattern =>
-    findMatches(pattern, maskedText),
-  );
+  const matches = findMatchesOfEach(DURATION_PATTERNS, maskedText);
   const candidates = removeOverlaps(matches).map(match => ({
     value: parseDurationMin(match),
     span: match.span,

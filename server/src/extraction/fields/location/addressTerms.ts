@@ -17,7 +17,7 @@ export const UNIT_TYPES = splitTerms(`
   bay, gate, lot
 `);
 
-/** A location with one of these words is not a place. */
+/** A location with one of these words is not an address. */
 export const VIRTUAL_LOCATION_TERMS = splitTerms(`
   online, virtual, remote, video, phone, telephone, call, link, tbd, tbc, tba, to be confirmed,
   web conference, see below, 线上, 在线, 远程, 视频, 视讯, 待定, 另行通知
@@ -34,7 +34,7 @@ export const NON_STREET_WORDS = splitTerms(`
   hour, hours, mile, miles
 `);
 
-/** Before `location` or `address`, these name a place other than the venue. */
+/** Before `location` or `address`, these name an address other than the venue. */
 export const OTHER_ADDRESS_QUALIFIERS = splitTerms(`
   job, work, role, position, registered, mailing, email, e-mail, web, your, 工作, 上班, 注册, 邮寄,
   邮箱, 下载, 链接

@@ -2,6 +2,7 @@ import type { SourceSpan } from '../../../../../contract';
 import {
   casedRegex,
   findMatches,
+  findMatchesOfEach,
   HAN,
   LETTER,
   matchAt,
@@ -64,12 +65,10 @@ const CHINESE_ADDRESS = regex`
   (?:(?!面试|参加|进行|举行|[的从]|找|候考|报到|签到|联系)[${HAN}a-z\d#-]){0,30}`;
 
 export function findAddressSpans(maskedText: string): SourceSpan[] {
-  const streetAddresses = Object.values(STREET_PATTERNS)
-    .flatMap(pattern => findMatches(pattern, maskedText))
-    .map(({ span }) => {
-      const tail = matchAt(maskedText, span.endIndex, LATIN_ADDRESS_TAIL) ?? '';
-      return { span: { ...span, endIndex: span.endIndex + tail.length } };
-    });
+  const streetAddresses = findMatchesOfEach(STREET_PATTERNS, maskedText).map(({ span }) => {
+    const tail = matchAt(maskedText, span.endIndex, LATIN_ADDRESS_TAIL) ?? '';
+    return { span: { ...span, endIndex: span.endIndex + tail.length } };
+  });
   return removeOverlaps([
     ...streetAddresses,
     ...findMatches(POSTCODE_ADDRESS, maskedText),

@@ -73,17 +73,17 @@ export const REPLACEMENT_RULES: ContextRules = {
 
 function scoreLink({ maskedText }: Invitation, { url, span }: Link): number {
   const meetingLink = parseMeetingLink(url);
-  const replacementWeights = getContextWeights(maskedText, span, REPLACEMENT_RULES);
+  const renameContextWeights = getContextWeights(maskedText, span, REPLACEMENT_RULES);
   if (meetingLink) {
     // Of two links to one meeting, the one with a query carries the passcode.
-    const weights = [WEIGHT.certain, url.includes('?') && WEIGHT.slight, ...replacementWeights];
+    const weights = [WEIGHT.certain, url.includes('?') && WEIGHT.slight, ...renameContextWeights];
     return meetingLink.isJoinLink ? combineWeights(weights) : 0;
   }
   return combineWeights([
     isHostedBy(url, INTERVIEW_TOOL_HOSTS) && WEIGHT.medium,
     ROOM_LIKE_URL.test(url) && WEIGHT.medium,
     ...getContextWeights(maskedText, span, UNKNOWN_LINK_RULES),
-    ...replacementWeights,
+    ...renameContextWeights,
     OTHER_PURPOSE_URL.test(url) && WEIGHT.improbable,
   ]);
 }

@@ -2,7 +2,7 @@ import type { MessageType, SourceSpan } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
 import { getContextWeights } from '../../ranking/contextRules';
 import { getLineAt, getRecencyAt } from '../../segmentation/lines';
-import { findMatches } from '../../text/patterns';
+import { findMatchesOfEach } from '../../text/patterns';
 import { areInOneSentence } from '../../text/spans';
 import type { Schedule } from '../startTime/extractSchedule';
 import { HYPOTHETICAL_RULES } from './hypotheticalRules';
@@ -19,8 +19,7 @@ function findStatements(
   { maskedText, lines }: Invitation,
   patternByName: Record<string, RegExp>,
 ): SourceSpan[] {
-  return Object.values(patternByName)
-    .flatMap(pattern => findMatches(pattern, maskedText))
+  return findMatchesOfEach(patternByName, maskedText)
     .map(({ span }) => span)
     .filter(
       span =>

@@ -23,7 +23,7 @@ export const PREMISES = splitTerms(`
 
 export const VISIT_TERMS = splitTerms(`
   ask for, same place, same address, same venue, trial shift, on site, visitor badge, visitor pass,
-  visitor parking, over coffee, coffee's on, no need to come, don't come in, 过来, 上嚟, 前来, 携带,
+  visitor parking, over coffee, no need to come, don't come in, 过来, 上嚟, 前来, 携带,
   带上, 带好, 带备, 不用来了, 不用过来, 不用跑, report to the, come to the, be here, have you in, welcoming you to,
   please bring, bring your, photo id, parking is, travel expenses, dress code, hi vis, hi-vis,
   来一趟, 莅临, 带身份证, 带简历, 地点不变, 地址不变, 地方不变, 门卫, 访客

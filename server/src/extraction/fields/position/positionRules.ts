@@ -1,7 +1,7 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { createLabelPattern, LINE_START } from '../../text/labels';
 import { PERSON_LABELS } from '../../text/labelTerms';
-import { casedRegex, HAN, IN_SENTENCE, LETTER, regex, UPPERCASE } from '../../text/patterns';
+import { casedRegex, HAN, LETTER, regex, UPPERCASE } from '../../text/patterns';
 import { ROUND_MASK } from '../../text/spans';
 import { QUOTE } from '../company/ruleFragments';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from './jobTitles';
@@ -107,11 +107,9 @@ export const TITLE_RULES: ContextRules = {
   },
   /** `at ‹Norte Executive›`, `ask for ‹Big Ray›`, `由‹厂长›面谈` */
   otherParty: {
-    before: regex`\b(?:at|from|ask for|hi|dear|closed${IN_SENTENCE}{0,50} for(?: the)?) |由 ?`,
+    before: regex`\b(?:at|from|ask for|hi|dear) |由 ?`,
     weight: WEIGHT.unlikely,
   },
-  /** `the ‹Process Engineer› opening has been filled` */
-  filled: { after: regex`${IN_SENTENCE}{0,60}been filled`, weight: WEIGHT.doubtful },
   /** `「‹研究助理›」` */
   quoted: { before: /"/, after: /"/, weight: WEIGHT.medium },
   /** A line of its own, as on a job board's card */

@@ -33,7 +33,7 @@ const NO_DETERMINER = casedRegex`
 const INTERVIEW_SUBJECT = regex`${INTERVIEW_TERMS}|${ROUND_MASK}|:`;
 
 /** `Originator`: the ending of an unlisted head word */
-const AGENT_NOUN = /(?:[eo]r|ist|ant|man)$/;
+const TITLE_HEAD_ENDING = /(?:[eo]r|ist|ant|man)$/;
 const RECRUITING_TITLE = regex`${RECRUITING_TITLE_WORDS}`;
 
 /** `王经理`, `李工`, `张老师`, `manager`: a way to refer to a person. */
@@ -55,7 +55,7 @@ function isDescriptive(title: string, form: NameForm): boolean {
     : titleWords.length > 1 &&
       /^[A-Z]/.test(title) &&
       titleWords.every(
-        (word, index) => isEnglishWord(word) || (index > 0 && AGENT_NOUN.test(word)),
+        (word, index) => isEnglishWord(word) || (index > 0 && TITLE_HEAD_ENDING.test(word)),
       );
   return isOrdinary && ['brand', 'unknown', 'ordinary'].includes(form);
 }
@@ -65,20 +65,20 @@ function getUnlistedTitleWeights(text: string, span: SourceSpan, title: string, 
   const vacancyWeights = isPrecededBy(text, span.startIndex, NO_DETERMINER)
     ? []
     : getContextWeights(text, span, VACANCY_RULES);
-  const placementWeights = [
+  const titleContextWeights = [
     ...getContextWeights(text, span, TITLE_RULES),
     ...(line.kind === 'subject' ? [WEIGHT.medium] : []),
   ];
-  if (vacancyWeights.length + placementWeights.length === 0) {
+  if (vacancyWeights.length + titleContextWeights.length === 0) {
     return [];
   }
   const form = getNameForm(title);
   return [
     ...vacancyWeights,
-    ...(isDescriptive(title, form) ? placementWeights : []),
-    (vacancyWeights.length === 0 || !AGENT_NOUN.test(title)) && WEIGHT.doubtful,
+    ...(isDescriptive(title, form) ? titleContextWeights : []),
+    (vacancyWeights.length === 0 || !TITLE_HEAD_ENDING.test(title)) && WEIGHT.doubtful,
     form === 'prose' && WEIGHT.doubtful,
-    (isOrganizationForm(form) || form === 'generic' || form === 'vendor' || form === 'place') &&
+    (isOrganizationForm(form) || form === 'generic' || form === 'vendor' || form === 'location') &&
       WEIGHT.unlikely,
   ];
 }

@@ -63,7 +63,7 @@ function getQualifierLength(text: string, titleEndIndex: number, companyName: st
   const qualifierWords = qualifier.replace(/^[ ,(-]+|\)$/g, '');
   const isOtherName =
     areSameName(qualifier, companyName) ||
-    ['place', 'person', 'legal'].includes(getNameForm(qualifierWords));
+    ['location', 'person', 'legal'].includes(getNameForm(qualifierWords));
   return isOtherName ? 0 : qualifier.length;
 }
 

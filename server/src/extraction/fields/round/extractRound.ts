@@ -8,7 +8,7 @@ import { getLineAt } from '../../segmentation/lines';
 import { createLabeledValuePattern, findLabeledValues } from '../../text/labels';
 import { ROUND_LABELS } from '../../text/labelTerms';
 import {
-  findMatches,
+  findMatchesOfEach,
   HAN,
   IN_CLAUSE,
   IN_SENTENCE,
@@ -70,9 +70,7 @@ const ROUND_RULES: ContextRules = {
 };
 
 export function findRoundMentions({ maskedText }: Invitation): PatternMatch[] {
-  return removeOverlaps(
-    Object.values(ROUND_PATTERNS).flatMap(pattern => findMatches(pattern, maskedText)),
-  );
+  return removeOverlaps(findMatchesOfEach(ROUND_PATTERNS, maskedText));
 }
 
 /** In `Final round: Monday` the word `round` is part of the value, not a label. */

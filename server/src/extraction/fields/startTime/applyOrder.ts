@@ -16,24 +16,24 @@ function markCounterProposals(maskedText: string, groups: SlotGroup[]): SlotGrou
   });
 }
 
-function findLeader(peers: SlotGroup[]): SlotGroup | undefined {
-  const bestScore = Math.max(...peers.map(({ score }) => score));
+function findPreferredGroup(messageGroups: SlotGroup[]): SlotGroup | undefined {
+  const bestScore = Math.max(...messageGroups.map(({ score }) => score));
   const isCredible = ({ score }: SlotGroup) =>
     1 - score <= (1 - bestScore) * MAX_ERROR_RATIO && score >= bestScore * MIN_SCORE_RATIO;
-  return peers.findLast(({ isRevision }) => isRevision) ?? peers.find(isCredible);
+  return messageGroups.findLast(({ isRevision }) => isRevision) ?? messageGroups.find(isCredible);
 }
 
 /** Within one message the last revision holds, and without one the first credible time does. */
 export function applyOrder(maskedText: string, groups: SlotGroup[]): SlotGroup[] {
   const markedGroups = markCounterProposals(maskedText, groups);
   return markedGroups.map(group => {
-    const leader = findLeader(
+    const preferredGroup = findPreferredGroup(
       markedGroups.filter(({ line }) => line.message === group.line.message),
     );
-    const penalty = leader?.isRevision ? WEIGHT.unlikely : WEIGHT.doubtful;
+    const penalty = preferredGroup?.isRevision ? WEIGHT.unlikely : WEIGHT.doubtful;
     return {
       ...group,
-      score: combineWeights([group.score, leader?.value !== group.value && penalty]),
+      score: combineWeights([group.score, preferredGroup?.value !== group.value && penalty]),
     };
   });
 }

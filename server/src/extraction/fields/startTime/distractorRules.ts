@@ -2,12 +2,12 @@ import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { HAN, regex } from '../../text/patterns';
 import { CLOCK_MASK, DATE_MASK, TIME_MASKS, ZONE_MASK } from '../../text/spans';
-import { HEADING_END, NEAR, TIME_HEAD, TIME_TAIL } from './ruleFragments';
+import { HEADING_END, IN_SLOT_CLAUSE, TIME_HEAD, TIME_TAIL } from './ruleFragments';
 import * as terms from './startTerms';
 
-/** Like `NEAR`, and never the start of a word for the interview or for coming to it. */
-const NEAR_NOT_INTERVIEW = regex`
-  (?!${INTERVIEW_TERMS}|\b(?:see you|meet you|you come|role|position)\b)${NEAR}`;
+/** Like `IN_SLOT_CLAUSE`, and never the start of a word for the interview or for coming to it. */
+const IN_OTHER_EVENT_CLAUSE = regex`
+  (?!${INTERVIEW_TERMS}|\b(?:see you|meet you|you come|role|position)\b)${IN_SLOT_CLAUSE}`;
 
 const CONVERSION_CONNECTOR = regex`
   \s?\(|(?<=${ZONE_MASK}\)?) ?[/=|]|[,\s(]{1,3}(?:which is|that's|that is|i\.e\.|so|也就是|即|对应)`;
@@ -36,7 +36,7 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `Shifts start at ‹4:30am›` */
   afterOtherEvent: {
-    before: regex`(?<!trial )${terms.OTHER_EVENT_TERMS}(?:${NEAR_NOT_INTERVIEW}){0,36}`,
+    before: regex`(?<!trial )${terms.OTHER_EVENT_TERMS}(?:${IN_OTHER_EVENT_CLAUSE}){0,36}`,
     weight: WEIGHT.unlikely,
   },
   /** `一、资格复审⏎‹6月22日8:30›` */
@@ -48,7 +48,7 @@ export const DISTRACTOR_RULES: ContextRules = {
   },
   /** `I'll ring you on ‹Monday at 5pm› for a quick run-through` */
   beforePreparation: {
-    after: regex`${NEAR}{0,40}${terms.PREPARATION_TERMS}`,
+    after: regex`${IN_SLOT_CLAUSE}{0,40}${terms.PREPARATION_TERMS}`,
     weight: WEIGHT.unlikely,
   },
   /** `‹20:00›直播课` */
@@ -73,7 +73,7 @@ export const DISTRACTOR_RULES: ContextRules = {
 export const ARRIVAL_RULES: ContextRules = {
   /** `Please arrive at ‹8:45›`, `签到时间:‹13:20›` */
   afterArrivalTerm: {
-    before: regex`${terms.ARRIVAL_TERMS}${NEAR_NOT_INTERVIEW}{0,28}`,
+    before: regex`${terms.ARRIVAL_TERMS}${IN_OTHER_EVENT_CLAUSE}{0,28}`,
     weight: WEIGHT.unlikely,
   },
   /** `‹8:40›开始签到` */

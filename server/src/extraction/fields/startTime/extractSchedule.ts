@@ -51,7 +51,7 @@ function getFlagReason(slot: Slot, conversion: Conversion | undefined): FlagReas
 }
 
 /** A date with a time needs no supporting words when the text offers no other start. */
-function isUncontested(start: ScoredSlot, slots: ScoredSlot[]): boolean {
+function isOnlyCandidate(start: ScoredSlot, slots: ScoredSlot[]): boolean {
   return (
     start.dateSource === 'adjacent' &&
     !start.isDistractor &&
@@ -60,7 +60,7 @@ function isUncontested(start: ScoredSlot, slots: ScoredSlot[]): boolean {
 }
 
 /** The order of a message decides between two well-supported times, and order is weak evidence. */
-function hasRival(start: ScoredSlot, groups: ScoredSlot[]): boolean {
+function hasCompetingCandidate(start: ScoredSlot, groups: ScoredSlot[]): boolean {
   return (
     !start.isRevision &&
     groups.some(
@@ -87,10 +87,10 @@ function rankSlots(
     return undefined;
   }
   const conversion = findConversion(invitation, group, slots);
-  const score = isUncontested(group, slots) ? Math.max(winner.score, WEIGHT.good) : winner.score;
+  const score = isOnlyCandidate(group, slots) ? Math.max(winner.score, WEIGHT.good) : winner.score;
   const flagReason =
     getFlagReason(group, conversion) ??
-    (hasRival(group, groups) ? 'multiple_candidates' : defaultFlagReason);
+    (hasCompetingCandidate(group, groups) ? 'multiple_candidates' : defaultFlagReason);
   return {
     start: flagCandidate({ ...winner, score }, flagReason),
     alternativeStarts: group.alternativeStarts.filter(start => start !== conversion?.wallTime),

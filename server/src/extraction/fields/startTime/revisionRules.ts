@@ -1,7 +1,7 @@
 import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { HAN, IN_CLAUSE, IN_SENTENCE, regex } from '../../text/patterns';
 import { CLOCK_MASK, DATE_MASK, TIME_MASKS } from '../../text/spans';
-import { HEADING_END, NEAR, TIME_HEAD, TIME_TAIL } from './ruleFragments';
+import { HEADING_END, IN_SLOT_CLAUSE, TIME_HEAD, TIME_TAIL } from './ruleFragments';
 import * as terms from './startTerms';
 
 /** Evidence that a time replaces the ones before it. */
@@ -63,7 +63,7 @@ export const REVISION_RULES: ContextRules = {
 export const WITHDRAWAL_RULES: ContextRules = {
   /** `原定‹5月19日›`, `Previous time: ‹10:00›` */
   superseded: {
-    before: regex`${terms.SUPERSEDED_TERMS}(?:(?![改现]|调整|\bto\b|\bnow\b)${NEAR}){0,28}`,
+    before: regex`${terms.SUPERSEDED_TERMS}(?:(?![改现]|调整|\bto\b|\bnow\b)${IN_SLOT_CLAUSE}){0,28}`,
     weight: WEIGHT.improbable,
   },
   /** `Former Date/Time:⏎‹9:30am›` */
@@ -73,7 +73,7 @@ export const WITHDRAWAL_RULES: ContextRules = {
   },
   /** `not ‹3pm›`, `instead of meeting at our office on ‹Thursday›`, and struck-out `~~‹3pm›~~` */
   denied: {
-    before: regex`(?:~|\b(?:not|was))${TIME_HEAD}|\b(?:instead of|rather than)${NEAR}{0,80}`,
+    before: regex`(?:~|\b(?:not|was))${TIME_HEAD}|\b(?:instead of|rather than)${IN_SLOT_CLAUSE}{0,80}`,
     weight: WEIGHT.improbable,
   },
   /** `moved from ‹Tuesday 2pm› to`, `由‹周二14:00›改为` */
@@ -85,7 +85,7 @@ export const WITHDRAWAL_RULES: ContextRules = {
   },
   /** `We need to reschedule your interview on ‹Monday at 2pm›` */
   objectOfChange: {
-    before: regex`\b(?:move|reschedule|postpone|rearrange) (?:your|the|our)(?:(?! to )${NEAR}){0,80}`,
+    before: regex`\b(?:move|reschedule|postpone|rearrange) (?:your|the|our)(?:(?! to )${IN_SLOT_CLAUSE}){0,80}`,
     weight: WEIGHT.unlikely,
   },
   /** `‹周一14:00›的面试需要改期`, `‹Monday at 2pm› has been postponed` */
@@ -93,13 +93,13 @@ export const WITHDRAWAL_RULES: ContextRules = {
     after: regex`
       ${TIME_TAIL}(?:(?:interview )?
       (?:has been|has to be|needs to be|is being) (?:postponed|rescheduled|moved)
-      |的${NEAR}{0,16}(?:改期|延期|推迟|调整))`,
+      |的${IN_SLOT_CLAUSE}{0,16}(?:改期|延期|推迟|调整))`,
     weight: WEIGHT.unlikely,
   },
   /** `I can't do ‹1pm›` */
   afterRefusal: {
     before: regex`
-      (?<!\bif ${NEAR}{0,20})${terms.UNAVAILABLE_TERMS}(?<![${HAN}])
+      (?<!\bif ${IN_SLOT_CLAUSE}{0,20})${terms.UNAVAILABLE_TERMS}(?<![${HAN}])
       (?: (?:do|make|to|our|the|it|attend|meet|move|you|your)){0,4}${TIME_HEAD}`,
     weight: WEIGHT.improbable,
   },

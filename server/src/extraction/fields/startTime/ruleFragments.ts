@@ -2,7 +2,7 @@ import { regex } from '../../text/patterns';
 import { CLOCK_MASK, DATE_MASK, TIME_MASKS, ZONE_MASK } from '../../text/spans';
 
 /** A character of the same clause that does not belong to another time. */
-export const NEAR = `[^.!?;。\\n,()${CLOCK_MASK}]`;
+export const IN_SLOT_CLAUSE = `[^.!?;。\\n,()${CLOCK_MASK}]`;
 
 /** The rest of a time expression: ` (ET)`, ` on Friday`, `下午` */
 export const TIME_TAIL = regex`(?:[ ${TIME_MASKS}]|\(${ZONE_MASK}+\)?|[上下]午| at | on ){0,60}`;

@@ -11,7 +11,7 @@ import {
   CLOCK_MASK,
   joinSpans,
   sliceBetween,
-  sortByPosition,
+  sortByStartIndex,
   ZONE_MASK,
 } from '../../text/spans';
 import { resolveContentDates, type ContentDate } from './contentDates';
@@ -130,5 +130,5 @@ export function findSlots(invitation: Invitation): Slot[] {
       });
     }
   }
-  return sortByPosition([...slots, ...findImpliedSlots(maskedText, dates, slots)]);
+  return sortByStartIndex([...slots, ...findImpliedSlots(maskedText, dates, slots)]);
 }

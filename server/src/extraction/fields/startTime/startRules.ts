@@ -3,7 +3,7 @@ import { INTERVIEW_TERMS } from '../../segmentation/segmentTerms';
 import { createLabelPattern, LINE_START } from '../../text/labels';
 import { IN_SENTENCE, regex } from '../../text/patterns';
 import { ZONE_MASK } from '../../text/spans';
-import { NEAR, TIME_HEAD } from './ruleFragments';
+import { IN_SLOT_CLAUSE, TIME_HEAD } from './ruleFragments';
 import * as terms from './startTerms';
 
 /** Evidence that a date or time is the start of the interview. */
@@ -27,7 +27,10 @@ export const START_RULES: ContextRules = {
     weight: WEIGHT.medium,
   },
   /** `‹明天下午两点›来公司面试` */
-  beforeInterviewTerm: { after: regex`${NEAR}{0,40}${INTERVIEW_TERMS}`, weight: WEIGHT.medium },
+  beforeInterviewTerm: {
+    after: regex`${IN_SLOT_CLAUSE}{0,40}${INTERVIEW_TERMS}`,
+    weight: WEIGHT.medium,
+  },
   /** `We have you down for ‹Monday at 2pm›` */
   afterSchedulingTerm: {
     before: regex`${terms.SCHEDULING_TERMS}${IN_SENTENCE}{0,60}`,
@@ -35,7 +38,7 @@ export const START_RULES: ContextRules = {
   },
   /** `‹周三两点›方便吗`, `‹2pm› works` */
   beforeSchedulingTerm: {
-    after: regex`${NEAR}{0,12}(?:${terms.SCHEDULING_TERMS}|\b(?:works?|suits?|ok|okay)\b|\?)`,
+    after: regex`${IN_SLOT_CLAUSE}{0,12}(?:${terms.SCHEDULING_TERMS}|\b(?:works?|suits?|ok|okay)\b|\?)`,
     weight: WEIGHT.weak,
   },
   /** `📅 ‹Mon, Nov 8, 2pm›` */

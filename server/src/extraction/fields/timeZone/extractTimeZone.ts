@@ -79,7 +79,7 @@ function listZonesWithOffset(offsetMin: number, wallTime: string): string[] {
 function rankZones(invitation: Invitation, mention: ZoneMention, wallTime: string) {
   const { zones, offsetMin } = mention;
   const isRegionName =
-    !mention.isPlace && US_REGION_NAME.test(sliceSpan(invitation.foldedText, mention.span));
+    !mention.isLocation && US_REGION_NAME.test(sliceSpan(invitation.foldedText, mention.span));
   const variants = (isRegionName && REGIONAL_VARIANTS_BY_ZONE[zones[0]]) || [];
   const possibleZones =
     zones.length > 0 ? [...zones, ...variants] : listZonesWithOffset(offsetMin ?? 0, wallTime);

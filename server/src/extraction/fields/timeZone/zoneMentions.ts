@@ -15,6 +15,7 @@ import {
   createSpan,
   DATE_MASK,
   joinSpans,
+  mergeConsecutive,
   removeOverlaps,
   sliceBetween,
 } from '../../text/spans';
@@ -26,7 +27,7 @@ export interface ZoneMention {
   zones: string[];
   offsetMin?: number;
   /** The mention names a city or country, which is more specific than `Mountain Time` or `MST`. */
-  isPlace?: boolean;
+  isLocation?: boolean;
 }
 
 /** `America/New_York` */
@@ -79,14 +80,14 @@ const CHINESE_NAMED_TIME = regex`
 const CHINESE_US_REGION = regex`美[东西中](?= ?[${DATE_MASK}${CLOCK_MASK}])`;
 
 /** `9am New York`, `(GMT+03:00) Athens`, `Mountain Time - Denver`, `6pm your time in Berlin` */
-const POSITIONED_PLACE = regex`
+const POSITIONED_LOCATION = regex`
   (?<![${LETTER}${HAN}])(?=[${LETTER}${HAN}])
   (?<=${ZONE_POSITION}|(?: time|时间)(?: - | ?\()|${CLOCK_MASK} (?:your|my|our|local) time in[ ]
   |\((?=(?:eastern|central|mountain|pacific)\)))
   (?!(?:all|both) )(?:[${LETTER}]{2,20}(?: [${LETTER}]{2,20}){0,2}|[${HAN}]{2,6}(?![${HAN}]))`;
 
-/** `2pm London Road`, `10:00 Berlin office`: the place is not a zone. */
-const PLACE_NAME_CONTINUATION =
+/** `2pm London Road`, `10:00 Berlin office`: the location is not a zone. */
+const LOCATION_NAME_CONTINUATION =
   /(?: (?!Join|Meeting|Standard|Daylight)[A-Z][a-z]| (?:office|branch|store|campus|site))/;
 
 /** Between the parts of `(GMT+08:00) China Standard Time - Beijing` */
@@ -115,22 +116,23 @@ function parseNamedTime({ span, groups }: PatternMatch, separator: string): Zone
 }
 
 /** Takes the longest known name that starts where the match starts. */
-function parsePlace(text: string, { value, span }: PatternMatch): ZoneMention[] {
+function parseLocation(text: string, { value, span }: PatternMatch): ZoneMention[] {
   const nameParts = value.split(' ');
   return nameParts
     .map((_, partIndex) => nameParts.slice(0, nameParts.length - partIndex).join(' '))
     .flatMap(prefix => {
       const zone = getZoneByName(prefix);
       const nameSpan = createSpan(span.startIndex, prefix.length);
-      return zone && !isFollowedBy(text, nameSpan.endIndex, PLACE_NAME_CONTINUATION)
-        ? { span: nameSpan, zones: [zone], isPlace: true }
+      return zone && !isFollowedBy(text, nameSpan.endIndex, LOCATION_NAME_CONTINUATION)
+        ? { span: nameSpan, zones: [zone], isLocation: true }
         : [];
     });
 }
 
 function mergeMentions(first: ZoneMention, second: ZoneMention): ZoneMention {
   const isSecondMoreSpecific =
-    second.zones.length > 0 && (first.zones.length !== 1 || (second.isPlace && !first.isPlace));
+    second.zones.length > 0 &&
+    (first.zones.length !== 1 || (second.isLocation && !first.isLocation));
   return {
     ...(isSecondMoreSpecific ? second : first),
     span: joinSpans(first.span, second.span),
@@ -143,26 +145,20 @@ export function findZoneMentions(text: string): ZoneMention[] {
   const zoneParts = removeOverlaps<ZoneMention>([
     ...findMatches(IANA_NAME, text)
       .filter(({ value }) => moment.tz.zone(value))
-      .map(({ value, span }) => ({ span, zones: [value], isPlace: true })),
+      .map(({ value, span }) => ({ span, zones: [value], isLocation: true })),
     ...findMatches(NAMED_OFFSET, text).map(parseOffset),
     ...findMatches(BARE_OFFSET, text).map(parseOffset),
     ...findMatches(CHINESE_OFFSET, text).map(({ span }) => ({ span, zones: ['Asia/Shanghai'] })),
     ...findMatches(ENGLISH_NAMED_TIME, text).flatMap(match => parseNamedTime(match, ' ')),
     ...findMatches(CHINESE_NAMED_TIME, text).flatMap(match => parseNamedTime(match, '')),
-    ...findMatches(POSITIONED_PLACE, text).flatMap(match => parsePlace(text, match)),
-    ...findMatches(CHINESE_US_REGION, text).flatMap(match => parsePlace(text, match)),
+    ...findMatches(POSITIONED_LOCATION, text).flatMap(match => parseLocation(text, match)),
+    ...findMatches(CHINESE_US_REGION, text).flatMap(match => parseLocation(text, match)),
     ...findMatches(POSITIONED_ABBREVIATION, text).map(parseAbbreviation),
     ...findMatches(STANDALONE_ABBREVIATION, text).map(parseAbbreviation),
   ]);
-  const mentions: ZoneMention[] = [];
-  for (const zonePart of zoneParts) {
-    const previousMention = mentions.at(-1);
-    const gap = previousMention && sliceBetween(text, previousMention.span, zonePart.span);
-    if (gap && matchesEntirely(gap, ZONE_PART_GAP)) {
-      mentions.splice(-1, 1, mergeMentions(previousMention, zonePart));
-    } else {
-      mentions.push(zonePart);
-    }
-  }
-  return mentions;
+  return mergeConsecutive(
+    zoneParts,
+    (first, second) => matchesEntirely(sliceBetween(text, first.span, second.span), ZONE_PART_GAP),
+    mergeMentions,
+  );
 }

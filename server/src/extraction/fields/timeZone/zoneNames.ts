@@ -11,7 +11,7 @@ const WORLD_TERRITORY = '001';
 const TIME_SUFFIX = / (?:standard )?time$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-function normalizeName(name: string): string {
+function normalizeZoneName(name: string): string {
   return name.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase().replace(TIME_SUFFIX, '');
 }
 
@@ -58,21 +58,22 @@ const ZONE_BY_NAME = new Map(
     ...listTermEntries(ALIASES_BY_ZONE),
   ]
     .filter(([name, zone]) => name !== '' && moment.tz.zone(zone))
-    .map(([name, zone]) => [normalizeName(name), zone]),
+    .map(([name, zone]) => [normalizeZoneName(name), zone]),
 );
 
 /** Looks up a city, country or region, in English or Simplified Chinese. */
 export function getZoneByName(name: string): string | undefined {
-  return ZONE_BY_NAME.get(normalizeName(name));
+  return ZONE_BY_NAME.get(normalizeZoneName(name));
 }
 
-const PLACE_NAMES = new Set(
-  rawTimeZones.flatMap(zone => [zone.countryName, ...zone.mainCities]).map(normalizeName),
+const LOCATION_NAMES = new Set(
+  rawTimeZones.flatMap(zone => [zone.countryName, ...zone.mainCities]).map(normalizeZoneName),
 );
 
 export function isCityOrCountry(name: string): boolean {
   return (
-    PLACE_NAMES.has(normalizeName(name)) || (HAN_CHARACTER.test(name) && ZONE_BY_NAME.has(name))
+    LOCATION_NAMES.has(normalizeZoneName(name)) ||
+    (HAN_CHARACTER.test(name) && ZONE_BY_NAME.has(name))
   );
 }
 

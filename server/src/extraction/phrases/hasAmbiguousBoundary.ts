@@ -28,7 +28,7 @@ const LATIN_LETTER = /[A-Za-z]/;
 const CHINESE_BOUNDARY = regex`^|$|[^${HAN}]|[的是]|招聘|人[事力]|${BOUNDARY_TERMS}`;
 
 /** True when the name is probably right but may have a word too many or too few. */
-export function hasDoubtfulBoundary(text: string, span: SourceSpan): boolean {
+export function hasAmbiguousBoundary(text: string, span: SourceSpan): boolean {
   const name = sliceSpan(text, span);
   if (EMBEDDED_REMARK.test(name)) {
     return true;

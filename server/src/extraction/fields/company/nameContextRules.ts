@@ -6,30 +6,28 @@ import { SKILL_WORDS } from '../position/chineseTitleTerms';
 import { CHINESE_TITLE_HEAD, ENGLISH_TITLE_HEAD, JOB_NOUN } from '../position/jobTitles';
 import { CAREER_TERMS, FORMER_EMPLOYER_LABELS, TOOL_CREDITS } from './contextTerms';
 import { DEPARTMENT_WORDS } from './englishCompanyTerms';
-import { MEETING_NOUN, QUOTE, THE } from './ruleFragments';
+import { HIRING_STEP_NOUN, QUOTE, OPTIONAL_THE } from './ruleFragments';
 
-/** Contexts in which a company name often stands, but so do the names of people and places. */
-export const PLACEMENT_RULES: ContextRules = {
+/** Contexts in which a company name often stands, but so do the names of people and locations. */
+export const NAME_CONTEXT_RULES: ContextRules = {
   /** `your interview with ‹Acme›` */
   afterInterviewWith: {
     before: regex`
-      (?:(?:${MEETING_NOUN}|confirmed|booked|scheduled|steps?) (?:with|w\/)|you're meeting
-      |heard back from) ${THE}`,
+      (?:(?:${HIRING_STEP_NOUN}|confirmed|booked|scheduled|steps?) (?:with|w\/)|you're meeting
+      |heard back from) ${OPTIONAL_THE}`,
     weight: WEIGHT.medium,
   },
   /** `your interview with ‹Acme› (Data Engineer)` */
   beforeJob: {
-    before: regex`\b(?:with|at) ${THE}`,
+    before: regex`\b(?:with|at) ${OPTIONAL_THE}`,
     after: regex` (?:\(|- |for (?:the |an? )?)[\w ]{0,40}(?:${ENGLISH_TITLE_HEAD}|${JOB_NOUN})`,
     weight: WEIGHT.weak,
   },
   /** `the team at ‹Acme›` */
-  afterAt: { before: regex`(?:\bat| @) ${THE}`, weight: WEIGHT.weak },
-  /** `the 2028 intake at ‹Acme›.` */
-  endsClauseAfterAt: { before: /\bat /, after: /[.!]| and | for /, weight: WEIGHT.slight },
+  afterAt: { before: regex`(?:\bat| @) ${OPTIONAL_THE}`, weight: WEIGHT.weak },
   /** `a message from ‹Acme›` */
   afterPreposition: {
-    before: regex`\b(?:from|with|of|for|join|joining) ${THE}`,
+    before: regex`\b(?:from|with|of|for|join|joining) ${OPTIONAL_THE}`,
     weight: WEIGHT.slight,
   },
   /** `Greetings from ‹Acme›`, `the HR department of ‹Acme›` */
@@ -37,7 +35,7 @@ export const PLACEMENT_RULES: ContextRules = {
     before: regex`
       (?:\b(?:greetings|holidays|hello|news|reminder|update|invitation|message) from
       |${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
-      |(?:founder|owner|ceo|cto|principal|managing partner|president) of|\bi (?:run|own|manage)) ${THE}`,
+      |(?:founder|owner|ceo|cto|principal|managing partner|president) of|\bi (?:run|own|manage)) ${OPTIONAL_THE}`,
     weight: WEIGHT.medium,
   },
   /** `‹Acme› has decided` */
@@ -46,7 +44,7 @@ export const PLACEMENT_RULES: ContextRules = {
   beforeTeam: { before: regex`\bthe `, after: regex` (?:team|crew|family)\b`, weight: WEIGHT.weak },
   /** `here at ‹Acme›` */
   afterTeamAt: {
-    before: regex`\b(?:team|here|us|everyone|work|working|having you) at ${THE}`,
+    before: regex`\b(?:team|here|us|everyone|work|working|having you) at ${OPTIONAL_THE}`,
     weight: WEIGHT.medium,
   },
   /** `欢迎参加‹骋越汽车›`, `与‹远岫新材料›的面试` */
@@ -54,14 +52,6 @@ export const PLACEMENT_RULES: ContextRules = {
     before: regex`(?:参加|进入|通过|[与和来在])了?${QUOTE}`,
     weight: WEIGHT.slight,
   },
-  /** `这是和 ‹Vinterhav Kemi› 的终面` */
-  latinPartnerChinese: {
-    before: /[与和跟] ?(?=[A-Z])/,
-    after: regex` ?[${HAN}]{0,6}的`,
-    weight: WEIGHT.weak,
-  },
-  /** `你和「‹鹿鸣›」约的面试` */
-  quotedPartnerChinese: { before: /[与和来]"/, after: /"/, weight: WEIGHT.good },
   /** `Your six years at ‹Honeywell›` */
   afterCareerTerm: {
     before: regex`${CAREER_TERMS}(?: \w+(?<!${ENGLISH_TITLE_HEAD}))? (?:at|with) `,
@@ -84,11 +74,6 @@ export const PLACEMENT_RULES: ContextRules = {
     before: regex`${createLabelPattern(POSITION_LABELS)}[^:|。\n]{0,60}(?<! at | with )`,
     weight: WEIGHT.unlikely,
   },
-  /** `a room at the ‹Bexley Hotel›` */
-  accommodation: {
-    before: regex`\b(?:room|stay|staying|night|dinner|lunch|park|parking)${IN_CLAUSE}{0,30} at ${THE}`,
-    weight: WEIGHT.doubtful,
-  },
   /** `Staff Nurse (‹Acute Medicine›)` */
   titleQualifier: {
     before: regex`${ENGLISH_TITLE_HEAD}(?:[ -]\w{1,3})? \(`,
@@ -97,16 +82,6 @@ export const PLACEMENT_RULES: ContextRules = {
   /** `‹Java›开发工程师` */
   skillInChineseTitle: {
     after: regex`(?<=${SKILL_WORDS}|\b[a-z]{2,3}) ?(?![的招人])[${HAN}]{0,6}${CHINESE_TITLE_HEAD}`,
-    weight: WEIGHT.unlikely,
-  },
-  /** `I have a similar role with ‹Acme›` */
-  otherVacancy: {
-    before: regex`\b(?:similar|another|other|different) (?:\w+ ){1,2}(?:at|with) `,
-    weight: WEIGHT.unlikely,
-  },
-  /** `与‹北方大学›建立了合作` */
-  businessPartner: {
-    after: regex`[^,。\n]{0,20}(?:合作|的.{0,2}供应商|领投)`,
     weight: WEIGHT.unlikely,
   },
   /** `本公司‹前海办事处›`, `我校‹材料学院›` */
