@@ -56,7 +56,8 @@ const PREDICATE_TAG = /^(?:[dpcft]|v|zg)$/;
 const BEFORE_VERB = /[与和跟约请找][你您]|[过前]来|嚟/;
 
 /** `鲜‹到›家超市`: a clause does not start with one character and a particle before a trade word. */
-const CLAUSE_FIRST_CHARACTER = regex`(?:^|[ :|\]["@])(?![${terms.BOUNDARY_CHARACTERS}${terms.COMMON_VERB_CHARACTERS}])[${HAN}]`;
+const CLAUSE_FIRST_CHARACTER = regex`
+  (?:^|[ :|\]["@])(?![${terms.BOUNDARY_CHARACTERS}${terms.COMMON_VERB_CHARACTERS}])[${HAN}]`;
 
 function startsBrand(text: string, span: SourceSpan): boolean {
   return (

@@ -14,11 +14,12 @@ import { startsWithVerb } from './dictionaries';
 /** `Pemberton Yau and London`, `night porter`: a joined or lower-case name has no clear ends. */
 const UNMARKED_LATIN_NAME = casedRegex` and |^[a-z]+ `;
 
-/** `Curator of Works‹ on Paper›`, `Staff Nurse‹, Acute› care` */
-const POSSIBLE_LATIN_CONTINUATION = casedRegex`(?: (?:on|in|of|to)(?: the)?| ?\/) [A-Z]`;
+/** `Curator of Works‹ on Paper›`, `Baird‹, Okafor & Lund›` */
+const POSSIBLE_LATIN_CONTINUATION = casedRegex`(?: (?:on|in|of|to)(?: the)?| ?\/|, [A-Z]\w+ &) [A-Z]`;
 
-/** `‹founding› ML Engineer`, `‹Applied› Scientist` */
-const POSSIBLE_LATIN_MODIFIER = casedRegex`(?:\b(?:an?|the) [a-z]+|\b[A-Z][a-z]+)(?:ed|ing) `;
+/** `‹founding› ML Engineer`, `‹Applied› Scientist`, `‹Baird,› Okafor & Lund` */
+const POSSIBLE_LATIN_MODIFIER = casedRegex`
+  (?:\b(?:an?|the) [a-z]+|\b[A-Z][a-z]+)(?:ed|ing) |\b[A-Z][a-z]+, (?=\w+ & )`;
 
 /** `JR024 Engineer`, `Accountant (£48k)`: a code, a price or a note came with the name. */
 const EMBEDDED_REMARK = /\d\d|[$£€¥₹:!?]| - |(?<!方向)\)$/;

@@ -6,7 +6,7 @@ import { hasAmbiguousBoundary } from './hasAmbiguousBoundary';
 /** A name that the text gives only once needs this score to go unflagged. */
 const MIN_UNREPEATED_SCORE = 0.78;
 
-/** Ranks names, and flags a winner that has a credible competitor, one modest mention or no clear ends. */
+/** Flags a winner that has a credible competitor, only one weak mention, or no clear boundary. */
 export function rankNames(text: string, candidates: Candidate[]): Candidate | undefined {
   const winner = rankCandidates(candidates, areSameName);
   if (!winner) {
@@ -18,7 +18,7 @@ export function rankNames(text: string, candidates: Candidate[]): Candidate | un
     ({ value, span }) => value === winner.value && !hasAmbiguousBoundary(text, span),
   );
   const hasCompetingCandidate = candidates.some(
-    candidate => candidate.score >= WEIGHT.good && !mentions.includes(candidate),
+    candidate => candidate.score >= WEIGHT.medium && !mentions.includes(candidate),
   );
   if (hasCompetingCandidate) {
     return flagCandidate(winner, 'multiple_candidates');

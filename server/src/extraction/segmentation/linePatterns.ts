@@ -52,7 +52,8 @@ const BLOCK_OPENING =
   /invit(?:ing|es) you to an? .{0,30}meeting|邀请[你您](?:参加|加入)(?=.{0,6}会议)/;
 
 /** `[美团招聘]` before an SMS, or the opening of a meeting block. A message has each only once. */
-export const MESSAGE_OPENING = regex`^\[[^\]${TIME_MASKS}]{2,16}\](?=.*${CLOCK_MASK})|${BLOCK_OPENING}`;
+export const MESSAGE_OPENING = regex`
+  ^\[[^\]${TIME_MASKS}]{2,16}\](?=.*${CLOCK_MASK})|${BLOCK_OPENING}`;
 
 /** A postscript or the rule above a generated meeting block ends a signature. */
 export const SIGNATURE_END = regex`^(?:p\.? ?s\b|_{8}|.{0,60}(?:inviting you|invites you|邀请您参加))`;

@@ -63,6 +63,6 @@ export const WORDS_AFTER_BARE_HOUR = splitTerms(`
   on, this, that, next, today, tomorrow, tmrw, tmr, tonight, then, if, or, and, but, so, it, works,
   work, sharp, instead, ok, okay, is, at, with, for, please, pls, suit, suits, in, via, over, to,
   till, until, would, will, should, can, i, we, you, u, good, fine, sounds, alright, yeah, ask,
-  bring, rather, not, about, here, there, as, thanks, eastern, central, mountain, pacific, et, ct, mt, pt, est, cst, mst, pst, edt, cdt, mdt,
-  pdt
+  bring, rather, not, about, here, there, as, thanks, eastern, central, mountain, pacific, et, ct,
+  mt, pt, est, cst, mst, pst, edt, cdt, mdt, pdt
 `);

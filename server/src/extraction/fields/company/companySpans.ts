@@ -5,7 +5,7 @@ import {
   isWordBoundary,
   startsWithOrdinaryWord,
 } from '../../phrases/dictionaries';
-import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
+import type { Phrase } from '../../phrases/findPhrases';
 import {
   HAN,
   HAN_CHARACTER,
@@ -113,25 +113,28 @@ export function findCompanyPrefix(name: string): string | undefined {
   return matchAt(name, 0, ENGLISH_NAME_PREFIX) ?? tradeName;
 }
 
+/** The Chinese phrases that could be a whole company name, without their departments. */
+export function listStandaloneNames(phrases: Phrase[]): string[] {
+  return [...new Set(phrases.map(({ text }) => text))]
+    .filter(text => HAN_CHARACTER.test(text))
+    .map(text => text.split(DEPARTMENT, 1)[0])
+    .filter(name => name.length >= MIN_BRAND_LENGTH && !isJobTitle(name));
+}
+
 /** Chinese has no spaces, but a name that stands alone elsewhere shows where it ends in `name`. */
-function findRepeatedPrefix(name: string, phrases: Phrase[]): string | undefined {
-  if (!HAN_CHARACTER.test(name) || getNameForm(name) === 'legal') {
-    return undefined;
-  }
-  return phrases
-    .filter(phrase => phrase.text.startsWith(name.slice(0, MIN_BRAND_LENGTH)))
-    .map(phrase => phrase.text.split(DEPARTMENT, 1)[0])
-    .find(
-      prefix =>
-        prefix.length >= MIN_BRAND_LENGTH &&
-        name.length - prefix.length >= MIN_TITLE_LENGTH &&
-        name.startsWith(prefix) &&
-        !isJobTitle(prefix),
-    );
+function findRepeatedPrefix(name: string, standaloneNames: string[]): string | undefined {
+  const repeatedPrefix = standaloneNames.find(
+    prefix => name.length - prefix.length >= MIN_TITLE_LENGTH && name.startsWith(prefix),
+  );
+  return repeatedPrefix && getNameForm(name) !== 'legal' ? repeatedPrefix : undefined;
 }
 
 /** Drops the words before the company in `phrase`, and the department or job title after it. */
-export function getCompanySpan({ text, phrases }: PhraseIndex, phrase: Phrase): SourceSpan {
+export function getCompanySpan(
+  text: string,
+  phrase: Phrase,
+  standaloneNames: string[],
+): SourceSpan {
   const startIndex = phrase.span.startIndex + (matchAt(phrase.text, 0, NAME_PREAMBLE)?.length ?? 0);
   const span = truncateSpan(text, { ...phrase.span, startIndex }, DEPARTMENT);
   if (isPrecededBy(text, startIndex, PAIR_OPENER)) {
@@ -142,7 +145,7 @@ export function getCompanySpan({ text, phrases }: PhraseIndex, phrase: Phrase): 
   const name = sliceSpan(text, span);
   const prefix = isBracketed
     ? undefined
-    : (findCompanyPrefix(name) ?? findRepeatedPrefix(name, phrases));
+    : (findCompanyPrefix(name) ?? findRepeatedPrefix(name, standaloneNames));
   const legalTail = matchAt(text, span.endIndex, LEGAL_TAIL) ?? '';
   return createSpan(startIndex, (prefix ?? name + legalTail).length);
 }

@@ -30,7 +30,8 @@ export const EMPLOYER_RULES: ContextRules = {
     before: regex`
       \b(?:interest in(?: joining| working (?:at|with|for))?
       |appl(?:ying|ied|ication) (?:to|with|at)(?: join| work at)?
-      |(?:career|employment|candidacy|opportunities) (?:at|with)|considering|on behalf of) ${OPTIONAL_THE}`,
+      |(?:career|employment|candidacy|opportunities) (?:at|with)
+      |considering|on behalf of) ${OPTIONAL_THE}`,
     weight: WEIGHT.good,
   },
   /** `our client ‹Acme›`, `The company is ‹Acme›` */

@@ -86,12 +86,13 @@ export const GENERIC_NAME_WORDS = splitTerms(`
   practice, private, full-time, part-time, permanent, contract, temporary, band, grade, summer,
   official, confidential, crew, shared, corporate, business, employee, candidate, experience,
   relations, cancel, accept, decline, directors, trustees, user, guests, capital, letter, shortlist,
-  strictly, calendar, service, plan, disregard, prior, revised, ai, tools, app, chair, christmas, easter,
-  thanksgiving
+  strictly, calendar, service, plan, disregard, prior, revised, ai, tools, app, chair, christmas,
+  easter, thanksgiving
 `);
 
 export const PERSONAL_MAIL_DOMAINS = splitTerms(`
-  gmail, outlook, hotmail, yahoo, icloud, proton, protonmail, mail, mailbox, email, example, qq, foxmail
+  gmail, outlook, hotmail, yahoo, icloud, proton, protonmail, mail, mailbox, email, example, qq,
+  foxmail
 `);
 
 /** Large employers whose usual names have no legal suffix or organization word. */

@@ -16,6 +16,8 @@ import { createLabeledValuePattern, findLabeledValues } from '../../text/labels'
 import { COMPANY_LABELS } from '../../text/labelTerms';
 import { findMatches, HAN, regex } from '../../text/patterns';
 import { ALL_MASKS, sliceSpan, truncateSpan } from '../../text/spans';
+import { findEnclosedTitles } from '../position/findEnclosedTitles';
+import { listStandaloneNames } from './companySpans';
 import { listDomainLabels } from './domains';
 import { LEGAL_SUFFIXES } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm } from './nameForms';
@@ -77,8 +79,10 @@ export function extractCompany(
     getRecencyAt(invitation.lines, span),
   );
   const evidence = {
-    ...phraseIndex,
     invitation,
+    text,
+    standaloneNames: listStandaloneNames(phrases),
+    enclosedTitleSpans: findEnclosedTitles(text),
     domainLabels: listDomainLabels(invitation),
     personIndex: createPersonIndex(invitation, phraseIndex),
     agencyRecency: agencyRecencies.length > 0 ? Math.min(...agencyRecencies) : undefined,

@@ -35,7 +35,8 @@ export const NAME_CONTEXT_RULES: ContextRules = {
     before: regex`
       (?:\b(?:greetings|holidays|hello|news|reminder|update|invitation|message) from
       |${DEPARTMENT_WORDS}(?: \w+)? (?:of|at|for)
-      |(?:founder|owner|ceo|cto|principal|managing partner|president) of|\bi (?:run|own|manage)) ${OPTIONAL_THE}`,
+      |(?:founder|owner|ceo|cto|principal|managing partner|president) of
+      |\bi (?:run|own|manage)) ${OPTIONAL_THE}`,
     weight: WEIGHT.medium,
   },
   /** `‹Acme› has decided` */
@@ -137,14 +138,18 @@ export const NOT_A_PERSON_RULES: ContextRules = {
     after: regex` (?:have|are|were|want|need|has filled)\b| ?那边`,
     weight: WEIGHT.none,
   },
-  /** `the ‹Marlowe Finch› office`, `来‹万家汇›` */
-  afterArticle: {
-    before: regex`\b(?:the|an?|your|into|welcom\w+(?: you)? to) |[来在]|加入|投递|应聘`,
+  /** `the ‹Marlowe Finch› office` */
+  afterDeterminer: { before: regex`\b(?:the|an?|your) `, weight: WEIGHT.none },
+  /** `Welcome to ‹Marlowe Finch›`, `来‹万家汇›` */
+  destination: {
+    before: regex`\b(?:into|welcom\w+(?: you)? to) |[来在]|加入|投递|应聘`,
     weight: WEIGHT.none,
   },
   /** `‹万家汇›⏎人力资源部`, `‹万家汇›的收银员` */
-  beforeUnitChinese: {
-    after: regex`\s?(?:人力|人事[部处科]|(?:校园|[校社秋春在])?招|20\d\d ?[届年][校春秋])|的[${HAN}]{1,6}${CHINESE_TITLE_HEAD}|向您发出|诚挚?邀`,
+  beforeHiringTermChinese: {
+    after: regex`
+      \s?(?:人力|人事[部处科]|(?:校园|[校社秋春在])?招|20\d\d ?[届年][校春秋])
+      |的[${HAN}]{1,6}${CHINESE_TITLE_HEAD}|向您发出|诚挚?邀`,
     weight: WEIGHT.none,
   },
 };

@@ -1,13 +1,13 @@
 import type { SourceSpan } from '../../../../../contract';
 import { createTextCandidate, type Invitation } from '../../invitation';
-import { isEnglishWord, isProperNoun, startsWithOrdinaryWord } from '../../phrases/dictionaries';
-import type { Phrase, PhraseIndex } from '../../phrases/findPhrases';
+import { startsWithOrdinaryWord } from '../../phrases/dictionaries';
+import type { Phrase } from '../../phrases/findPhrases';
 import { combineWeights, getContextWeights, WEIGHT } from '../../ranking/contextRules';
 import type { Candidate } from '../../ranking/rankCandidates';
 import { getLineAt } from '../../segmentation/lines';
 import { HAN_CHARACTER, isFollowedBy, isPrecededBy, regex } from '../../text/patterns';
 import { areOverlapping, sliceSpan } from '../../text/spans';
-import { ENGLISH_TITLE_HEAD, isJobTitle, JOB_NOUN } from '../position/jobTitles';
+import { isJobTitle, JOB_NOUN } from '../position/jobTitles';
 import { CHINESE_AGENCY_WORDS } from './chineseCompanyTerms';
 import { getCompanySpan } from './companySpans';
 import { getDomainWeight } from './domains';
@@ -16,12 +16,16 @@ import { AGENCY_WORDS } from './englishCompanyTerms';
 import { getNameForm, isOrganizationForm, type NameForm } from './nameForms';
 import type { PersonIndex } from './personNames';
 import { NOT_A_PERSON_RULES, NAME_CONTEXT_RULES, SUBJECT_RULES } from './nameContextRules';
+import { isProperName, isTitleQualifier, POSSIBLE_CHINESE_BRAND } from './properNames';
 import { HIRING_STEP_NOUN } from './ruleFragments';
 import { SENDER_RULES } from './senderRules';
 
 /** What the whole text contributes to the score of each phrase. */
-interface CompanyEvidence extends PhraseIndex {
+interface CompanyEvidence {
   invitation: Invitation;
+  text: string;
+  standaloneNames: string[];
+  enclosedTitleSpans: SourceSpan[];
   domainLabels: string[];
   personIndex: PersonIndex;
   /** The recency of the oldest message that an agency wrote, if any. */
@@ -49,17 +53,9 @@ const WEIGHTS_BY_FORM: Record<NameForm, { unstated: number; stated: number }> = 
   generic: { unstated: WEIGHT.excluded, stated: WEIGHT.excluded },
 };
 
-const PROPER_NAME_FORMS: NameForm[] = ['legal', 'trade', 'brand', 'unknown'];
-
-/** `in ‹Fresno›`, `a ‹Swiss› bank`, `after ‹Easter›` */
-const BEFORE_OTHER_NOUN = regex`\b(?:in|near|on|an?(?: [a-z]+ed)?|our|before|after|using) `;
-
 /** `Department of Chemistry`, `材料学院`: the employer only when the text names no larger body */
 const ORGANIZATION_UNIT = regex`
   ^(?:department|faculty|school|division) of |^.{2}(?:学院|委员会|办事处|分公司|工作室|分行|支行)$`;
-
-/** `Software Engineer, ‹Core Payments›` */
-const BEFORE_TITLE_QUALIFIER = regex`${ENGLISH_TITLE_HEAD}(?: [iv]{1,3})?(?:, | \()`;
 
 const AGENCY_NAME = regex`${AGENCY_WORDS}|${CHINESE_AGENCY_WORDS}`;
 
@@ -105,6 +101,7 @@ function isStatedAsCompany(
   form: NameForm,
   weights: (number | false)[],
 ) {
+  const name = sliceSpan(text, span);
   const bestWeight = Math.max(...weights.map(Number));
   if (form === 'person' || form === 'givenName') {
     return (
@@ -113,8 +110,8 @@ function isStatedAsCompany(
   }
   // An unlisted Chinese brand looks like any other words, so its context has to be enough.
   const isPossibleBrand =
-    HAN_CHARACTER.test(sliceSpan(text, span)) &&
-    (form === 'unknown' || (form === 'ordinary' && span.endIndex - span.startIndex > 2));
+    (form === 'unknown' && HAN_CHARACTER.test(name)) ||
+    (form === 'ordinary' && POSSIBLE_CHINESE_BRAND.test(name));
   return bestWeight >= (isPossibleBrand ? WEIGHT.medium : WEIGHT.good);
 }
 
@@ -137,13 +134,6 @@ function getSpellingWeight(
   return isUnmarked ? WEIGHT.doubtful : WEIGHT.none;
 }
 
-function isTitleQualifier(text: string, span: SourceSpan): boolean {
-  return (
-    sliceSpan(text, span).split(/ & | /).every(isEnglishWord) &&
-    isPrecededBy(text, span.startIndex, BEFORE_TITLE_QUALIFIER)
-  );
-}
-
 /** Evidence that the phrase is a person, a venue or a part of the job title. */
 function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: NameForm) {
   const { invitation, text, personIndex } = evidence;
@@ -154,7 +144,9 @@ function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: 
   if (isOrganizationForm(form)) {
     return [isInAddress && !name.endsWith('公司') && WEIGHT.doubtful];
   }
+  const isInTitle = evidence.enclosedTitleSpans.some(titleSpan => areOverlapping(titleSpan, span));
   return [
+    isInTitle && startsWithOrdinaryWord(name) && WEIGHT.unlikely,
     ...personIndex.getWeights(name),
     isTitleQualifier(text, span) && WEIGHT.doubtful,
     isInAddress && WEIGHT.improbable,
@@ -162,40 +154,9 @@ function getOtherRoleWeights(evidence: CompanyEvidence, span: SourceSpan, form: 
   ];
 }
 
-/** Chinese has no capitals, so there a proper name also needs a context that suits a company. */
-function isProperName(
-  { text, personIndex }: CompanyEvidence,
-  span: SourceSpan,
-  form: NameForm,
-  contextScore: number,
-) {
-  const name = sliceSpan(text, span);
-  if (
-    !PROPER_NAME_FORMS.includes(form) ||
-    personIndex.getWeights(name).length > 0 ||
-    isPrecededBy(text, span.startIndex, BEFORE_OTHER_NOUN)
-  ) {
-    return false;
-  }
-  if (HAN_CHARACTER.test(name)) {
-    return (
-      contextScore >= WEIGHT.weak &&
-      HAN_CHARACTER.test(name[0]) &&
-      name.length > 2 &&
-      !startsWithOrdinaryWord(name)
-    );
-  }
-  const isCapitalizedPhrase = name.includes(' ') && name !== name.toLowerCase();
-  const hasNameContext = contextScore > 0 && !isTitleQualifier(text, span);
-  return (
-    name.split(' ').some(isProperNoun) ||
-    (isCapitalizedPhrase && (form === 'trade' || hasNameContext))
-  );
-}
-
 export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): CompanyCandidate {
   const { invitation, text } = evidence;
-  const span = getCompanySpan(evidence, phrase);
+  const span = getCompanySpan(text, phrase, evidence.standaloneNames);
   const name = sliceSpan(text, span);
   const form = getNameForm(name);
   const contextWeights = getContextEvidence(evidence, span, form);
@@ -223,7 +184,9 @@ export function scoreCompanyPhrase(evidence: CompanyEvidence, phrase: Phrase): C
     isAgency && WEIGHT.improbable,
     ...getOtherRoleWeights(evidence, span, form),
   ];
-  const isName = isProperName(evidence, span, form, contextScore);
+  const isName =
+    isProperName(text, span, form, contextScore) &&
+    evidence.personIndex.getWeights(name).length === 0;
   return {
     ...createTextCandidate(invitation, span, weights),
     fallbackScore: combineWeights([...weights, isName && WEIGHT.medium]),

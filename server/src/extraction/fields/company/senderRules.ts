@@ -41,7 +41,8 @@ export const SENDER_RULES: ContextRules = {
   beforeDepartment: {
     after: regex`
       (?: | [-|] )(?!application)${DEPARTMENT_WORDS}
-      |(?:[ ·|-]{0,3}|(?<=^[${HAN}]{2,12})\n(?=.{2,6}(?:[部处组]|中心)))(?:[的嘅] ?|负责.{0,3})?(?:${CHINESE_DEPARTMENT_WORDS}|recruiter)
+      |(?:[ ·|-]{0,3}|(?<=^[${HAN}]{2,12})\n(?=.{2,6}(?:[部处组]|中心)))
+      (?:[的嘅] ?|负责.{0,3})?(?:${CHINESE_DEPARTMENT_WORDS}|recruiter)
       | ?[·|] ?[${HAN}]{0,6}${CHINESE_TITLE_HEAD}$`,
     weight: WEIGHT.medium,
   },

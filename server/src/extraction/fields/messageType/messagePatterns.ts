@@ -17,7 +17,8 @@ export const CANCELLATION_PATTERNS = {
     |(?:proceed(?:ing)? with|holding) (?:the|your) ${INTERVIEW_TERMS})`,
   /** `Thursday's interview is off` */
   interviewIsOff: regex`
-    \b(?:is off|(?:no longer|(?:not|n't) be) (?:needed|required))\b(?<=${INTERVIEW_TERMS}${IN_CLAUSE}{0,70})(?! sick)`,
+    \b(?:is off|(?:no longer|(?:not|n't) be) (?:needed|required))\b
+    (?<=${INTERVIEW_TERMS}${IN_CLAUSE}{0,70})(?! sick)`,
   /** `we must withdraw the invitation` */
   invitationWithdrawn: regex`\bwithdraw(?:ing|n)? (?:the|our|your) (?:invitation|interview)`,
 };
@@ -53,7 +54,9 @@ export const RESCHEDULING_PATTERNS = {
     \b(?:new|revised|updated|previous|original|former) (?:interview |start )?
     (?:time|date|slot|schedule)\b`,
   /** `Updated: Final interview`, `change of interview time` */
-  changeHeading: regex`^(?:status: )?updated\b|^(?:主题: ?)?已更新:|\bchange (?:of|in|to) (?:your |the )?${MEETING_NOUN}`,
+  changeHeading: regex`
+    ^(?:status: )?updated\b|^(?:主题: ?)?已更新:
+    |\bchange (?:of|in|to) (?:your |the )?${MEETING_NOUN}`,
   /** `Monday at 11 rather than Friday` */
   insteadOfTime: regex`\b(?:instead of|rather than)(?: on| at)? ${TIME}`,
   /** `is now on Friday` */

@@ -56,11 +56,13 @@ const ONSITE_INTERVIEW = regex`
 
 /** `stop by`, `at our office`, `in Room 214`, `来店里`, `到售楼处面试`, `在行政楼301举行` */
 const VISIT = regex`
-  \b(?:come|pop|stop|swing|drop|call|drive|head) (?:on )?(?:in|by|into|round|over|down|out to|through to|along)\b
+  \b(?:come|pop|stop|swing|drop|call|drive|head) (?:on )?
+  (?:in|by|into|round|over|down|out to|through to|along)\b
   (?! \(| using| number| by)
   |\b(?:at|to|in) (?:our|the|their) (?:\w+ ){0,2}${terms.PREMISES}|\bin room \d|${terms.VISIT_TERMS}
   |[来到](?:我们?)?(?:公司|我?司|店|门店|厂|园|学?校|医?院|前台|办公室|工作室|总部|现场)|去(?:他们)?公司
-  |(?<![收看改接挪推延换调约想得])(?:[来到去]|前往)(?![${HAN}]{0,8}(?:线上|视频|电话|会议))[${HAN}]{2,10}(?:面[试谈]|试[讲课工]|找我|报到|签到)
+  |(?<![收看改接挪推延换调约想得])(?:[来到去]|前往)(?![${HAN}]{0,8}(?:线上|视频|电话|会议))
+  [${HAN}]{2,10}(?:面[试谈]|试[讲课工]|找我|报到|签到)
   |在[${HAN}]{0,10}(?:[楼室厅馆]|中心)[a-z\d]{0,5}室?(?:进行|举行|面试)`;
 
 /** `video interview`, `线上面试` */

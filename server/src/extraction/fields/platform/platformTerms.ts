@@ -1,10 +1,10 @@
 import { splitTerms } from '../../text/patterns';
 
 export const PHONE_INTERVIEW_TERMS = splitTerms(`
-  telephonic, by phone, by telephone, via phone, via telephone, over phone, over the phone, on the phone,
-  over the telephone, voice call, audio call, conference call, teleconference, 电话面, 电话初,
-  电话复试, 电话一面, 电话二面, 电话沟通, 电话访谈, 电话交流, 电话聊, 电话形式, 电话方式, 电面, 电话了解,
-  通过电话进行
+  telephonic, by phone, by telephone, via phone, via telephone, over phone, over the phone,
+  on the phone, over the telephone, voice call, audio call, conference call, teleconference, 电话面,
+  电话初, 电话复试, 电话一面, 电话二面, 电话沟通, 电话访谈, 电话交流, 电话聊, 电话形式, 电话方式,
+  电面, 电话了解, 通过电话进行
 `);
 
 export const PHONE_CALL_TERMS = splitTerms(`

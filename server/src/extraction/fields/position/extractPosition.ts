@@ -8,6 +8,7 @@ import { createLabeledValuePattern, findLabeledValues } from '../../text/labels'
 import { POSITION_LABELS } from '../../text/labelTerms';
 import { HAN, regex } from '../../text/patterns';
 import { ALL_MASKS, areOverlapping, sliceSpan, truncateSpan } from '../../text/spans';
+import { findEnclosedTitles } from './findEnclosedTitles';
 import { scoreTitlePhrase } from './scoreTitlePhrase';
 
 const LABELED_POSITION = createLabeledValuePattern(POSITION_LABELS);
@@ -31,6 +32,15 @@ function findLabeledSpans(text: string): SourceSpan[] {
   });
 }
 
+function expandTitle(
+  { sourceText }: Invitation,
+  title: Candidate,
+  enclosedSpans: SourceSpan[],
+): Candidate {
+  const span = enclosedSpans.find(enclosedSpan => areOverlapping(enclosedSpan, title.span));
+  return span ? { ...title, span, value: sliceSpan(sourceText, span) } : title;
+}
+
 export function extractPosition(
   invitation: Invitation,
   { text, phrases }: PhraseIndex,
@@ -38,11 +48,15 @@ export function extractPosition(
 ): Candidate | undefined {
   const companyName = company ? sliceSpan(text, company.span) : '';
   const labeledSpans = findLabeledSpans(invitation.maskedText);
+  const enclosedSpans = findEnclosedTitles(text).filter(
+    span => !company || !sliceSpan(text, span).includes(companyName.split(' ')[0]),
+  );
   const candidates = [
     ...labeledSpans.map(span => createTextCandidate(invitation, span, [WEIGHT.certain])),
     ...phrases
       .filter(phrase => !labeledSpans.some(span => areOverlapping(span, phrase.span)))
-      .flatMap(phrase => scoreTitlePhrase(invitation, text, phrase, companyName)),
+      .map(phrase => scoreTitlePhrase(invitation, text, phrase, companyName))
+      .map(candidate => expandTitle(invitation, candidate, enclosedSpans)),
   ];
   const winner = rankNames(
     text,

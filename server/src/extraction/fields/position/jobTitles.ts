@@ -12,7 +12,8 @@ export const CHINESE_TITLE_HEAD = regex`
 
 /** `Software Engineer II`, `Head of Payments`, `Chef de Partie`, `后端开发工程师` */
 const JOB_TITLE = regex`
-  (?<!\w\.|& (?=partner))${ENGLISH_TITLE_HEAD}(?:[ -](?:[iv]{1,3}|\d|sr\.?|jr\.?|program(?:me)?|scheme)$
+  (?<!\w\.|& (?=partner))${ENGLISH_TITLE_HEAD}
+  (?:[ -](?:[iv]{1,3}|\d|sr\.?|jr\.?|program(?:me)?|scheme)$
   | (?:of|in|de|for) |$)
   |${CHINESE_TITLE_HEAD}$`;
 const DEPENDENT_HEAD = regex`${DEPENDENT_HEADS}`;

@@ -85,7 +85,8 @@ export const WITHDRAWAL_RULES: ContextRules = {
   },
   /** `We need to reschedule your interview on ‹Monday at 2pm›` */
   objectOfChange: {
-    before: regex`\b(?:move|reschedule|postpone|rearrange) (?:your|the|our)(?:(?! to )${IN_SLOT_CLAUSE}){0,80}`,
+    before: regex`
+      \b(?:move|reschedule|postpone|rearrange) (?:your|the|our)(?:(?! to )${IN_SLOT_CLAUSE}){0,80}`,
     weight: WEIGHT.unlikely,
   },
   /** `‹周一14:00›的面试需要改期`, `‹Monday at 2pm› has been postponed` */

@@ -47,10 +47,10 @@ export const SUPERSEDED_TERMS = splitTerms(`
 
 export const UNAVAILABLE_TERMS = splitTerms(`
   can't, cant, cannot, can not, unable, no longer, won't work, wont work, doesn't work, doesnt work,
-  does not work, not available, not free, unavailable, no good, busy, tied up, double booked, double-booked,
-  clash, clashes,
-  conflict, is off, is out, is taken, is gone, is full,
-  不行, 不了, 没空, 不方便, 不太方便, 有课, 有事, 有会, 有个会, 冲突, 来不及, 赶不, 没时间, 不在, 约满, 作废, 唔得
+  does not work, not available, not free, unavailable, no good, busy, tied up, double booked,
+  double-booked, clash, clashes, conflict, is off, is out, is taken, is gone, is full, 不行, 不了,
+  没空, 不方便, 不太方便, 有课, 有事, 有会, 有个会, 冲突, 来不及, 赶不, 没时间, 不在, 约满, 作废,
+  唔得
 `);
 
 export const CHANGE_VERBS = splitTerms(`

@@ -12,6 +12,8 @@ describe('the position', () => {
     ['【联影医疗】面试通知：软件工程师（影像方向），本周五下午两点', '软件工程师（影像方向）'],
     ['Subject: Interview - Kiln Setter - Ternwell', 'Kiln Setter'],
     ['希望与您交流光学工程师岗位', '光学工程师'],
+    ['Interview for the Order to Cash Analyst role', 'Order to Cash Analyst'],
+    ['邀请您参加薪酬与绩效专员岗位面试', '薪酬与绩效专员'],
   ])('reads %s', (text, expectedPosition) => {
     expect(extractLines(text).position).toBe(expectedPosition);
   });
