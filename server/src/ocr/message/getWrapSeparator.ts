@@ -11,7 +11,11 @@ const POSSIBLE_LABEL_START =
 const UNFINISHED_PROSE = /^[^:]*[a-z]$|[,。] ?\p{Script=Han}{1,2}$/u;
 
 /** `- `, `2. `, `[岗位]`, `> ` */
-const LIST_ITEM_START = /^(?:[-•*+] (?!\d)|[>|]|\d[.)] |[[【][^\]】]+[\]】])/;
+const LIST_ITEM_START =
+  /^(?:[-•*+] (?!\d)|[>|]|[一二三四五六七八九]、|\d[.)] |[[【][^\]】]+[\]】])/;
+
+/** `14:00`, `20/04` */
+const NUMBER_PREFIX = /^\d+[:/]\d+/;
 
 const SENTENCE_END = /[。!]$/;
 
@@ -29,10 +33,19 @@ const PROSE_START = /^(?:[A-Za-z][a-z]*,? |\(|\p{Script=Han})/u;
 /** `follow-`, `10:00–` */
 const TRAILING_HYPHEN = /\S[-–]$/;
 
+/** `14:00-15:00 …` after `13:00-14:00 …`: entries of a schedule or of a chat log. */
+function haveSameNumberPrefix(paragraph: string, nextText: string): boolean {
+  const [prefix, nextPrefix] = [paragraph, nextText].map(text =>
+    NUMBER_PREFIX.exec(text)?.[0].replace(/\d+/g, '0'),
+  );
+  return prefix !== undefined && prefix === nextPrefix;
+}
+
 function startsParagraph(paragraph: string, nextText: string): boolean {
   return (
     [LABEL_START, LIST_ITEM_START, LINK_START].some(pattern => pattern.test(nextText)) ||
     [SENTENCE_END, CHAT_HEADER_END].some(pattern => pattern.test(paragraph)) ||
+    haveSameNumberPrefix(paragraph, nextText) ||
     (POSSIBLE_LABEL_START.test(nextText) && !UNFINISHED_PROSE.test(paragraph))
   );
 }

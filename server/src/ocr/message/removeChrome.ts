@@ -7,8 +7,8 @@ import { isLeftAligned, isMuted, isSameRow, type PageMetrics } from './layout';
 /** `9:41`, `下午3:05`, with any notification icons that were read as characters. */
 const STATUS_BAR_CLOCK = /^.{0,3}\d:\d\d\D{0,8}$/;
 
-/** `7qMx4EoHc1`: part of a link, which has a low confidence even when it is right. */
-const LINK_FRAGMENT = /[A-Za-z\d]{5}/;
+/** `7qMx4EoHc1`, `2.30`: a link or a time can have a low confidence even when it is right. */
+const LINK_FRAGMENT_OR_TIME = /[A-Za-z\d]{5}|\d[:.]\d\d/;
 
 const MIN_TEXT_CONFIDENCE = 60;
 
@@ -42,7 +42,8 @@ function continuesParagraph(
 
 /** Icons and avatar initials are read as a few stray characters. */
 function isIcon(line: RecognizedLine): boolean {
-  const isLegible = getMeanConfidence(line) >= MIN_TEXT_CONFIDENCE || LINK_FRAGMENT.test(line.text);
+  const isLegible =
+    getMeanConfidence(line) >= MIN_TEXT_CONFIDENCE || LINK_FRAGMENT_OR_TIME.test(line.text);
   return line.text.replace(NON_ALPHANUMERIC, '').length < 2 || !isLegible;
 }
 

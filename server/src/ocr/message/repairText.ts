@@ -31,6 +31,8 @@ const ENGLISH_REPAIRS: Repair[] = [
   [/(?<=[a-z] )[Il]{2}(?![\w'’])/g, 'II'],
   // `Meeting 1D:`
   [/\b[1l]D(?= ?:)/g, 'ID'],
+  // `Children’s`: OCR cannot tell the two apostrophes apart.
+  [/’/g, "'"],
   // `i0S`
   [/\bi0S\b/g, 'iOS'],
 ];
@@ -38,6 +40,10 @@ const ENGLISH_REPAIRS: Repair[] = [
 const CHINESE_REPAIRS: Repair[] = [
   // `3月 2 0 日`: full-width digits
   [/(?<=\p{Script=Han}[\d ():]{0,30}(?<!\d)\d) (?=\d(?!\d))/gu, ''],
+  // `2027/01/1410:00`
+  [/(?<=\d{4}[/.-]\d\d[/.-]\d\d)(?=\d\d?:\d\d)/g, ' '],
+  // `标题;`
+  [/(?<=^\p{Script=Han}{2,4} ?);/gmu, ':'],
   // `10;30`, `10;:30`
   [/(?<=\b\d\d?)(?:;:?|:;)(?=[0-5]\d\b)/g, ':'],
   // `上午9: 30`, `-19: 40`: a full-width colon
@@ -47,7 +53,9 @@ const CHINESE_REPAIRS: Repair[] = [
   // `14:00一15:00`, `一一一`
   [/(?<=\d ?)一(?= ?\d)|一{3,}/g, '—'],
   // `「鹿鸣文化J`
-  [/(?<=「[^」\n]{0,30}\p{Script=Han}) ?[J\]](?![a-z])/gu, '」'],
+  [/(?<=「[^」\n]{0,30}\p{Script=Han}) ?(?:[J\]](?![a-z])|1 (?!\d))/gu, '」'],
+  // `T野渡景观」`
+  [/(?<![\w「])T(?=\p{Script=Han}+」)/gu, '「'],
   // `Zoomo`
   [/(?<=Zoom|Teams|Meet)o\b/g, '。'],
   // The model has no `哔`.

@@ -49,6 +49,7 @@ describe('after a line that fills its column', () => {
 
   it.each([
     ['a label', 'Role: Engineer', 'Meeting ID: 123'],
+    ['an entry of a schedule', '13:00-14:00 Dana', '14:00-15:00 Sam'],
     ['a list item', 'Bring these', '- Passport'],
     ['prose that follows a link', 'https://zoom.us/j/81234567890', 'Please be on time'],
     ['a message under its sender', '王丽 2027/04/15 15:02', '明天见'],
@@ -84,6 +85,7 @@ describe('app chrome', () => {
   });
 
   it.each([
+    ['an uncertain time', [buildLine(0, '14:00', { confidence: 20 })]],
     ['a message that is only a time', [buildLine(0, 'Monday 14:00')]],
     [
       'a first row with a start and an end',
@@ -119,6 +121,8 @@ describe('misread characters', () => {
     ['Quillstone Al', 'Quillstone AI'],
     ['定于 ( 4月2 2日 ) 下午 2 : 3 0', '定于 (4月22日) 下午 2:30'],
     ['09:45-10;:30', '09:45-10:30'],
+    ['2027/01/1410:00', '2027/01/14 10:00'],
+    ['标题; T野渡景观」', '标题：「野渡景观」'],
     ['明院七点', '明晚七点'],
     ['Could | phone you', 'Could I phone you'],
     ['Al Engineer Il, i0S', 'AI Engineer II, iOS'],
