@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { MAX_IMAGE_SIDE_PX } from '../../contract';
 
 export function readScreenshot(caseId: string): Buffer {
   return readFileSync(join(__dirname, `../../bench/corpus/screenshots/${caseId}.jpg`));
@@ -26,4 +27,14 @@ export async function createJpegDeclaringSize(sidePx: number): Promise<Buffer> {
   jpeg.writeUInt16BE(sidePx, frameHeaderIndex + 5);
   jpeg.writeUInt16BE(sidePx, frameHeaderIndex + 7);
   return jpeg;
+}
+
+export function compressForUpload(screenshot: Buffer) {
+  return sharp(screenshot)
+    .resize(MAX_IMAGE_SIDE_PX, MAX_IMAGE_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 70 });
+}
+
+export async function getImageWidth(image: Buffer): Promise<number> {
+  return (await sharp(image).metadata()).width;
 }

@@ -8,6 +8,7 @@ import type { RecognitionTask, RecognizedLine } from './recognition/recognizeLin
 /** One running job and three waiting ones, so that the last one starts well before its deadline. */
 const MAX_JOBS_PER_WORKER = 4;
 
+/** Only a lone job is divided, because each of its workers repeats the layout analysis. */
 const MAX_WORKERS_PER_JOB = 2;
 
 const BLANK_IMAGE: GrayImage = { pixels: new Uint8Array(1), width: 1, height: 1 };
@@ -35,7 +36,6 @@ export class OcrPool {
       filename: options.workerFilePath,
       minThreads: options.workerCount,
       maxThreads: options.workerCount,
-
       stricterFIFO: true,
     });
   }
@@ -56,12 +56,8 @@ export class OcrPool {
     this.jobCount++;
     try {
       const { image, originalWidth } = await decodeImage(jpeg);
-      // A lone job is divided between workers. Under load that would only repeat its layout analysis.
-      const lines = await this.runTasks(
-        image,
-        this.jobCount === 1 ? Math.min(workerCount, MAX_WORKERS_PER_JOB) : 1,
-        signal,
-      );
+      const taskCount = this.jobCount === 1 ? Math.min(workerCount, MAX_WORKERS_PER_JOB) : 1;
+      const lines = await this.runTasks(image, taskCount, signal);
       return { ...reconstructMessage(lines, image.width), originalWidth };
     } catch (error) {
       throw signal.aborted

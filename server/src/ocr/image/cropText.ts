@@ -18,7 +18,7 @@ export function cropImage(image: GrayImage, box: Box): GrayImage {
   return { pixels, width, height };
 }
 
-export interface TextCrop {
+interface TextCrop {
   /** Black text on white, whatever the original colors. */
   lineImage: GrayImage;
   /** Gray levels in the original image. */

@@ -15,7 +15,7 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
 // The operation cache would retain uploads after their requests end.
 sharp.cache(false);
 
-export interface DecodedImage {
+interface DecodedImage {
   image: GrayImage;
   originalWidth: number;
 }
@@ -25,6 +25,7 @@ function throwUndecodableError(): never {
 }
 
 export async function decodeImage(jpeg: Buffer): Promise<DecodedImage> {
+  // The pixel limit is checked below, on the header alone, to give a specific error.
   const decoder = sharp(jpeg, { autoOrient: true, limitInputPixels: false });
   const { width, height } = (await decoder.metadata().catch(throwUndecodableError)).autoOrient;
   if (width * height > MAX_PIXEL_COUNT) {

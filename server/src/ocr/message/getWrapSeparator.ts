@@ -50,7 +50,7 @@ function startsParagraph(paragraph: string, nextText: string): boolean {
   );
 }
 
-/** The separator between `paragraph` and a next line whose first word had no room after `paragraph`. */
+/** The separator between `paragraph` and a next line whose first word had no room after it. */
 export function getWrapSeparator(paragraph: string, nextText: string, isLineFull: boolean): string {
   if (startsParagraph(paragraph, nextText)) {
     return '\n';

@@ -34,7 +34,7 @@ function getFirstWordWidth(line: RecognizedLine): number {
   const firstWord = UNBREAKABLE_START.exec(line.text)?.[0] ?? '';
   const estimatedWidth = (getWidth(line) * countColumns(firstWord)) / countColumns(line.text);
   const isFollowedBySpace = line.text[firstWord.length] === ' ' && !HAN_CHARACTER.test(line.text);
-  return isFollowedBySpace ? line.words[1].left : estimatedWidth;
+  return isFollowedBySpace && line.words.length > 1 ? line.words[1].left : estimatedWidth;
 }
 
 /** Joins the lines that the screen wrapped, and keeps the line breaks that the sender typed. */

@@ -6,8 +6,8 @@ import type { Reading } from './reading';
 
 /** chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names. */
 const DATA_FILE_BY_LANGUAGE = {
-  eng: '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
-  chi_sim: '@tesseract.js-data/chi_sim/4.0.0/chi_sim.traineddata.gz',
+  eng: require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
+  chi_sim: require.resolve('@tesseract.js-data/chi_sim/4.0.0/chi_sim.traineddata.gz'),
 };
 
 const MARGIN_PX = 8;
@@ -37,7 +37,7 @@ function encodePgmWithMargin({ pixels, width, height }: GrayImage): Buffer {
 function startTesseract(language: Language): Promise<Worker> {
   return new Promise((resolve, reject) => {
     createWorker(language, OEM.LSTM_ONLY, {
-      langPath: dirname(require.resolve(DATA_FILE_BY_LANGUAGE[language])),
+      langPath: dirname(DATA_FILE_BY_LANGUAGE[language]),
       cacheMethod: 'none',
       // Without a handler, a failed job is an uncaught exception and a failed start never settles.
       errorHandler: reject,
