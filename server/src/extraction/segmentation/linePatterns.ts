@@ -51,9 +51,9 @@ export const ADVERTISEMENT_HEADING = regex`^.{0,20}${ADVERTISEMENT_HEADINGS}.{0,
 const BLOCK_OPENING =
   /invit(?:ing|es) you to an? .{0,30}meeting|邀请[你您](?:参加|加入)(?=.{0,6}会议)/;
 
-/** `[美团招聘]` before an SMS, or the opening of a meeting block. A message has each only once. */
+/** `[美团招聘]` (not a checkbox), or the opening of a meeting block. A message has each only once. */
 export const MESSAGE_OPENING = regex`
-  ^\[[^\]${TIME_MASKS}]{2,16}\](?=.*${CLOCK_MASK})|${BLOCK_OPENING}`;
+  ^\[(?![ x_]*\])[^\]${TIME_MASKS}]{2,16}\](?=.*${CLOCK_MASK})|${BLOCK_OPENING}`;
 
 /** A postscript or the rule above a generated meeting block ends a signature. */
 export const SIGNATURE_END = regex`^(?:p\.? ?s\b|_{8}|.{0,60}(?:inviting you|invites you|邀请您参加))`;
@@ -72,7 +72,7 @@ const SENT_TIME = regex`(?:${DATE},? ?(?:at )?)?${CLOCK}(?:, ${DATE})?`;
 /** `[14/06/2027, 17:48] Rhys:`, `23/03/2027, 4:05 pm - Wei:`, `Dana (10:32 AM):` */
 export const INLINE_TIMESTAMP = regex`
   ^(?:\[${SENT_TIME}\]|${DATE},? ${CLOCK}(?= (?:- )?[^:${TIME_MASKS}]{1,40}:)
-  |[^:,${TIME_MASKS}]{1,40}[(\[]${SENT_TIME}[)\]]:)`;
+  |[^:,${TIME_MASKS}]{1,40}(?:, )?[(\[]${SENT_TIME}[)\]]:)`;
 
 /** `17:32 小艾 哈啰`: a LINE export, when it follows a past date. */
 export const LEADING_TIMESTAMP = regex`^${CLOCK}(?=\t[^\t]{1,24}\t| [${HAN}]{1,6} \S)`;

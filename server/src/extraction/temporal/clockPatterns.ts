@@ -45,6 +45,9 @@ const AFTER_TIME_PREPOSITION = regex`(?<=(?:\bat|@|\btime:|\d[日号]|${WEEKDAY_
 /** `1200 Market Street` */
 const HOUSE_NUMBER = regex`\d{4}(?: [\w.]{1,20}){1,3} ${STREET_TYPES}`;
 
+/** `EST`, `Eastern` */
+const ZONE_WORD = /(?:[a-z]{1,2}[sd]?t|utc|eastern|pacific|local)\b(?! (?:ave|av|st|rd|road|hwy))/;
+
 /** Either end of `1300-1500` */
 const MILITARY_TIME = /(?:[01]\d|2[0-3])[0-5][05]\b/;
 const MILITARY_RANGE_PART = regex`
@@ -98,7 +101,7 @@ export const CLOCK_PATTERNS: Record<string, ClockPattern> = {
   military: {
     pattern: regex`
       ${NUMBER_START}\b(?:(?=\d{4}${HOUR_UNIT})|${AFTER_TIME_PREPOSITION}(?!${HOUSE_NUMBER})
-      |(?=\d{4} [a-z]{1,2}[sd]?t\b)|${MILITARY_RANGE_PART})
+      |(?=\d{4} ${ZONE_WORD})|${MILITARY_RANGE_PART})
       (?<hour>[01]\d|2[0-3])(?<minute>[0-5][05])(?!\d|-(?!${MILITARY_TIME}))${HOUR_UNIT}?`,
   },
   /** `14h`, `14 Uhr` */

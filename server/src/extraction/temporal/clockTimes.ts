@@ -41,6 +41,9 @@ const MIDDAY = regex`${MIDDAY_TERMS}`;
 const EVENING_BEFORE = regex`(?:evening|tonight|晚上)${IN_SENTENCE}{0,16}`;
 const EVENING_AFTER = regex` (?:\w+ )?(?:evening|tonight|night)\b`;
 
+/** `‹01:00› UTC` is never on a 12-hour clock. */
+const UTC_AFTER = /(?<=\d\d:\d\d) \(?UTC\b(?! ?[-+])/;
+
 /** ` - `, ` to `, ` ET – `, `至` */
 const RANGE_CONNECTOR = regex`(?: [a-z]{1,3}t)? ?(?:-{1,2}|~|to|until|till?|through|至|到) ?`;
 const RANGE_OPENER = /between /i;
@@ -54,7 +57,8 @@ function parseClockTime(text: string, match: PatternMatch, needsDate: boolean): 
   const { hour: hourText = '12', minute, fraction, direction } = groups;
   const hour = parseNumber(hourText);
   const period = groups.meridiem ?? groups.period;
-  const is24Hour = hour > 12 || /^0[6-9]|^0+$/.test(hourText);
+  const is24Hour =
+    hour > 12 || /^0[6-9]|^0+$/.test(hourText) || isFollowedBy(text, span.endIndex, UTC_AFTER);
   const isEvening =
     isPrecededBy(text, span.startIndex, EVENING_BEFORE) ||
     isFollowedBy(text, span.endIndex, EVENING_AFTER);

@@ -3,12 +3,12 @@ import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/cont
 import { preferRecent } from '../../ranking/preferRecent';
 import { rankCandidates, type Candidate } from '../../ranking/rankCandidates';
 import { getRecencyAt } from '../../segmentation/lines';
-import { findMatches, regex } from '../../text/patterns';
+import { findMatches, IN_SENTENCE, regex } from '../../text/patterns';
 import { LINK_MASK, removeOverlaps } from '../../text/spans';
 import { REPLACEMENT_RULES } from '../meetingUrl/extractMeetingUrl';
 import { parseMeetingLink } from '../platform/meetingLinks';
 import { SERVICE_NAMES } from '../platform/platforms';
-import { MEETING_ID_LABELS } from './meetingIdTerms';
+import { MEETING_ID_LABELS, TEST_ROOM_TERMS } from './meetingIdTerms';
 
 /** Between a label and its value: `: `, ` is `, `(access code): `, `还是` */
 export const LABEL_GAP = regex`
@@ -48,6 +48,8 @@ const MEETING_ID_RULES: ContextRules = {
     before: regex`(?:phone conference|电话会议) ?(?:id|识别码)${LABEL_GAP}`,
     weight: WEIGHT.excluded,
   },
+  /** `Test room (Meeting ID: ‹811 0000 2468›)` */
+  testRoom: { before: regex`${TEST_ROOM_TERMS}${IN_SENTENCE}{0,20}`, weight: WEIGHT.unlikely },
   ...REPLACEMENT_RULES,
 };
 

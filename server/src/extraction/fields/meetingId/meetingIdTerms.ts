@@ -6,3 +6,7 @@ export const MEETING_ID_LABELS = splitTerms(`
   id de réunion, 会议号, 会议号码, 会议id, 会议 id, 会议编号, 会议码, 会议代码, 会议识别码,
   会议室号, 会议室id, 入会口令, 会议口令, 入会码, 入会号, 面试号, 房间号
 `);
+
+export const TEST_ROOM_TERMS = splitTerms(`
+  test room, test meeting, practice room, tech check, 测试间, 测试会议, 调试, 演练
+`);

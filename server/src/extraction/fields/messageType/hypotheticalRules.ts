@@ -23,7 +23,7 @@ export const HYPOTHETICAL_RULES: ContextRules = {
   /** `will be ‹cancelled› if you are late` */
   beforeCondition: {
     before: regex`\b(?:will|would|can) be `,
-    after: regex`${IN_CLAUSE}{0,30} (?:if|unless|should)\b`,
+    after: regex`${IN_CLAUSE}{0,30} (?:if|unless|should|only)\b`,
     weight: WEIGHT.excluded,
   },
   /** `You can ‹reschedule›`, `has not been ‹cancelled›`, `不可‹改期›` */

@@ -68,7 +68,7 @@ export const RESCHEDULING_PATTERNS = {
     |(?:can'?t|cannot|no longer|unable to) (?:make|do) (?:your|our))\b.{0,240})`,
   /** `改到周五` */
   movedToTimeChinese: regex`
-    (?:[改挪换推调延移]|调整|变更|提前|更新)[到至为成在]了?(?=[ :]{0,2}${TIME})|[改换](?=${TIME})`,
+    (?:[改挪换推调延移]|调整|变更|提前|更新)[到至为成在于]了?(?=[ :]{0,2}${TIME})|[改换](?=${TIME})`,
   /** `面试时间已调整` */
   interviewChangedChinese: regex`
     (?:时间|日程|会议|面试|安排)(?:已经?|有所?|需要?|[作做]了)?被?

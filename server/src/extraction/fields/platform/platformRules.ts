@@ -46,6 +46,11 @@ export const PLATFORM_RULES: ContextRules = {
       (?:(?: [\w-]+){0,3} |[${HAN}]{0,4} ?)`,
     weight: WEIGHT.improbable,
   },
+  /** `‹腾讯会议›老掉线,就不用了`, `‹Zoom› is down` */
+  rejected: {
+    after: regex`[${HAN},]{0,8}(?:不用了|用不了)| (?:is down|(?:isn't|is not) working)`,
+    weight: WEIGHT.unlikely,
+  },
   /** `If the link fails we will ‹call you›` */
   fallback: { before: regex`${FALLBACK_TERMS}${IN_SENTENCE}{0,80}`, weight: WEIGHT.unlikely },
   /** `I'll ‹ring you› about other openings` */

@@ -51,9 +51,11 @@ export const DISTRACTOR_RULES: ContextRules = {
     after: regex`${IN_SLOT_CLAUSE}{0,40}${terms.PREPARATION_TERMS}`,
     weight: WEIGHT.unlikely,
   },
-  /** `‹20:00›直播课` */
+  /** `‹20:00›直播课`, `‹09:00›  Visitor induction` */
   beforeOtherEvent: {
-    after: regex`(?:[ :\t-]{1,3}|(?:(?!面试)[${HAN}]){0,6})${terms.OTHER_EVENT_TERMS}`,
+    after: regex`
+      (?:[ :\t-]{1,3}|(?:  |\t| - )(?!${INTERVIEW_TERMS})[a-z]+ |(?:(?!面试)[${HAN}]){0,6})
+      ${terms.OTHER_EVENT_TERMS}`,
     weight: WEIGHT.unlikely,
   },
   /** `Monday to ‹Friday, 9am-5pm›` */

@@ -1,6 +1,6 @@
 import type { FlagReason } from '../../../../../contract';
 import type { Invitation } from '../../invitation';
-import { WEIGHT, type ContextRules } from '../../ranking/contextRules';
+import { getContextWeights, WEIGHT, type ContextRules } from '../../ranking/contextRules';
 import { preferRecent } from '../../ranking/preferRecent';
 import {
   flagCandidate,
@@ -11,6 +11,7 @@ import {
 import type { Line } from '../../segmentation/lines';
 import { isDistantDay } from '../../temporal/resolveDate';
 import { applyOrder } from './applyOrder';
+import { resolveContentDates } from './contentDates';
 import { findConversion, type Conversion } from './conversions';
 import { demoteSharedRanges } from './demoteSharedRanges';
 import { ARRIVAL_RULES, DISTRACTOR_RULES } from './distractorRules';
@@ -70,6 +71,20 @@ function hasCompetingCandidate(start: ScoredSlot, groups: ScoredSlot[]): boolean
   );
 }
 
+/** A time that took its date from another sentence may belong to any other upcoming date. */
+function hasCompetingDate(invitation: Invitation, start: ScoredSlot): boolean {
+  return (
+    start.dateSource === 'context' &&
+    resolveContentDates(invitation).some(
+      ({ epochDay, line, span }) =>
+        line.message === start.line.message &&
+        epochDay !== start.epochDay &&
+        epochDay >= line.message.sentDay &&
+        getContextWeights(invitation.maskedText, span, DISTRACTOR_RULES).length === 0,
+    )
+  );
+}
+
 function rankSlots(
   invitation: Invitation,
   distractorRules: ContextRules,
@@ -90,7 +105,9 @@ function rankSlots(
   const score = isOnlyCandidate(group, slots) ? Math.max(winner.score, WEIGHT.good) : winner.score;
   const flagReason =
     getFlagReason(group, conversion) ??
-    (hasCompetingCandidate(group, groups) ? 'multiple_candidates' : defaultFlagReason);
+    (hasCompetingCandidate(group, groups) || hasCompetingDate(invitation, group)
+      ? 'multiple_candidates'
+      : defaultFlagReason);
   return {
     start: flagCandidate({ ...winner, score }, flagReason),
     alternativeStarts: group.alternativeStarts.filter(start => start !== conversion?.wallTime),

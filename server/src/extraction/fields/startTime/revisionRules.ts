@@ -15,7 +15,7 @@ export const REVISION_RULES: ContextRules = {
   movedToChinese: {
     before: regex`
       (?:[改挪换移推调延]|调整|变更|更新|更正|推迟|延期|延后|改期|提前
-      |改约)了?[到至为成在约]?了?${TIME_HEAD}`,
+      |改约)了?[到至为成在约于]?了?${TIME_HEAD}`,
     weight: WEIGHT.strong,
   },
   /** `10 March 10:00 → ‹12 March 14:00›` */

@@ -117,7 +117,17 @@ export function findSlots(invitation: Invitation): Slot[] {
     const distantDate = findDistantDate(maskedText, span, line, dates);
     if (distantDate) {
       const dateSource = distantDate.isInSentence ? 'sentence' : 'context';
-      slots.push({ ...distantDate.date, span, line, clockTime, dateSource });
+      const { weights, flagReason } = distantDate.date;
+      // The best date can still be a deadline or a withdrawn day, when the real one was not read.
+      const isDoubtful = dateSource === 'context' && weights.some(weight => weight < 0);
+      slots.push({
+        ...distantDate.date,
+        span,
+        line,
+        clockTime,
+        dateSource,
+        flagReason: flagReason ?? (isDoubtful ? 'low_confidence' : undefined),
+      });
     } else {
       const epochDay = line.message.sentDay;
       slots.push({

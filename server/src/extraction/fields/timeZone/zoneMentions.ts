@@ -47,7 +47,7 @@ const CHINESE_OFFSET = /东[八8]区/;
 /** `All times are in`, `(both` */
 const ALL_TIMES = regex`
   \btimes(?: are| shown| listed| below){0,3}(?: in)?(?! (?:are|shown|listed|below|in)\b)
-  |[,(] ?(?:all|both)(?: in)?(?! in\b| times)`;
+  |(?:[,(.] ?|^)(?:all|both)(?: in)?(?! in\b| times)`;
 
 /** Where a zone is expected: after a time, an offset, `Time zone:` or `All times are`. */
 const ZONE_POSITION = regex`

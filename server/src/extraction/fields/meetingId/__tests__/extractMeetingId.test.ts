@@ -23,3 +23,12 @@ describe('the meeting ID', () => {
     expect(result.meetingId).toBeNull();
   });
 });
+
+it('prefers the interview room to a test room', () => {
+  const result = extractLines(
+    'Zoom test room, Meeting ID: 811 0000 2468',
+    'Interview, Meeting ID: 927 4410 6835',
+  );
+
+  expect(result.meetingId).toBe('927 4410 6835');
+});

@@ -48,3 +48,7 @@ describe('the platform', () => {
     },
   );
 });
+
+it('skips a service that the sender rejects afterwards', () => {
+  expect(extractLines('明天下午3点面试，钉钉用不了，我打你手机。').platform).toBe('phone');
+});

@@ -162,3 +162,59 @@ describe('the flag of the start', () => {
     expect(extractLines(text).confidence.startLocal).toBeGreaterThanOrEqual(0.7);
   });
 });
+
+describe('times in lists and logs', () => {
+  it('takes the first of a list of checkboxes', () => {
+    const result = extractLines(
+      'Tick one interview slot:',
+      '[  ] 15 March, 1pm',
+      '[  ] 16 March, 2pm',
+    );
+
+    expect(result.startLocal).toBe('2027-03-15T13:00');
+  });
+
+  it('skips an agenda item that is not the interview', () => {
+    const result = extractLines('Tuesday 16 March', '09:00  Safety induction', '10:00  Interview');
+
+    expect(result.startLocal).toBe('2027-03-16T10:00');
+  });
+
+  it('does not take the date of a bracketed chat timestamp', () => {
+    const result = extractLines(
+      'Ana, [8 Mar 2027 at 9:01 AM]:',
+      'Interview tomorrow 2pm?',
+      'Ana, [8 Mar 2027 at 9:05 AM]:',
+      'Make it 4pm',
+    );
+
+    expect(result.startLocal).toBe('2027-03-09T16:00');
+  });
+
+  it.each([
+    ['01:00 UTC', '2027-03-16T01:00'],
+    ['0800 Eastern', '2027-03-16T08:00'],
+  ])('reads %s on the 24-hour clock', (time, expectedStart) => {
+    expect(extractLines(`Your interview is on March 16, ${time}.`).startLocal).toBe(expectedStart);
+  });
+});
+
+describe('a time whose date is in another sentence', () => {
+  it('is flagged when the message names another upcoming date', () => {
+    const result = extractLines(
+      'The panel meets on March 15. It also meets on March 17.',
+      'Your interview is at 2pm.',
+    );
+
+    expect(result.flagReasons.startLocal).toBe('multiple_candidates');
+  });
+
+  it('is flagged when that date was withdrawn', () => {
+    const result = extractLines(
+      'Please disregard the one for March 15.',
+      'Your interview is at 2pm PT.',
+    );
+
+    expect(result.flagReasons.startLocal).toBe('low_confidence');
+  });
+});

@@ -41,3 +41,9 @@ describe('the time zone', () => {
     expect(result.flagReasons.timeZone).toBe('ambiguous_time_zone');
   });
 });
+
+it('applies a zone that is given once below the slots', () => {
+  const result = extractLines('Interview on Tue 3/16: 9am or 1:30pm', 'All Pacific. Pick one.');
+
+  expect(result.timeZone).toBe('America/Los_Angeles');
+});
