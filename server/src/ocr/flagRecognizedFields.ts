@@ -12,7 +12,7 @@ const FLAGGED_CONFIDENCE = 0.5;
 /** Random strings, in which no context tells `I`, `l` and `1` apart. */
 const TOKEN_FIELDS: ExtractedField[] = ['meetingUrl', 'meetingId', 'passcode'];
 
-/** Free text and numbers. A misread platform or time zone name is not found at all. */
+/** Free text and numbers, in which a misread word still gives a value. */
 const VERBATIM_FIELDS: ExtractedField[] = [
   'company',
   'position',
@@ -35,6 +35,10 @@ function getFlagReason(
   }
   if (TOKEN_FIELDS.includes(field) && LETTER.test(String(result[field]))) {
     return 'ocr_token';
+  }
+  // The link of an unknown platform can be a known one with a misread host.
+  if (field === 'platform' && result.platform === 'other') {
+    return 'low_confidence';
   }
   const span = result.sourceSpans[field];
   const fieldText = span ? result.sourceText.slice(span.startIndex, span.endIndex) : '';

@@ -41,3 +41,10 @@ it('flags every found field of a narrow image, and no empty one', () => {
     passcode: 'narrow_image',
   });
 });
+
+it('flags the platform of a link with an unknown host', () => {
+  const text =
+    'Your interview is on May 12 at 14:00.\nMeeting link: https://zoorn.us/j/81234567890';
+
+  expect(extractScreenshot({ text }).flagReasons.platform).toBe('low_confidence');
+});
