@@ -15,6 +15,7 @@ import { useModalLayer } from '../../contexts/ModalLayerContext';
 import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { Subtitle } from '../ui/Subtitle';
 import { useStyles } from './Sheet.styles';
 
 const LIST_SNAP_POINTS = ['88%'];
@@ -72,11 +73,7 @@ export function Sheet({
         <AppText role="heading" variant="heading">
           {title}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
+        <Subtitle>{subtitle}</Subtitle>
       </View>
       <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={onClose} />
     </View>

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Chevron } from './Chevron';
 import { IconTile } from './IconTile';
 import { rowStyles } from './rowStyles';
+import { Subtitle } from './Subtitle';
 import { Touchable } from './Touchable';
 
 interface ActionRowProps {
@@ -40,11 +41,7 @@ export function ActionRow({
         <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
+        <Subtitle>{subtitle}</Subtitle>
       </View>
       {value !== undefined && (
         <AppText variant="secondary" color="secondaryText" numberOfLines={1} style={styles.value}>

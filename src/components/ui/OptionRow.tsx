@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { rowStyles } from './rowStyles';
+import { Subtitle } from './Subtitle';
 import { Touchable } from './Touchable';
 
 interface OptionRowProps {
@@ -25,11 +26,7 @@ export function OptionRow({ title, subtitle, leading, isSelected, onPress }: Opt
         <AppText variant="bodyStrong" color={isSelected ? 'primaryText' : 'text'}>
           {title}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
+        <Subtitle>{subtitle}</Subtitle>
       </View>
       {isSelected && <Check size={20} color={colors.primaryText} />}
     </Touchable>

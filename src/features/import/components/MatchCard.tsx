@@ -5,6 +5,7 @@ import { CompanyAvatar } from '../../../components/CompanyAvatar';
 import { AppText } from '../../../components/ui/AppText';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { rowStyles } from '../../../components/ui/rowStyles';
+import { Subtitle } from '../../../components/ui/Subtitle';
 import { WrapRow } from '../../../components/ui/WrapRow';
 import { joinLabels } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -79,11 +80,7 @@ export function MatchCard({ match, displayTimeZone }: MatchCardProps) {
         <CompanyAvatar company={oldValues.company} />
         <View style={rowStyles.content}>
           <AppText variant="cardTitle">{oldValues.company}</AppText>
-          {subtitle !== '' && (
-            <AppText variant="secondary" color="secondaryText">
-              {subtitle}
-            </AppText>
-          )}
+          <Subtitle>{subtitle}</Subtitle>
           {!changedFields.includes('startLocal') && (
             <AppText variant="secondary" color="secondaryText">
               {formatValue(oldValues, 'startLocal')}

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Divider';
 import { rowStyles } from '../../../components/ui/rowStyles';
+import { Subtitle } from '../../../components/ui/Subtitle';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { Interview, Outcome } from '../../../domain/interview';
 import { getTimeRange } from '../../../domain/timeRange';
@@ -64,9 +65,8 @@ export const HistoryRow = memo(function HistoryRowContent({
                 <AppText variant="cardTitle" numberOfLines={2}>
                   {interview.company}
                 </AppText>
-                <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
-                  {joinLabels(date, interview.round, interview.position)}
-                </AppText>
+                <Subtitle numberOfLines={1}>{interview.position}</Subtitle>
+                <Subtitle numberOfLines={1}>{joinLabels(date, interview.round)}</Subtitle>
               </View>
             </Touchable>
             <View style={isStacked ? styles.stackedOutcome : styles.outcome}>
