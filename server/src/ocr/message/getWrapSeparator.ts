@@ -17,6 +17,9 @@ const LIST_ITEM_START =
 /** `14:00`, `20/04` */
 const NUMBER_PREFIX = /^\d+[:/]\d+/;
 
+/** `>`, left alone on its line by a long link. */
+const QUOTE_MARKER = /^>+$/;
+
 const SENTENCE_END = /[。!]$/;
 
 /** `王丽 2027/04/15 15:02`, `Dana, [21.01.2027 18:02]` */
@@ -28,7 +31,9 @@ const LINK_START = /^<?https?:/;
 
 /** `kRzQe2`, `pwd=a`, `dule/a8`: a first word that is not prose. */
 const LINK_REMAINDER = /^[!-~]*(?:[a-z][A-Z\d]|\d[A-Za-z]{3}|\d[A-Z]|[=&%_]|[a-z]\/)/;
-const PROSE_START = /^(?:[A-Za-z][a-z]*,? |\(|\p{Script=Han})/u;
+
+/** `Please `, `(`, `16:30`, `请` */
+const PROSE_START = /^(?:[A-Za-z][a-z]*,? |\(|\d\d?:\d\d|\p{Script=Han})/u;
 
 /** `follow-`, `10:00–` */
 const TRAILING_HYPHEN = /\S[-–]$/;
@@ -52,6 +57,9 @@ function startsParagraph(paragraph: string, nextText: string): boolean {
 
 /** The separator between `paragraph` and a next line whose first word had no room after it. */
 export function getWrapSeparator(paragraph: string, nextText: string, isLineFull: boolean): string {
+  if (QUOTE_MARKER.test(paragraph) && LINK_START.test(nextText)) {
+    return ' ';
+  }
   if (startsParagraph(paragraph, nextText)) {
     return '\n';
   }

@@ -3,6 +3,7 @@ import type { RecognizedLine } from '../recognition/recognizeLines';
 import { joinLines } from './joinLines';
 import { measurePage } from './layout';
 import { removeChrome } from './removeChrome';
+import { repairCalendar } from './repairCalendar';
 import { repairText } from './repairText';
 import { restoreChinesePunctuation } from './restoreChinesePunctuation';
 
@@ -16,7 +17,7 @@ export function reconstructMessage(lines: RecognizedLine[], imageWidth: number):
   const page = measurePage(lines, imageWidth);
   const messageLines = removeChrome(lines, page);
   return {
-    text: restoreChinesePunctuation(repairText(joinLines(messageLines, page))),
+    text: restoreChinesePunctuation(repairText(repairCalendar(joinLines(messageLines, page)))),
     uncertainWords: messageLines.flatMap(findUncertainWords),
   };
 }

@@ -10,6 +10,9 @@ const STATUS_BAR_CLOCK = /^.{0,3}\d:\d\d\D{0,8}$/;
 /** `7qMx4EoHc1`, `2.30`: a link or a time can have a low confidence even when it is right. */
 const LINK_FRAGMENT_OR_TIME = /[A-Za-z\d]{5}|\d[:.]\d\d/;
 
+/** `职位:`, when the sender padded it with spaces to the width of a longer label. */
+const TWO_CHARACTER_LABEL = /^\p{Script=Han}{2} ?:/u;
+
 const MIN_TEXT_CONFIDENCE = 60;
 
 /** Spaces, and icons that were read as punctuation: `< Inbox` */
@@ -40,6 +43,14 @@ function continuesParagraph(
   );
 }
 
+function startsPaddedLabel(line: RecognizedLine, nextLine: RecognizedLine | undefined): boolean {
+  return (
+    nextLine !== undefined &&
+    isSameRow(line, nextLine) &&
+    TWO_CHARACTER_LABEL.test(line.text + nextLine.text)
+  );
+}
+
 /** Icons and avatar initials are read as a few stray characters. */
 function isIcon(line: RecognizedLine): boolean {
   const isLegible =
@@ -55,7 +66,7 @@ export function removeChrome(lines: RecognizedLine[], page: PageMetrics): Recogn
       const isChromeLabel = CHROME_LABEL_KEYS.has(line.text.replace(NON_ALPHANUMERIC, ''));
       return continuesParagraph(line, allLines[index - 1], page)
         ? !(isChromeLabel && isMuted(line, page))
-        : !(isChromeLabel || isIcon(line));
+        : startsPaddedLabel(line, allLines[index + 1]) || !(isChromeLabel || isIcon(line));
     })
     .filter((line, index, textLines) => !isTimestamp(line, textLines[index - 1], page));
 }

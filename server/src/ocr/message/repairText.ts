@@ -1,18 +1,32 @@
 type Repair = [pattern: RegExp, replacement: string];
 
 const LINK_REPAIRS: Repair[] = [
-  // `https:/zoom.us`, `htips://`
-  [/\bht[ti]p(?<secure>s?)[:.] ?\/+/g, 'http$<secure>://'],
+  // `https:/zoom.us`, `htips://`, `bttps://`
+  [/\b[bh]t[ti]p(?<secure>s?)[:.] ?\/+/g, 'http$<secure>://'],
+  // `https://imeeting.dingtalk.com`: a slash is read twice.
+  [/(?<=:\/\/)i(?=meet(?:ing)?\.)/g, ''],
+  // `/dm[r7Kp`, `/58203917[/interviewee`
+  [/(?<=:\/\/[\w./-]{1,100})\[\/?(?=\w+(?![\w\]]))/g, '/'],
+  // `google.com/url?g=`
+  [/(?<=google\.com\/url\?)g=/g, 'q='],
+  // `%3A%?2F`
+  [/%\?(?=2F)/g, '%'],
+  // `[Join] (https://`: a Markdown link
+  [/\]\s\((?=https?:)/g, ']('],
   // `usO2web.zoom.us`
   [/\bus[O0]+(?=\dweb\.)/g, 'us0'],
   // `/j/934182705562pwd=`
   [/(?<=\/(?:j|meet)\/\d+)[27](?=pwd|p=)/g, '?'],
   // `/j/934182705567?pwd=`: a Zoom meeting ID has at most 11 digits.
   [/(?<=zoom\.us\/j\/\d{11}|\.php)[27](?=\?)/g, ''],
+  // `?7pwd=`
+  [/\?[27](?=pwd=)/g, '?'],
   // `meet.google.com/hrt-bcxo-Ifa`
   [/(?<=meet\.google\.com\/[a-zI1-]{0,11})[I1]/g, 'l'],
   // `ve.feishu.cn`
   [/\bve(?=\.(?:feishu|larksuite)\.)/g, 'vc'],
+  // `https://c.feishu.cnyi/417926083`
+  [/(?<=:\/\/)\S?c\.feishu\.cn[/ijy]{2,4}(?=\d{9})/g, 'vc.feishu.cn/j/'],
   // `teams.microsoft.com/I/meetup-join`
   [/\/[I1|]?\/(?=meetup-join)/g, '/l/'],
   // `19%3ameeting ZTgx`: an underline hides an underscore.
@@ -33,6 +47,8 @@ const ENGLISH_REPAIRS: Repair[] = [
   [/\b[1l]D(?= ?:)/g, 'ID'],
   // `Children’s`: OCR cannot tell the two apostrophes apart.
   [/’/g, "'"],
+  // `07/12/2027,10:18`
+  [/(?<=\/\d{2,4}),(?=\d\d?:\d\d)/g, ', '],
   // `i0S`
   [/\bi0S\b/g, 'iOS'],
 ];
@@ -56,6 +72,8 @@ const CHINESE_REPAIRS: Repair[] = [
   [/(?<=「[^」\n]{0,30}\p{Script=Han}) ?(?:[J\]](?![a-z])|1 (?!\d))/gu, '」'],
   // `T野渡景观」`
   [/(?<![\w「])T(?=\p{Script=Han}+」)/gu, '「'],
+  // `下午02:48” 佩珊`: the tab after the time of a chat entry
+  [/(?<=^(?:[上下]午)?\d\d?:\d\d) *[“”] */gm, '\t'],
   // `Zoomo`
   [/(?<=Zoom|Teams|Meet)o\b/g, '。'],
   // The model has no `哔`.

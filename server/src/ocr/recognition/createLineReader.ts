@@ -4,10 +4,14 @@ import { WHITE } from '../image/cropText';
 import type { GrayImage } from '../image/geometry';
 import type { Reading } from './reading';
 
-/** chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names. */
+/**
+ * chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names.
+ * chi_tra's `4.0.0` reads no better than its `4.0.0_best_int`, in three times the memory.
+ */
 const DATA_FILE_BY_LANGUAGE = {
   eng: require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
   chi_sim: require.resolve('@tesseract.js-data/chi_sim/4.0.0/chi_sim.traineddata.gz'),
+  chi_tra: require.resolve('@tesseract.js-data/chi_tra/4.0.0_best_int/chi_tra.traineddata.gz'),
 };
 
 const MARGIN_PX = 8;

@@ -1,9 +1,10 @@
 import { cropImage } from '../image/cropText';
 import type { GrayImage } from '../image/geometry';
-import type { Language, LineReader } from './createLineReader';
-import { getMeanConfidence, HAN_CHARACTER, type Reading } from './reading';
+import { stretchImage } from '../image/stretchImage';
+import type { LineReader } from './createLineReader';
+import { findUncertainWords, getMeanConfidence, HAN_CHARACTER, type Reading } from './reading';
 
-export type LineReaders = Record<Language, LineReader>;
+type LineReaders = Record<'english' | 'chinese', LineReader>;
 
 const MIN_HAN_CONFIDENCE = 70;
 
@@ -16,6 +17,10 @@ const LINK_OR_CODE = /^(?=.*[a-z])(?=.*\/|.*[A-Z].*\d|.*\d.*[A-Z])[\w<][!-~]{3,}
 
 /** Tesseract's left edge of a word can cut into its first letter. */
 const WORD_MARGIN_PX = 2;
+
+/** At their own width, the Chinese model reads a narrow `11` as `1`, and `/` as `1`. */
+const DIGIT_STRETCH_FACTOR = 1.25;
+const DIGIT = /\d/;
 
 /** The English model prefers the first of each pair, even where the second is clearly drawn. */
 const RARE_CHARACTER_BY_COMMON: Record<string, string> = { g: 'q', qg: 'q', O: '0' };
@@ -74,21 +79,40 @@ async function rereadLinksAndCodes(
   return { text: correctedText, words };
 }
 
+async function rereadUncertainNumbers(
+  readChinese: LineReader,
+  lineImage: GrayImage,
+  reading: Reading,
+): Promise<Reading> {
+  if (!findUncertainWords(reading).some(word => DIGIT.test(word) && !LINK_OR_CODE.test(word))) {
+    return reading;
+  }
+  const { text, words } = await readChinese(stretchImage(lineImage, DIGIT_STRETCH_FACTOR));
+  if (getMeanConfidence({ words }) <= getMeanConfidence(reading)) {
+    return reading;
+  }
+  return {
+    text,
+    words: words.map(word => ({ ...word, left: Math.round(word.left / DIGIT_STRETCH_FACTOR) })),
+  };
+}
+
 /** Reads with the model of the expected script, and with the other only when that one is unsure. */
 export async function readLine(
   readers: LineReaders,
   lineImage: GrayImage,
   isChineseExpected: boolean,
 ): Promise<Reading> {
-  let english = isChineseExpected ? undefined : await readers.eng(lineImage);
+  let english = isChineseExpected ? undefined : await readers.english(lineImage);
   if (english && isCertain(english)) {
     return english;
   }
-  const chinese = await readers.chi_sim(lineImage);
+  const chinese = await readers.chinese(lineImage);
   if (isChinese(chinese)) {
-    return rereadLinksAndCodes(readers.eng, lineImage, chinese);
+    const reading = await rereadUncertainNumbers(readers.chinese, lineImage, chinese);
+    return rereadLinksAndCodes(readers.english, lineImage, reading);
   }
-  english ??= await readers.eng(lineImage);
+  english ??= await readers.english(lineImage);
   const isChineseReadingBetter = HAN_CHARACTER.test(chinese.text)
     ? getMeanConfidence(chinese) > getMeanConfidence(english)
     : isCertain(chinese) && !isCertain(english);

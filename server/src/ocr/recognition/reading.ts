@@ -3,7 +3,7 @@ export const HAN_CHARACTER = /\p{Script=Han}/u;
 /** Either model rarely gives a misread word, or a word of the other script, more than this. */
 const MIN_CERTAIN_CONFIDENCE = 80;
 
-interface Word {
+export interface Word {
   text: string;
   /** From 0 to 100. */
   confidence: number;
@@ -21,6 +21,6 @@ export function findUncertainWords({ words }: Reading): string[] {
   return words.filter(word => word.confidence < MIN_CERTAIN_CONFIDENCE).map(word => word.text);
 }
 
-export function getMeanConfidence({ words }: Reading): number {
+export function getMeanConfidence({ words }: Pick<Reading, 'words'>): number {
   return words.reduce((mean, word) => mean + word.confidence / words.length, 0);
 }

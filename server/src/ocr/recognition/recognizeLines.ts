@@ -3,8 +3,9 @@ import { eraseUnderline } from '../image/eraseUnderline';
 import { MIN_CONTRAST } from '../image/findComponents';
 import { findTextBoxes } from '../image/findTextBoxes';
 import type { Box, GrayImage } from '../image/geometry';
+import type { Language, LineReader } from './createLineReader';
 import type { Reading } from './reading';
-import { readLine, type LineReaders } from './readLine';
+import { readLine } from './readLine';
 import { selectPartition, type Partition } from './selectPartition';
 
 /** An image with more boxes is a texture, or too long to read before the deadline. */
@@ -23,17 +24,19 @@ export interface RecognizedLine extends Box, Reading {
 
 export interface RecognitionTask {
   image: GrayImage;
+  chineseModel: Exclude<Language, 'eng'>;
   partition: Partition;
 }
 
 export async function recognizeLines(
-  readers: LineReaders,
-  { image, partition }: RecognitionTask,
+  readerByLanguage: Record<Language, LineReader>,
+  { image, chineseModel, partition }: RecognitionTask,
 ): Promise<RecognizedLine[]> {
   const boxes = findTextBoxes(image);
   if (boxes.length > MAX_LINE_COUNT) {
     return [];
   }
+  const readers = { english: readerByLanguage.eng, chinese: readerByLanguage[chineseModel] };
   const lines: RecognizedLine[] = [];
   for (const box of selectPartition(boxes, partition)) {
     const { lineImage, textLevel, backgroundLevel } = cropText(image, box);

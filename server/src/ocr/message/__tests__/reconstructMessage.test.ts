@@ -52,6 +52,7 @@ describe('after a line that fills its column', () => {
     ['an entry of a schedule', '13:00-14:00 Dana', '14:00-15:00 Sam'],
     ['a list item', 'Bring these', '- Passport'],
     ['prose that follows a link', 'https://zoom.us/j/81234567890', 'Please be on time'],
+    ['a chat entry that follows a link', 'https://meet.google.com/hwe-kzyn-cdo', '16:30 Dana'],
     ['a message under its sender', '王丽 2027/04/15 15:02', '明天见'],
   ])('starts a line for %s', (_name, firstText, secondText) => {
     const text = reconstructText(buildLine(0, firstText, FULL_WIDTH), buildLine(1, secondText));
@@ -70,6 +71,39 @@ it('keeps the line breaks and blank lines that the sender typed', () => {
   const text = reconstructText(buildLine(0, 'Thanks'), buildLine(2, 'Dana'), buildLine(3, 'Acme'));
 
   expect(text).toBe('Thanks\n\nDana\nAcme');
+});
+
+it('rejoins a quote marker and the link that wrapped after it', () => {
+  const text = reconstructText(
+    buildLine(0, '> Hi'),
+    buildLine(1, '>'),
+    buildLine(2, 'https://zoom.us/j/81234567890'),
+  );
+
+  expect(text).toBe('> Hi\n> https://zoom.us/j/81234567890');
+});
+
+it('keeps the first character of a label that is padded with spaces', () => {
+  const text = reconstructText(
+    buildLine(0, '职'),
+    buildLine(0, '位: 会计', { left: 150, right: 300 }),
+  );
+
+  expect(text).toBe('职  位：会计');
+});
+
+describe('in a calendar event', () => {
+  it.each([
+    ['unfolds a property', ['SUMMARY:First inter', 'view'], 'SUMMARY:First interview'],
+    ['restores a semicolon', ['LOCATIONiLANGUAGE=en:Zoom'], 'LOCATION;LANGUAGE=en:Zoom'],
+    ['removes spaces from a time', ['DTSTART:20270727 T170000'], 'DTSTART:20270727T170000'],
+  ])('%s', (_title, lineTexts, expectedProperty) => {
+    const lines = ['BEGIN:VEVENT', ...lineTexts, 'END:VEVENT'].map((text, index) =>
+      buildLine(index, text),
+    );
+
+    expect(reconstructText(...lines)).toBe(`BEGIN:VEVENT\n${expectedProperty}\nEND:VEVENT`);
+  });
 });
 
 describe('app chrome', () => {
@@ -117,6 +151,12 @@ describe('misread characters', () => {
     ['ve.feishu.cn/j/740216593', 'vc.feishu.cn/j/740216593'],
     ['teams.microsoft.com/I/meetup-join', 'teams.microsoft.com/l/meetup-join'],
     ['zoom.us/j/812345678907?pwd=a', 'zoom.us/j/81234567890?pwd=a'],
+    ['bttps://imeeting.tencent.com/dm[r7Kp', 'https://meeting.tencent.com/dm/r7Kp'],
+    ['https://c.feishu.cnyi/417926083', 'https://vc.feishu.cn/j/417926083'],
+    ['zoom.us/j/81234567890?7pwd=a', 'zoom.us/j/81234567890?pwd=a'],
+    ['google.com/url?g=https%3A%?2F', 'google.com/url?q=https%3A%2F'],
+    ['[Join] (https://zoom.us)', '[Join](https://zoom.us)'],
+    ['下午02:48” 佩珊', '下午02:48\t佩珊'],
     ['19%3ameeting ZTgx', '19%3ameeting_ZTgx'],
     ['Quillstone Al', 'Quillstone AI'],
     ['定于 ( 4月2 2日 ) 下午 2 : 3 0', '定于 (4月22日) 下午 2:30'],

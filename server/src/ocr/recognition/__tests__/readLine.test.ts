@@ -10,11 +10,11 @@ function createReader(text, confidence) {
 }
 
 it('does not run the Chinese model on a certain English line', async () => {
-  const readers = { eng: createReader('Hello', 95), chi_sim: createReader('He11o', 60) };
+  const readers = { english: createReader('Hello', 95), chinese: createReader('He11o', 60) };
 
   await readLine(readers, LINE_IMAGE, false);
 
-  expect(readers.chi_sim).not.toHaveBeenCalled();
+  expect(readers.chinese).not.toHaveBeenCalled();
 });
 
 it.each([
@@ -48,7 +48,23 @@ it.each([
     '密码 Rk7wUe',
   ],
 ])('%s', async (_title, english, chinese, isChineseExpected, expectedText) => {
-  const readers = { eng: createReader(...english), chi_sim: createReader(...chinese) };
+  const readers = { english: createReader(...english), chinese: createReader(...chinese) };
 
   expect((await readLine(readers, LINE_IMAGE, isChineseExpected)).text).toBe(expectedText);
+});
+
+describe('a Chinese line with an uncertain number', () => {
+  it.each([
+    ['takes a more confident second reading', 95, '11 月'],
+    ['discards a less confident second reading', 60, '1 月'],
+  ])('%s', async (_title, secondConfidence, expectedText) => {
+    const chinese = jest
+      .fn()
+      .mockImplementationOnce(createReader('1 月', 75))
+      .mockImplementationOnce(createReader('11 月', secondConfidence));
+
+    const { text } = await readLine({ english: createReader('', 0), chinese }, LINE_IMAGE, true);
+
+    expect(text).toBe(expectedText);
+  });
 });
