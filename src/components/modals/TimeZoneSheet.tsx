@@ -7,7 +7,6 @@ interface TimeZoneSheetProps {
   selectedTimeZone: string;
   /** The instant whose offsets are shown. Defaults to the current time. */
   referenceMs?: number;
-  /** `onClose` is called right after it. */
   onSelect(timeZone: string): void;
   onClose(): void;
 }
@@ -21,17 +20,12 @@ export function TimeZoneSheet({
 }: TimeZoneSheetProps) {
   const { t } = useTranslation();
 
-  function handleSelect(timeZone: string) {
-    onSelect(timeZone);
-    onClose();
-  }
-
   return (
     <Sheet layout="list" title={t('common.fields.timeZone')} isOpen={isOpen} onClose={onClose}>
       <TimeZoneSheetContent
         selectedTimeZone={selectedTimeZone}
         referenceMs={referenceMs}
-        onSelect={handleSelect}
+        onSelect={onSelect}
       />
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { PlatformBadge } from '../../../components/PlatformBadge';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
+import { Subtitle } from '../../../components/ui/Subtitle';
 import { Touchable } from '../../../components/ui/Touchable';
 import { WrapRow } from '../../../components/ui/WrapRow';
 import { getTimeRange } from '../../../domain/timeRange';
@@ -32,7 +33,6 @@ export function TimelineCard({
 }: TimelineCardProps) {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatter();
-  const subtitle = joinLabels(interview.position, interview.round);
 
   return (
     <SwipeableCard
@@ -55,11 +55,7 @@ export function TimelineCard({
             <AppText variant="cardTitle" numberOfLines={2}>
               {interview.company}
             </AppText>
-            {subtitle !== '' && (
-              <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
-                {subtitle}
-              </AppText>
-            )}
+            <Subtitle numberOfLines={2}>{joinLabels(interview.position, interview.round)}</Subtitle>
             <WrapRow style={styles.badges}>
               <PlatformBadge platform={interview.platform} />
               {marker === 'conflict' && <ConflictBadge />}
