@@ -15,9 +15,12 @@ export interface RunningServer {
   stopProcess(): Promise<number | null>;
 }
 
-/** Builds the production server and starts it on a free loopback port. */
-export async function startServer(environment: Record<string, string>): Promise<RunningServer> {
+export function buildServer(): void {
   execSync('npm run build', { cwd: SERVER_DIRECTORY });
+}
+
+/** Starts the built server on a free loopback port. */
+export async function startServer(environment: Record<string, string>): Promise<RunningServer> {
   const child = spawn(process.execPath, ['dist/main.js'], {
     cwd: SERVER_DIRECTORY,
     env: { NODE_ENV: 'production', PORT: '0', RATE_LIMIT_PER_MINUTE: '10000000', ...environment },

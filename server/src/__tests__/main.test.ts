@@ -7,7 +7,7 @@ import {
   readScreenshot,
 } from '../../testing/images';
 import { buildImageRequest, postExtract } from '../../testing/requests';
-import { startServer } from '../../testing/startServer';
+import { buildServer, startServer } from '../../testing/startServer';
 
 const ENGLISH_CHAT = readScreenshot('dev-en-103');
 const REFERENCE_TIME = '2027-01-12T17:41:00+08:00';
@@ -22,6 +22,8 @@ async function postImage(jpeg) {
   const response = await postExtract(server.url, buildImageRequest(await jpeg, REFERENCE_TIME));
   return { status: response.status, ...(await response.json()) };
 }
+
+beforeAll(buildServer);
 
 describe('the built server', () => {
   beforeAll(async () => {

@@ -3,7 +3,6 @@ import { RequestError } from '../RequestError';
 import { decodeImage } from './image/decodeImage';
 import type { GrayImage } from './image/geometry';
 import { reconstructMessage, type RecognizedMessage } from './message/reconstructMessage';
-import { isPossiblyTraditional, isTraditional } from './recognition/detectChineseScript';
 import type { RecognitionTask, RecognizedLine } from './recognition/recognizeLines';
 
 /** One running job and three waiting ones, so that the last one starts well before its deadline. */
@@ -43,7 +42,7 @@ export class OcrPool {
 
   /** Resolves when every worker has loaded its models, and rejects when one cannot. */
   async waitUntilReady(): Promise<void> {
-    await this.runTasks(BLANK_IMAGE, 'chi_sim', this.options.workerCount);
+    await this.runTasks(BLANK_IMAGE, this.options.workerCount);
   }
 
   async recognizeText(jpeg: Buffer, clientSignal: AbortSignal): Promise<Recognition> {
@@ -57,7 +56,8 @@ export class OcrPool {
     this.jobCount++;
     try {
       const { image, originalWidth } = await decodeImage(jpeg);
-      const lines = await this.readImage(image, signal);
+      const taskCount = this.jobCount === 1 ? Math.min(workerCount, MAX_WORKERS_PER_JOB) : 1;
+      const lines = await this.runTasks(image, taskCount, signal);
       return { ...reconstructMessage(lines, image.width), originalWidth };
     } catch (error) {
       throw signal.aborted
@@ -73,25 +73,13 @@ export class OcrPool {
     return this.threads.destroy();
   }
 
-  private async readImage(image: GrayImage, signal: AbortSignal): Promise<RecognizedLine[]> {
-    const { workerCount } = this.options;
-    const taskCount = this.jobCount === 1 ? Math.min(workerCount, MAX_WORKERS_PER_JOB) : 1;
-    const lines = await this.runTasks(image, 'chi_sim', taskCount, signal);
-    if (!isPossiblyTraditional(lines)) {
-      return lines;
-    }
-    const traditionalLines = await this.runTasks(image, 'chi_tra', taskCount, signal);
-    return isTraditional(lines, traditionalLines) ? traditionalLines : lines;
-  }
-
   private async runTasks(
     image: GrayImage,
-    chineseModel: RecognitionTask['chineseModel'],
     count: number,
     signal?: AbortSignal,
   ): Promise<RecognizedLine[]> {
     const tasks = Array.from({ length: count }, (_, index) =>
-      this.threads.run({ image, chineseModel, partition: { index, count } }, { signal }),
+      this.threads.run({ image, partition: { index, count } }, { signal }),
     );
     return (await Promise.all(tasks)).flat();
   }

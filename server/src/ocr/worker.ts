@@ -1,13 +1,18 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { deserialize } from 'node:v8';
+import { GlyphIndex, TEMPLATE_FILE_NAME } from './glyphs/GlyphIndex';
 import { createLineReader } from './recognition/createLineReader';
 import { recognizeLines, type RecognitionTask } from './recognition/recognizeLines';
 
 async function createTaskHandler() {
-  const [eng, chi_sim, chi_tra] = await Promise.all([
+  const [english, chinese, templateFile] = await Promise.all([
     createLineReader('eng'),
     createLineReader('chi_sim'),
-    createLineReader('chi_tra'),
+    readFile(join(__dirname, TEMPLATE_FILE_NAME)),
   ]);
-  return (task: RecognitionTask) => recognizeLines({ eng, chi_sim, chi_tra }, task);
+  const glyphIndex = new GlyphIndex(deserialize(templateFile));
+  return (task: RecognitionTask) => recognizeLines({ english, chinese }, glyphIndex, task);
 }
 
 // The entry point of a pool thread. Piscina runs no task on it until this promise resolves.

@@ -18,7 +18,7 @@ module.exports = function recognizeImage({ image: { height }, partition }) {
   return [
     {
       text,
-      words: [{ text, confidence: 95, left: 0 }],
+      words: [{ text, confidence: 95, right: 90 }],
       left: 0,
       top,
       right: 90,

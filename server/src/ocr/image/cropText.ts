@@ -3,11 +3,14 @@ import { getHeight, getWidth, type Box, type GrayImage } from './geometry';
 
 export const WHITE = 255;
 
+/** In a line image, the lightest level of a stroke as opposed to its blurred edge. */
+export const MAX_INK_LEVEL = 140;
+
 /** In a box of dark text, the quantiles of gray levels at the text and background colors. */
 const DARK_TEXT_QUANTILES = [0.02, 0.7];
 const LIGHT_TEXT_QUANTILES = DARK_TEXT_QUANTILES.map(quantile => 1 - quantile);
 
-export function cropImage(image: GrayImage, box: Box): GrayImage {
+function cropImage(image: GrayImage, box: Box): GrayImage {
   const width = getWidth(box);
   const height = getHeight(box);
   const pixels = new Uint8Array(width * height);

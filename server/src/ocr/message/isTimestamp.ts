@@ -28,6 +28,9 @@ const DATED_TIMESTAMP = new RegExp(
 const TIME_LABEL =
   /^(?:(?:\w+ )?(?:time|date|when|starts?|ends?)|.{0,2}(?:时间|日期)|开始|结束):?$/i;
 
+/** In gray levels, a colored link looks as muted as a gray date. */
+const LINK_END = /:\/\/|^(?=.*[a-z][\d./=A-Z-])[!-~]+$/;
+
 /** Whether the app drew `line` to say when a message was sent. */
 export function isTimestamp(
   line: RecognizedLine,
@@ -37,7 +40,9 @@ export function isTimestamp(
   const continuesContent =
     previousLine !== undefined &&
     (TIME_LABEL.test(previousLine.text) ||
-      (isMuted(previousLine, page) && isLeftAligned(previousLine, line)));
+      (isMuted(previousLine, page) &&
+        !LINK_END.test(previousLine.text) &&
+        isLeftAligned(previousLine, line)));
   if (!isMuted(line, page) || continuesContent) {
     return false;
   }

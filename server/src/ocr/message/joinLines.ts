@@ -1,24 +1,16 @@
-import { getWidth } from '../image/geometry';
 import { HAN_CHARACTER } from '../recognition/reading';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 import { getWrapSeparator } from './getWrapSeparator';
-import { getCenterY, isLeftAligned, isSameRow, type PageMetrics } from './layout';
+import { getCenterY, isLeftAligned, isSameRow, MAX_LINE_PITCH, type PageMetrics } from './layout';
 
-// In text heights.
-const MAX_LINE_PITCH = 2.1;
-/** A space, and the error of a width that is estimated from a character count. */
-const WRAP_TOLERANCE = 0.7;
+/** A space and the side bearings of a word, in text heights. */
+const WRAP_TOLERANCE = 0.55;
 
 /** No app wraps text in a column that is narrower than this share of the screen. */
 const MIN_COLUMN_WIDTH_RATIO = 0.55;
 
 /** `(周`, `会,`, `video-`, `Engineer`: the start of a line, up to where it could have wrapped. */
 const UNBREAKABLE_START = /^\p{P}*(?:\p{Script=Han}(?: ?\p{P})*|[^\s\p{Script=Han}-]*-?)/u;
-
-/** A Chinese character is as wide as two Latin ones. */
-function countColumns(text: string): number {
-  return [...text].reduce((count, character) => count + (HAN_CHARACTER.test(character) ? 2 : 1), 0);
-}
 
 /** The distance from the end of `line` to the right edge of its text column. */
 function getRemainingWidth(
@@ -30,31 +22,42 @@ function getRemainingWidth(
   return Math.max(line.left + page.width * MIN_COLUMN_WIDTH_RATIO, ...rightEdges) - line.right;
 }
 
-function getFirstWordWidth(line: RecognizedLine): number {
-  const firstWord = UNBREAKABLE_START.exec(line.text)?.[0] ?? '';
-  const estimatedWidth = (getWidth(line) * countColumns(firstWord)) / countColumns(line.text);
-  const isFollowedBySpace = line.text[firstWord.length] === ' ' && !HAN_CHARACTER.test(line.text);
-  return isFollowedBySpace && line.words.length > 1 ? line.words[1].left : estimatedWidth;
+function getFirstWordWidth({ text, words }: RecognizedLine, page: PageMetrics): number {
+  const firstWord = UNBREAKABLE_START.exec(text)?.[0].replaceAll(' ', '') ?? '';
+  return HAN_CHARACTER.test(firstWord)
+    ? firstWord.length * page.textHeight
+    : (words[0].right * firstWord.length) / words[0].text.length;
+}
+
+/** Joins the cells of each row with two spaces, as the extractor expects of a label and its value. */
+function mergeRows(lines: RecognizedLine[]): RecognizedLine[] {
+  const rows: RecognizedLine[] = [];
+  for (const line of lines) {
+    const row = rows.at(-1);
+    if (row && isSameRow(row, line)) {
+      rows[rows.length - 1] = { ...row, text: `${row.text}  ${line.text}`, right: line.right };
+    } else {
+      rows.push(line);
+    }
+  }
+  return rows;
 }
 
 /** Joins the lines that the screen wrapped, and keeps the line breaks that the sender typed. */
 export function joinLines(lines: RecognizedLine[], page: PageMetrics): string {
-  function getSeparator(text: string, line: RecognizedLine, nextLine: RecognizedLine): string {
-    if (isSameRow(line, nextLine)) {
-      return '  ';
-    }
-    if (getCenterY(nextLine) - getCenterY(line) > page.textHeight * MAX_LINE_PITCH) {
+  function getSeparator(text: string, row: RecognizedLine, nextRow: RecognizedLine): string {
+    if (getCenterY(nextRow) - getCenterY(row) > page.textHeight * MAX_LINE_PITCH) {
       return '\n\n';
     }
-    const freeWidth = getRemainingWidth(line, lines, page) - page.textHeight * WRAP_TOLERANCE;
-    return freeWidth < getFirstWordWidth(nextLine)
-      ? getWrapSeparator(text.slice(text.lastIndexOf('\n') + 1), nextLine.text, freeWidth < 0)
+    const freeWidth = getRemainingWidth(row, lines, page) - page.textHeight * WRAP_TOLERANCE;
+    return freeWidth < getFirstWordWidth(nextRow, page)
+      ? getWrapSeparator(text.slice(text.lastIndexOf('\n') + 1), nextRow.text, freeWidth < 0)
       : '\n';
   }
 
-  return lines.reduce(
-    (text, line, index) =>
-      index === 0 ? line.text : text + getSeparator(text, lines[index - 1], line) + line.text,
+  return mergeRows(lines).reduce(
+    (text, row, index, rows) =>
+      index === 0 ? row.text : text + getSeparator(text, rows[index - 1], row) + row.text,
     '',
   );
 }

@@ -1,6 +1,9 @@
-import { getQuantiles } from '../getQuantiles';
+import { getMedian } from '../getQuantiles';
 import { getHeight, type Box } from '../image/geometry';
 import type { RecognizedLine } from '../recognition/recognizeLines';
+
+/** Between the lines of one paragraph, in text heights. */
+export const MAX_LINE_PITCH = 2.1;
 
 const MIDDLE_GRAY = 128;
 
@@ -16,9 +19,8 @@ export interface PageMetrics {
 
 export function measurePage(lines: RecognizedLine[], width: number): PageMetrics {
   const lineByCharacter = lines.flatMap(line => Array.from(line.text, () => line));
-  const [textHeight] = getQuantiles(lineByCharacter.map(getHeight), [0.5]);
-  const levels = lineByCharacter.map(line => line.textLevel);
-  const [textLevel] = getQuantiles(levels, [0.5]);
+  const textHeight = getMedian(lineByCharacter.map(getHeight));
+  const textLevel = getMedian(lineByCharacter.map(line => line.textLevel));
   return { width, textHeight, textLevel };
 }
 

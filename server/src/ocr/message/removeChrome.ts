@@ -2,7 +2,14 @@ import { getMeanConfidence } from '../recognition/reading';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 import { CHROME_LABELS } from './chromeTerms';
 import { isTimestamp } from './isTimestamp';
-import { isLeftAligned, isMuted, isSameRow, type PageMetrics } from './layout';
+import {
+  getCenterY,
+  isLeftAligned,
+  isMuted,
+  isSameRow,
+  MAX_LINE_PITCH,
+  type PageMetrics,
+} from './layout';
 
 /** `9:41`, `下午3:05`, with any notification icons that were read as characters. */
 const STATUS_BAR_CLOCK = /^.{0,3}\d:\d\d\D{0,8}$/;
@@ -39,7 +46,7 @@ function continuesParagraph(
     previousLine !== undefined &&
     previousLine.text.length > 1 &&
     isLeftAligned(previousLine, line) &&
-    line.top - previousLine.bottom < page.textHeight
+    getCenterY(line) - getCenterY(previousLine) < page.textHeight * MAX_LINE_PITCH
   );
 }
 

@@ -1,7 +1,7 @@
 const EVENT = /BEGIN:VEVENT[^]*END:VEVENT/;
 
-/** `LOCATIONiLANGUAGE=`, `DTSTARTTZID=`: a property whose semicolon was misread. */
-const PROPERTY_WITH_PARAMETER = /\s(?<name>[A-Z]{5,})[;i]*(?=(?:LANGUAGE|TZID)=)/g;
+/** `LOCATIONiLANGUAGE=`, `DTSTART,TZID=`: a property whose semicolon was misread. */
+const PROPERTY_WITH_PARAMETER = /\s(?<name>[A-Z]{5,})[;:,i ]*(?=(?:LANGUAGE|TZID)=)/g;
 
 /** A line break that no property name, such as `DTEND;`, follows. */
 const BREAK_INSIDE_PROPERTY = /\n(?![A-Z-]{3,}[:;])/g;

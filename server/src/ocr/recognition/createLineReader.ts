@@ -1,17 +1,14 @@
 import { dirname } from 'node:path';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { addMargin } from '../image/addMargin';
 import { WHITE } from '../image/cropText';
 import type { GrayImage } from '../image/geometry';
 import type { Reading } from './reading';
 
-/**
- * chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names.
- * chi_tra's `4.0.0` reads no better than its `4.0.0_best_int`, in three times the memory.
- */
+/** chi_sim's `4.0.0` knows 5,074 characters; its `4.0.0_best_int` lacks many used in names. */
 const DATA_FILE_BY_LANGUAGE = {
   eng: require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
   chi_sim: require.resolve('@tesseract.js-data/chi_sim/4.0.0/chi_sim.traineddata.gz'),
-  chi_tra: require.resolve('@tesseract.js-data/chi_tra/4.0.0_best_int/chi_tra.traineddata.gz'),
 };
 
 const MARGIN_PX = 8;
@@ -23,19 +20,12 @@ const WARM_UP_IMAGE: GrayImage = {
   pixels: Uint8Array.from({ length: 120 * 24 }, (_, index) => (index % 12 < 4 ? 0 : WHITE)),
 };
 
-export type Language = keyof typeof DATA_FILE_BY_LANGUAGE;
+type Language = keyof typeof DATA_FILE_BY_LANGUAGE;
 
 export type LineReader = (lineImage: GrayImage) => Promise<Reading>;
 
-function encodePgmWithMargin({ pixels, width, height }: GrayImage): Buffer {
-  const outputWidth = width + 2 * MARGIN_PX;
-  const outputHeight = height + 2 * MARGIN_PX;
-  const output = Buffer.alloc(outputWidth * outputHeight, WHITE);
-  for (let y = 0; y < height; y++) {
-    const row = pixels.subarray(y * width, (y + 1) * width);
-    output.set(row, (y + MARGIN_PX) * outputWidth + MARGIN_PX);
-  }
-  return Buffer.concat([Buffer.from(`P5\n${outputWidth} ${outputHeight}\n${WHITE}\n`), output]);
+function encodePgm({ pixels, width, height }: GrayImage): Buffer {
+  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n${WHITE}\n`), pixels]);
 }
 
 function startTesseract(language: Language): Promise<Worker> {
@@ -62,7 +52,7 @@ export async function createLineReader(language: Language): Promise<LineReader> 
 
   async function readImage(lineImage: GrayImage): Promise<Reading> {
     const { data } = await tesseract.recognize(
-      encodePgmWithMargin(lineImage),
+      encodePgm(addMargin(lineImage, MARGIN_PX)),
       {},
       { blocks: true },
     );
@@ -70,7 +60,7 @@ export async function createLineReader(language: Language): Promise<LineReader> 
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines)
       .flatMap(line => line.words)
-      .map(({ text, confidence, bbox }) => ({ text, confidence, left: bbox.x0 - MARGIN_PX }));
+      .map(({ text, confidence, bbox }) => ({ text, confidence, right: bbox.x1 - MARGIN_PX }));
     return { text: data.text.replace(/\s+/g, ' ').trim(), words };
   }
 

@@ -1,17 +1,18 @@
 export const HAN_CHARACTER = /\p{Script=Han}/u;
+export const ACCENTED_LETTER = /[À-ſ]/;
 
 /** Either model rarely gives a misread word, or a word of the other script, more than this. */
-const MIN_CERTAIN_CONFIDENCE = 80;
+export const MIN_CERTAIN_CONFIDENCE = 80;
 
 export interface Word {
   text: string;
   /** From 0 to 100. */
   confidence: number;
-  /** Pixels from the start of the line. */
-  left: number;
+  /** Pixels from the start of the line to the end of the word. */
+  right: number;
 }
 
-/** One model's result for one line. */
+/** The text of one line. */
 export interface Reading {
   text: string;
   words: Word[];

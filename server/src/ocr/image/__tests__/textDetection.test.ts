@@ -1,6 +1,8 @@
 import { cropText } from '../cropText';
+import { equalizeContrast } from '../equalizeContrast';
 import { eraseUnderline } from '../eraseUnderline';
 import { findTextBoxes } from '../findTextBoxes';
+import { hasDenseStrokes } from '../hasDenseStrokes';
 
 function createImage(level, width = 400, height = 200) {
   return { width, height, pixels: new Uint8Array(width * height).fill(level) };
@@ -89,5 +91,38 @@ describe('eraseUnderline', () => {
     fillRectangle(image, 0, 22, 24, 2, 0);
 
     expect(eraseUnderline(image)).toEqual(image);
+  });
+});
+
+describe('equalizeContrast', () => {
+  it('makes gray text beside black text black', () => {
+    const [image, expectedImage] = [createImage(255), createImage(255)];
+    drawText(image, 0, 0, 0);
+    drawText(image, 100, 0, 170);
+    drawText(expectedImage, 0, 0, 0);
+    drawText(expectedImage, 100, 0, 0);
+
+    expect(equalizeContrast(image)).toEqual(expectedImage);
+  });
+
+  it('leaves compression noise faint', () => {
+    const image = createImage(255);
+    drawText(image, 0, 0, 230);
+
+    expect(equalizeContrast(image)).toEqual(image);
+  });
+});
+
+describe('hasDenseStrokes', () => {
+  it.each([
+    [false, 3],
+    [true, 4],
+  ])('is %s for %i stacked strokes', (expectedResult, strokeCount) => {
+    const image = createImage(255, 94, 24);
+    for (let index = 0; index < strokeCount; index++) {
+      fillRectangle(image, 0, index * 6, 20, 2, 0);
+    }
+
+    expect(hasDenseStrokes(image)).toBe(expectedResult);
   });
 });
