@@ -1,4 +1,5 @@
 import { dict } from '@node-rs/jieba/dict.js';
+import { foldText } from '../src/extraction/text/foldText';
 import { ACCENTED_LETTER, HAN_CHARACTER } from '../src/ocr/recognition/reading';
 
 /** A character with this many occurrences in jieba's corpus has a rarity of 0. */
@@ -25,5 +26,6 @@ export function getRarity(character: string): number {
   if (!HAN_CHARACTER.test(character)) {
     return ACCENTED_LETTER.test(character) ? ACCENTED_LETTER_RARITY : 0;
   }
-  return Math.max(0, Math.log10(COMMON_FREQUENCY / (FREQUENCY_BY_CHARACTER.get(character) ?? 1)));
+  const frequency = FREQUENCY_BY_CHARACTER.get(foldText(character)) ?? 1;
+  return Math.max(0, Math.log10(COMMON_FREQUENCY / frequency));
 }

@@ -9,7 +9,7 @@ const CHINESE_CHARACTER =
  * Files of `@fontsource` packages.
  * The Latin fonts differ in their forms of `a`, `g`, `J`, `1`, `3` and `4`, and in weight and slant.
  */
-export const CHARACTERS_BY_FONT_FILE = {
+export const CHARACTER_PATTERN_BY_FONT_FILE = {
   'arimo/files/arimo-latin-400-normal.woff2': LATIN_CHARACTER,
   'arimo/files/arimo-latin-700-normal.woff2': LATIN_CHARACTER,
   'inter/files/inter-latin-400-normal.woff2': LATIN_CHARACTER,

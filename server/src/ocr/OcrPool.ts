@@ -61,7 +61,10 @@ export class OcrPool {
       return { ...reconstructMessage(lines, image.width), originalWidth };
     } catch (error) {
       throw signal.aborted
-        ? new RequestError('server_busy', `Recognition did not finish in ${jobTimeoutMs} ms`)
+        ? new RequestError(
+            'server_busy',
+            `Recognition was cancelled or exceeded ${jobTimeoutMs} ms`,
+          )
         : error;
     } finally {
       clearTimeout(timer);

@@ -10,7 +10,7 @@ import type { Recognition } from './OcrPool';
 const FLAGGED_CONFIDENCE = 0.5;
 
 /** Random strings, in which no context tells `I`, `l` and `1` apart. */
-const TOKEN_FIELDS: ExtractedField[] = ['meetingUrl', 'meetingId', 'passcode'];
+const RANDOM_STRING_FIELDS: ExtractedField[] = ['meetingUrl', 'meetingId', 'passcode'];
 
 /** Free text and numbers, in which a misread word still gives a value. */
 const VERBATIM_FIELDS: ExtractedField[] = [
@@ -23,7 +23,13 @@ const VERBATIM_FIELDS: ExtractedField[] = [
 ];
 
 const LETTER = /\p{L}/u;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** A Chinese character, or a word or number without the punctuation around it. */
+const TOKEN = /\p{Script=Han}|[\p{Script=Latin}\d]+/gu;
+
+function splitTokens(text: string): string[] {
+  return text.match(TOKEN) ?? [];
+}
 
 function getFlagReason(
   result: ExtractionResult,
@@ -33,7 +39,7 @@ function getFlagReason(
   if (originalWidth < MIN_READABLE_IMAGE_WIDTH_PX) {
     return 'narrow_image';
   }
-  if (TOKEN_FIELDS.includes(field) && LETTER.test(String(result[field]))) {
+  if (RANDOM_STRING_FIELDS.includes(field) && LETTER.test(String(result[field]))) {
     return 'ocr_token';
   }
   // The link of an unknown platform can be a known one with a misread host.
@@ -42,9 +48,8 @@ function getFlagReason(
   }
   const span = result.sourceSpans[field];
   const fieldText = span ? result.sourceText.slice(span.startIndex, span.endIndex) : '';
-  const hasUncertainWord = uncertainWords.some(
-    word => LETTER_OR_DIGIT.test(word) && fieldText.includes(word),
-  );
+  const uncertainTokens = uncertainWords.flatMap(splitTokens);
+  const hasUncertainWord = splitTokens(fieldText).some(token => uncertainTokens.includes(token));
   return VERBATIM_FIELDS.includes(field) && hasUncertainWord ? 'low_confidence' : undefined;
 }
 

@@ -25,10 +25,12 @@ it('flags a passcode with letters', () => {
   expect(confidence.passcode).toBeLessThan(FLAG_CONFIDENCE_THRESHOLD);
 });
 
-it('flags a field that contains an uncertain word', () => {
-  expect(extractScreenshot({ uncertainWords: ['Acme'] }).flagReasons.company).toBe(
-    'low_confidence',
-  );
+it('does not flag a number that only contains the digit of an uncertain word', () => {
+  expect(extractScreenshot({ uncertainWords: ['8'] }).flagReasons.meetingId).toBeUndefined();
+});
+
+it.each(['Acme', 'Company:Acme,'])('flags a field that is read as the uncertain word %s', word => {
+  expect(extractScreenshot({ uncertainWords: [word] }).flagReasons.company).toBe('low_confidence');
 });
 
 it('flags every found field of a narrow image, and no empty one', () => {

@@ -1,5 +1,5 @@
 import { HAN_CHARACTER } from '../recognition/reading';
-import { compareShapes, type Bounds, type Shape } from './shape';
+import { getShapeDistance, type Bounds, type Shape } from './shape';
 
 /** The build writes the serialized `GlyphTemplate[]` to this file, beside the worker's bundle. */
 export const TEMPLATE_FILE_NAME = 'glyphTemplates.bin';
@@ -40,7 +40,7 @@ export interface TemplateMatch {
   cost: number;
 }
 
-function findCheapestTemplate(
+function findMinCostTemplate(
   shape: Shape,
   templates: GlyphTemplate[],
   { factor, factorPerRarity, margin }: Penalty,
@@ -51,7 +51,7 @@ function findCheapestTemplate(
     const costLimit = match?.cost ?? maxCost;
     const weight = factor + template.rarity * factorPerRarity;
     const cost =
-      compareShapes(shape, template.shape, (costLimit - margin) / weight) * weight + margin;
+      getShapeDistance(shape, template.shape, (costLimit - margin) / weight) * weight + margin;
     if (cost < costLimit) {
       match = { template, cost };
     }
@@ -92,13 +92,13 @@ export class GlyphIndex {
     };
   }
 
-  /** The cheapest of `getTemplates(character)`, when it costs less than `maxCost`. */
+  /** The closest of `getTemplates(character)`, when it costs less than `maxCost`. */
   matchCharacter(shape: Shape, character: string, maxCost: number): TemplateMatch | undefined {
     let match: TemplateMatch | undefined;
     for (const template of this.getTemplates(character)) {
       const costLimit = match?.cost ?? maxCost;
       const factor = template.character === character ? 1 : VARIANT_FACTOR;
-      const cost = compareShapes(shape, template.shape, costLimit) * factor;
+      const cost = getShapeDistance(shape, template.shape, costLimit) * factor;
       if (cost < costLimit) {
         match = { template, cost };
       }
@@ -107,16 +107,16 @@ export class GlyphIndex {
   }
 
   findLatinReplacement(shape: Shape, maxCost: number): TemplateMatch | undefined {
-    return findCheapestTemplate(shape, this.latinTemplates, LATIN_PENALTY, maxCost);
+    return findMinCostTemplate(shape, this.latinTemplates, LATIN_PENALTY, maxCost);
   }
 
-  /** The cheapest of all templates, when it costs less than `maxCost`. */
+  /** The closest of all templates, when it costs less than `maxCost`. */
   findReplacement(shape: Shape, maxCost: number): TemplateMatch | undefined {
     const latinMatch = this.findLatinReplacement(shape, maxCost);
     if (Math.min(shape.width, shape.bottom - shape.top) < MIN_HAN_SIZE_EM) {
       return latinMatch;
     }
     const costLimit = latinMatch?.cost ?? maxCost;
-    return findCheapestTemplate(shape, this.hanTemplates, HAN_PENALTY, costLimit) ?? latinMatch;
+    return findMinCostTemplate(shape, this.hanTemplates, HAN_PENALTY, costLimit) ?? latinMatch;
   }
 }

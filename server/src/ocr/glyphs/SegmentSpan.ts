@@ -3,7 +3,7 @@ import { ACCENTED_LETTER } from '../recognition/reading';
 import { mergeSegments, type Segment } from './findSegments';
 import { MISMATCH_COST, type Glyph, type LineContext } from './glyph';
 import type { GlyphTemplate, TemplateMatch } from './GlyphIndex';
-import { compareBounds, measureShape, type Shape } from './shape';
+import { getBoundsDistance, measureShape, type Shape } from './shape';
 import type { Character } from './splitCharacters';
 
 /** Segments are not compared with a character whose width differs by more, which saves time. */
@@ -91,7 +91,7 @@ export class SegmentSpan {
     if (!bounds) {
       return { segments, characters, cost: MISMATCH_COST };
     }
-    const heightCost = compareBounds(this.getShape(), { ...bounds, width: this.widthEm });
+    const heightCost = getBoundsDistance(this.getShape(), { ...bounds, width: this.widthEm });
     const widthCost = ((bounds.width * TOUCHING_WIDTH_FACTOR) / this.widthEm - 1) ** 2;
     return { segments, characters, cost: TOUCHING_LETTERS_COST + heightCost + widthCost };
   }

@@ -1,4 +1,5 @@
 import { getWidth, mergeBoxes } from '../image/geometry';
+import { HIGH_CONFIDENCE } from '../recognition/reading';
 import type { Segment } from './findSegments';
 import { MISMATCH_COST, type Glyph, type LineContext, type LinePart } from './glyph';
 import { SegmentSpan, type ReplacementFinder } from './SegmentSpan';
@@ -9,13 +10,12 @@ const MAX_SEGMENTS_PER_GLYPH = 7;
 /** A glyph's cost counts once per em of its width, and a dot counts as this wide. */
 const MIN_SEGMENT_WEIGHT_EM = 0.3;
 
-// Paths pay these for a character without ink, and for ink without a character.
+// The costs of a character without ink, and of ink without a character.
 const DELETION_COST = 0.04;
 const CERTAIN_LETTER_DELETION_COST = 0.1;
 const INSERTION_COST = 0.01;
 
-/** A character that Tesseract read with this confidence is kept at a discount. */
-const HIGH_CONFIDENCE = 90;
+/** Multiplies the cost of keeping a character that Tesseract read with `HIGH_CONFIDENCE`. */
 const HIGH_CONFIDENCE_FACTOR = 0.7;
 
 /** A path that costs this much more than the best one over the same segments is not extended. */
@@ -42,7 +42,10 @@ function getStepCost({ segments, characters, cost, template }: Glyph, emPx: numb
   return weight * cost * (isConfirmed ? HIGH_CONFIDENCE_FACTOR : 1);
 }
 
-/** A glyph in an unusual form can pass for two touching letters; its neighbor is then read twice. */
+/**
+ * Whether an inserted template is next to touching letters. A glyph in an unusual form can pass for
+ * itself and its neighbor, and the neighbor is then inserted a second time.
+ */
 function duplicatesCharacter(neighbors: Glyph[]): boolean {
   return (
     neighbors.some(({ characters }) => characters.length > 1) &&
@@ -70,7 +73,7 @@ export function alignGlyphs(
   findReplacement?: ReplacementFinder,
 ): Glyph[] {
   const { emPx } = line.metrics;
-  /** The cheapest path by its count of segments, then by its count of characters. */
+  /** The minimum-cost path by its count of segments, then by its count of characters. */
   const paths: Path[][] = Array.from({ length: segments.length + 1 }, () => []);
   paths[0][0] = { cost: 0, glyphs: [] };
 
@@ -79,8 +82,8 @@ export function alignGlyphs(
     const cost = path.cost + getStepCost(glyph, emPx);
     const nextRow = paths[segmentCount + glyph.segments.length];
     const nextCount = characterCount + glyph.characters.length;
-    const isCheapest = cost < (nextRow[nextCount]?.cost ?? Infinity);
-    if (isCheapest && !duplicatesCharacter([...path.glyphs.slice(-1), glyph])) {
+    const hasMinCost = cost < (nextRow[nextCount]?.cost ?? Infinity);
+    if (hasMinCost && !duplicatesCharacter([...path.glyphs.slice(-1), glyph])) {
       nextRow[nextCount] = { cost, glyphs: [...path.glyphs, glyph] };
     }
   }

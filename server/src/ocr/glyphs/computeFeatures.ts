@@ -10,7 +10,7 @@ const GRID_SPAN_DEVIATIONS = 3.4;
 /** Keeps a dot small and a bar thin, instead of stretching them over the grid. */
 const MIN_GRID_SPAN_EM = 0.4;
 
-/** The length of every feature vector. It makes each entry fit in a byte. */
+/** The Euclidean norm of a feature vector. An entry seldom exceeds half of it, so it fits a byte. */
 const FEATURE_NORM = 500;
 
 /**
@@ -94,11 +94,13 @@ export function computeFeatures(
     }
   });
   const totalMagnitude = magnitudes.reduce((sum, magnitude) => sum + magnitude);
-  return new Uint8Array(histogram.map(value => Math.sqrt(value / totalMagnitude) * FEATURE_NORM));
+  return new Uint8Array(
+    histogram.map(value => Math.min(255, Math.sqrt(value / totalMagnitude) * FEATURE_NORM)),
+  );
 }
 
 /** The squared distance, from 0 to 2. The sum stops once it exceeds `maxDistance`. */
-export function compareFeatures(
+export function getFeatureDistance(
   first: Uint8Array,
   second: Uint8Array,
   maxDistance: number,

@@ -14,44 +14,56 @@ import { splitCharacters } from './splitCharacters';
 /** Keeps the pixels around the ink, and their neighbors, inside the image. */
 const MARGIN_PX = 2;
 
-/** Right glyphs usually cost less. A higher median means that most of the line is misread. */
+/** Correctly read glyphs usually cost less. A higher median means that most glyphs are misread. */
 const MAX_TYPICAL_COST = 0.08;
 
 /** A corrected line with a higher median is in a font that the templates do not resemble. */
 const MAX_CORRECTED_MEDIAN_COST = 0.15;
 
+// A longer line is searched only when this share of its glyphs matches Tesseract's reading.
+const MAX_SHORT_LINE_GLYPH_COUNT = 8;
+const MIN_MATCH_RATIO = 0.3;
+
 /** Keeps a picture from being replaced by whichever character is least unlike it. */
 const REPLACEMENT_COST_MARGIN = 0.12;
 
 // A glyph is searched for only when it costs this much more than is typical in its line.
-const DOUBTFUL_HAN_MARGIN = 0.01;
-const DOUBTFUL_LATIN_MARGIN = 0.025;
+const HIGH_COST_HAN_MARGIN = 0.01;
+const HIGH_COST_LATIN_MARGIN = 0.025;
 
-/** Tesseract does not read a Chinese character as these, though `ft` resembles one. */
+/** A run of these is compared with Latin templates only, because `ft` resembles `仪`. */
 const LOWER_CASE_LETTERS = /^[a-z./-]+$/;
 
 function getMedianCost(glyphs: Glyph[]): number {
   return getMedian(glyphs.filter(glyph => glyph.segments.length > 0).map(glyph => glyph.cost));
 }
 
-function isDoubtful({ characters, cost }: Glyph, typicalCost: number): boolean {
-  const isHan = characters.some(({ text }) => HAN_CHARACTER.test(text));
-  return cost > typicalCost + (isHan ? DOUBTFUL_HAN_MARGIN : DOUBTFUL_LATIN_MARGIN);
+/** Searching all templates for every glyph of a texture or of another script would take seconds. */
+function isInUnknownScript(glyphs: Glyph[]): boolean {
+  const matchCount = glyphs.filter(
+    ({ template, cost }) => template && cost <= MAX_CORRECTED_MEDIAN_COST,
+  ).length;
+  return glyphs.length > MAX_SHORT_LINE_GLYPH_COUNT && matchCount < glyphs.length * MIN_MATCH_RATIO;
 }
 
-/** Aligns each run of doubtful glyphs again, this time against all templates. */
-function replaceDoubtfulGlyphs(line: LineContext, glyphs: Glyph[], typicalCost: number): Glyph[] {
+function hasHighCost({ characters, cost }: Glyph, typicalCost: number): boolean {
+  const isHan = characters.some(({ text }) => HAN_CHARACTER.test(text));
+  return cost > typicalCost + (isHan ? HIGH_COST_HAN_MARGIN : HIGH_COST_LATIN_MARGIN);
+}
+
+/** Aligns each run of high-cost glyphs again, this time against all templates. */
+function replaceHighCostGlyphs(line: LineContext, glyphs: Glyph[], typicalCost: number): Glyph[] {
   const runs: Glyph[][] = [];
   for (const glyph of glyphs) {
     const run = runs.at(-1);
-    if (run && isDoubtful(run[0], typicalCost) === isDoubtful(glyph, typicalCost)) {
+    if (run && hasHighCost(run[0], typicalCost) === hasHighCost(glyph, typicalCost)) {
       run.push(glyph);
     } else {
       runs.push([glyph]);
     }
   }
   return runs.flatMap(run => {
-    if (!isDoubtful(run[0], typicalCost)) {
+    if (!hasHighCost(run[0], typicalCost)) {
       return run;
     }
     const segments = run.flatMap(glyph => glyph.segments);
@@ -84,8 +96,11 @@ export function correctReading(
   }
   const line = { image, glyphIndex, metrics };
   const glyphs = alignGlyphs(line, content);
+  if (isInUnknownScript(glyphs)) {
+    return reading;
+  }
   const typicalCost = Math.min(MAX_TYPICAL_COST, getMedianCost(glyphs));
-  const correctedGlyphs = replaceDoubtfulGlyphs(line, glyphs, typicalCost);
+  const correctedGlyphs = replaceHighCostGlyphs(line, glyphs, typicalCost);
   return getMedianCost(correctedGlyphs) > MAX_CORRECTED_MEDIAN_COST
     ? reading
     : joinGlyphs(line, correctedGlyphs, typicalCost);

@@ -2,9 +2,12 @@ import type { LineContext } from './glyph';
 import type { Transcription } from './transcribeGlyph';
 
 // A gap beyond the side bearings, in em. Between the first two, Tesseract's reading stands.
-const MAX_LETTER_GAP = 0.1;
-const MIN_SPACE_GAP = 0.14;
-const MIN_DOUBLE_SPACE_GAP = 0.42;
+const MAX_LETTER_GAP_EM = 0.1;
+const MIN_SPACE_GAP_EM = 0.14;
+const MIN_DOUBLE_SPACE_GAP_EM = 0.42;
+
+/** Below this, as in a link, Tesseract invents spaces, so they need a wider gap. */
+const MIN_SPACE_CONFIDENCE = 70;
 
 /** Each is drawn with an empty half. */
 const CHINESE_MARK = /[、。「」『』【】《》]/;
@@ -29,17 +32,18 @@ export function getSpacing(
     nextTemplates.map(({ leftBearing }) => rightBearing + leftBearing),
   );
   if (bearings.length === 0) {
-    return next.hasSpaceBefore ? ' ' : '';
+    return next.firstCharacter?.hasSpaceBefore ? ' ' : '';
   }
   const gap = (next.box.left - previous.box.right) / metrics.emPx;
   const minExcess = gap - Math.max(...bearings);
   const maxExcess = gap - Math.min(...bearings);
-  if (minExcess > MIN_DOUBLE_SPACE_GAP && !POSSIBLY_FULL_WIDTH_MARK.test(characters.join(''))) {
+  if (minExcess > MIN_DOUBLE_SPACE_GAP_EM && !POSSIBLY_FULL_WIDTH_MARK.test(characters.join(''))) {
     return '  ';
   }
-  if (!next.hasSpaceBefore) {
-    return minExcess > MIN_SPACE_GAP ? ' ' : '';
+  if (!next.firstCharacter?.hasSpaceBefore) {
+    return minExcess > MIN_SPACE_GAP_EM ? ' ' : '';
   }
-  const excess = next.isReadingDoubtful ? (minExcess + maxExcess) / 2 : maxExcess;
-  return excess > MAX_LETTER_GAP ? ' ' : '';
+  const excess =
+    next.firstCharacter.confidence < MIN_SPACE_CONFIDENCE ? (minExcess + maxExcess) / 2 : maxExcess;
+  return excess > MAX_LETTER_GAP_EM ? ' ' : '';
 }

@@ -4,7 +4,7 @@ import type { GlyphIndex, GlyphTemplate } from './GlyphIndex';
 import type { LineMetrics } from './shape';
 import type { Character } from './splitCharacters';
 
-/** The cost of a glyph that resembles no template, on the scale of `compareShapes`. */
+/** The cost of a glyph that resembles no template, on the scale of `getShapeDistance`. */
 export const MISMATCH_COST = 0.26;
 
 export interface LineContext {
@@ -20,6 +20,7 @@ export interface LinePart {
 }
 
 export interface Glyph extends LinePart {
+  /** How unlike the segments and the text are. `MISMATCH_COST` when one of them is missing. */
   cost: number;
   /** Absent when the segments are touching letters, a picture or an unknown character. */
   template?: GlyphTemplate;

@@ -1,5 +1,5 @@
 import { getWidth, type GrayImage } from '../image/geometry';
-import { compareFeatures, computeFeatures } from './computeFeatures';
+import { getFeatureDistance, computeFeatures } from './computeFeatures';
 import type { Segment } from './findSegments';
 
 // The weights of squared differences in em, relative to the distance of the features.
@@ -36,7 +36,7 @@ export function measureShape(
   };
 }
 
-export function compareBounds(first: Bounds, second: Bounds): number {
+export function getBoundsDistance(first: Bounds, second: Bounds): number {
   const top = first.top - second.top;
   const bottom = first.bottom - second.bottom;
   const width = first.width - second.width;
@@ -44,9 +44,10 @@ export function compareBounds(first: Bounds, second: Bounds): number {
 }
 
 /** About 0.03 for one character in two fonts. A result above `maxDistance` is only a lower bound. */
-export function compareShapes(first: Shape, second: Shape, maxDistance: number): number {
-  const boundsDistance = compareBounds(first, second);
+export function getShapeDistance(first: Shape, second: Shape, maxDistance: number): number {
+  const boundsDistance = getBoundsDistance(first, second);
   return (
-    boundsDistance + compareFeatures(first.features, second.features, maxDistance - boundsDistance)
+    boundsDistance +
+    getFeatureDistance(first.features, second.features, maxDistance - boundsDistance)
   );
 }

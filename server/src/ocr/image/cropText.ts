@@ -6,6 +6,9 @@ export const WHITE = 255;
 /** In a line image, the lightest level of a stroke as opposed to its blurred edge. */
 export const MAX_INK_LEVEL = 140;
 
+/** The same for gray or colored ink beside darker text. */
+export const MAX_FAINT_INK_LEVEL = 190;
+
 /** In a box of dark text, the quantiles of gray levels at the text and background colors. */
 const DARK_TEXT_QUANTILES = [0.02, 0.7];
 const LIGHT_TEXT_QUANTILES = DARK_TEXT_QUANTILES.map(quantile => 1 - quantile);

@@ -1,8 +1,5 @@
-import { WHITE } from './cropText';
+import { MAX_FAINT_INK_LEVEL, WHITE } from './cropText';
 import type { GrayImage } from './geometry';
-
-/** A column with nothing darker than this is a gap between glyphs. */
-const MAX_GLYPH_LEVEL = 190;
 
 function getDarkestLevels({ pixels, width }: GrayImage): Uint8Array {
   const levelByColumn = new Uint8Array(width).fill(WHITE);
@@ -19,7 +16,7 @@ export function equalizeContrast(lineImage: GrayImage): GrayImage {
   const gainByColumn = new Float64Array(width).fill(1);
   let left = 0;
   for (let x = 0; x <= width; x++) {
-    if (x === width || levelByColumn[x] > MAX_GLYPH_LEVEL) {
+    if (x === width || levelByColumn[x] > MAX_FAINT_INK_LEVEL) {
       const glyphLevel = Math.min(...levelByColumn.subarray(left, x));
       gainByColumn.fill(WHITE / (WHITE - glyphLevel), left, x);
       left = x + 1;

@@ -1,7 +1,5 @@
-import { WHITE } from './cropText';
+import { MAX_FAINT_INK_LEVEL, WHITE } from './cropText';
 import type { GrayImage } from './geometry';
-
-const MAX_INK_LEVEL = 190;
 
 // In line heights.
 const MIN_UNDERLINE_TOP = 0.7;
@@ -19,7 +17,7 @@ function findInkRuns({ pixels, width, height }: GrayImage, y: number): Run[] {
   const runs: Run[] = [];
   let left = 0;
   for (let x = 0; x <= width; x++) {
-    if (x === width || pixels[y * width + x] > MAX_INK_LEVEL) {
+    if (x === width || pixels[y * width + x] > MAX_FAINT_INK_LEVEL) {
       if (x - left >= height * MIN_FRAGMENT_LENGTH) {
         runs.push({ left, right: x });
       }

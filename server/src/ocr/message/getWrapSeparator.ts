@@ -26,15 +26,15 @@ const SENTENCE_END = /[。!]$/;
 const CHAT_HEADER_END =
   /(?:^[^\s:]+ (?:\d{4}[/-])?\d+[/-]\d+|^[^\d:]+ |[-—] (?:Today|Yesterday) at) \d+:\d\d(?::\d\d| [AP]M)?$|\d:\d\d(?: [AP]M)?\]:?$/;
 
-/** `https://acme.zo`, `meet.google.com/abc-` */
-const TRAILING_LINK = /(?:https?:|\w\.[a-z]{2,3}\/)[!-~]*$/;
+/** `https://acme.zo`, `meet.google.com/abc-`; not `Node.js/React` */
+const TRAILING_LINK = /(?:https?:|\w\.(?!js\/)[a-z]{2,3}\/)[!-~]*$/;
 const LINK_START = /^<?(?:https?:|(?:meet|teams|vc)\.\w+\.\w+\/)/;
 
 /** `kRzQe2`, `pwd=a`, `dule/a8`, `5773?`: a first word that is not prose. */
 const LINK_REMAINDER = /^[!-~]*(?:[a-z][A-Z\d]|\d[A-Za-z]{3}|\d[A-Z]|[=&%_]|[a-z]\/)|^\d+\??$/;
 
-/** `Please `, `(`, `16:30`, `请` */
-const PROSE_START = /^(?:[A-Za-z][a-z]*,? |\(|\d\d?:\d\d|\p{Script=Han})/u;
+/** `Please `, `Thanks!`, `(`, `16:30`, `请` */
+const PROSE_START = /^(?:[A-Za-z][a-z]*,? |[A-Z][a-z]+[,!.]$|\(|\d\d?:\d\d|\p{Script=Han})/u;
 
 /** `follow-`, `10:00–` */
 const TRAILING_HYPHEN = /\S[-–]$/;

@@ -1,3 +1,4 @@
+import { foldText } from '../../extraction/text/foldText';
 import { getHeight } from '../image/geometry';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 import { isLeftAligned, isMuted, type PageMetrics } from './layout';
@@ -6,7 +7,7 @@ import { isLeftAligned, isMuted, type PageMetrics } from './layout';
 const CLOCK = String.raw`(?:凌晨|.[上午])? ?\d{1,2}[:;.]\d\d ?(?:[AP]M)?`;
 
 /** `Yesterday`, `Mon`, `周一`. A time stamp is never in the future. */
-const RECENT_DAY = String.raw`Today|Yesterday|(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*|[^明后]天|(?:周|星期).`;
+const RECENT_DAY = String.raw`Today|Yesterday|(?:Mon|Tues?|Wed(?:nes)?|Thu(?:rs)?|Fri|Sat(?:ur)?|Sun)(?:day)?|[^明后]天|(?:周|星期).`;
 
 /** `3月5日`, `2027/3/5`, `Mar 5, 2027`, `5 Mar` */
 const DATE = [
@@ -29,7 +30,7 @@ const TIME_LABEL =
   /^(?:(?:\w+ )?(?:time|date|when|starts?|ends?)|.{0,2}(?:时间|日期)|开始|结束):?$/i;
 
 /** In gray levels, a colored link looks as muted as a gray date. */
-const LINK_END = /:\/\/|^(?=.*[a-z][\d./=A-Z-])[!-~]+$/;
+const LINK_FRAGMENT = /:\/\/|^(?=.*[a-z][\d./=A-Z-]\w)[!-~]+$/;
 
 /** Whether the app drew `line` to say when a message was sent. */
 export function isTimestamp(
@@ -39,14 +40,15 @@ export function isTimestamp(
 ): boolean {
   const continuesContent =
     previousLine !== undefined &&
-    (TIME_LABEL.test(previousLine.text) ||
+    (TIME_LABEL.test(foldText(previousLine.text)) ||
       (isMuted(previousLine, page) &&
-        !LINK_END.test(previousLine.text) &&
+        !LINK_FRAGMENT.test(previousLine.text) &&
         isLeftAligned(previousLine, line)));
   if (!isMuted(line, page) || continuesContent) {
     return false;
   }
   const isCentered = Math.abs(line.left + line.right - page.width) < 2 * getHeight(line);
   const isOffLeftMargin = isCentered || line.left > page.width / 2;
-  return RECENT_TIMESTAMP.test(line.text) || (isOffLeftMargin && DATED_TIMESTAMP.test(line.text));
+  const text = foldText(line.text);
+  return RECENT_TIMESTAMP.test(text) || (isOffLeftMargin && DATED_TIMESTAMP.test(text));
 }

@@ -1,3 +1,4 @@
+import { foldText } from '../../extraction/text/foldText';
 import { getMeanConfidence } from '../recognition/reading';
 import type { RecognizedLine } from '../recognition/recognizeLines';
 import { CHROME_LABELS } from './chromeTerms';
@@ -70,7 +71,9 @@ export function removeChrome(lines: RecognizedLine[], page: PageMetrics): Recogn
   return removeStatusBar(lines, page)
     .filter(line => line.text !== '')
     .filter((line, index, allLines) => {
-      const isChromeLabel = CHROME_LABEL_KEYS.has(line.text.replace(NON_ALPHANUMERIC, ''));
+      const isChromeLabel = CHROME_LABEL_KEYS.has(
+        foldText(line.text).replace(NON_ALPHANUMERIC, ''),
+      );
       return continuesParagraph(line, allLines[index - 1], page)
         ? !(isChromeLabel && isMuted(line, page))
         : startsPaddedLabel(line, allLines[index + 1]) || !(isChromeLabel || isIcon(line));

@@ -2,7 +2,10 @@ type Repair = [pattern: RegExp, replacement: string];
 
 const LINK_REPAIRS: Repair[] = [
   // `https:/zoom.us`, `https:/lzoom.us`, `htips://`, `bttps://`
-  [/\b[bh][ti]{2}p(?<secure>s?)[:.] ?(?:\/\/+|[lI]\/+|\/[lI]?)/g, 'http$<secure>://'],
+  [
+    /\b[bh][ti]{2}p(?<secure>s?)[:.] ?(?:\/\/+|[lI]\/+|\/(?:I|l(?=www|us\d|zoom|meet|teams|vc\.|app\.))?)/g,
+    'http$<secure>://',
+  ],
   // `/dm[r7Kp`, `/58203917[/interviewee`
   [/(?<=:\/\/[\w./-]{1,100})\[\/?(?=\w+(?![\w\]]))/g, '/'],
   // `google.com/url?g=`
@@ -59,7 +62,7 @@ const ENGLISH_REPAIRS: Repair[] = [
 
 const CHINESE_REPAIRS: Repair[] = [
   // `3月 2 0 日`: full-width digits
-  [/(?<=\p{Script=Han}[\d ():]{0,30}(?<!\d)\d) (?=\d(?!\d))/gu, ''],
+  [/(?<=\p{Script=Han}[\d ():]{0,30}(?<!\d)\d) (?=\d(?!:?\d))/gu, ''],
   // `苗女士 l 蜀锦银行`
   [/(?<=\p{Script=Han} )[Il](?= ?\p{Script=Han})/gu, '|'],
   // `-**岗位**`
@@ -67,7 +70,7 @@ const CHINESE_REPAIRS: Repair[] = [
   // `上午9: 30`, `-19: 40`: a full-width colon
   [/(?<=\p{Script=Han}[\d ().:-]{0,30}\d) ?: (?=[0-5]\d(?![\d:]| ?分钟))/gu, ':'],
   // `14:00一15:00`, `一一一`
-  [/(?<=\d ?)一(?= ?\d)|(?<= )一(?= )|一{3,}/g, '—'],
+  [/(?<=\d ?)一(?= ?\d)|(?<=\p{Script=Han}{2} )一(?= \p{Script=Han}{2})|一{3,}/gu, '—'],
   // `「鹿鸣文化J`
   [/(?<=「[^」\n]{0,30}\p{Script=Han}) ?(?:[J\]](?![a-z])|1 (?!\d))/gu, '」'],
 ];

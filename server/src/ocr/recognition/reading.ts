@@ -1,8 +1,12 @@
 export const HAN_CHARACTER = /\p{Script=Han}/u;
+export const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 export const ACCENTED_LETTER = /[À-ſ]/;
 
 /** Either model rarely gives a misread word, or a word of the other script, more than this. */
 export const MIN_CERTAIN_CONFIDENCE = 80;
+
+/** Most Chinese characters that are read correctly reach this. */
+export const HIGH_CONFIDENCE = 90;
 
 export interface Word {
   text: string;

@@ -32,19 +32,32 @@ it.each([
   expect(text).toBe(drawnText);
 });
 
+// Each reading also lacks a space, which shows that the line was corrected.
 it.each([
-  ['a letter of a word that it is sure of', 'Hɑx Hox', 'Hax Hox'],
-  ['one digit over another', 'H7ꓶH', 'H71H'],
-])("keeps Tesseract's choice of %s", async (_name, drawnText, readText) => {
+  ['a letter of a word that it is sure of', 'Hɑx ox', 'Haxox', 'Hax ox'],
+  ['one digit over another', 'H7ꓶH H', 'H71HH', 'H71H H'],
+])("keeps Tesseract's choice of %s", async (_name, drawnText, readText, expectedText) => {
   const { text } = await correctDrawnText(drawnText, createReading(readText));
 
-  expect(text).toBe(readText);
+  expect(text).toBe(expectedText);
 });
 
-it('keeps letters that touch', async () => {
-  const { text } = await correctDrawnText('XHX', createReading('XHX'), { letterSpacing: -4 });
+it('separates words whose letters touch', async () => {
+  const { text } = await correctDrawnText('XHX  XH', createReading('XHXXH'), { letterSpacing: -3 });
 
-  expect(text).toBe('XHX');
+  expect(text).toBe('XHX XH');
+});
+
+it('keeps a confidently read Chinese character that has no template', async () => {
+  const { text } = await correctDrawnText('門王木', createReading('门王木', 95));
+
+  expect(text).toBe('門王木');
+});
+
+it('marks a word that lost a character as uncertain', async () => {
+  const reading = await correctDrawnText('H71H', createReading('H711H'));
+
+  expect(findUncertainWords(reading)).toEqual(['H71H']);
 });
 
 it('drops an emoji that was read as a character', async () => {
@@ -72,6 +85,7 @@ it('marks an uncertain word that the templates confirm as certain', async () => 
 });
 
 it.each([
+  ['was read as nothing', 'Hox', ''],
   ['has no ink', ' ', 'Hox'],
   ['resembles no template', '😊😊😊', '711'],
 ])('returns the reading of a line that %s', async (_name, drawnText, readText) => {

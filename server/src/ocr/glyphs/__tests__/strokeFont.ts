@@ -1,14 +1,13 @@
 import sharp from 'sharp';
-import { findSegments, mergeSegments } from '../findSegments';
+import { createTemplate, TEMPLATE_LAYOUT } from '../createTemplate';
 import { GlyphIndex } from '../GlyphIndex';
-import { measureShape } from '../shape';
 
-const METRICS = { emPx: 28, baselineY: 32 };
-const ORIGIN_X = 4;
-const IMAGE_HEIGHT_PX = 44;
+const { emPx, baselineY, originX, cellSizePx } = TEMPLATE_LAYOUT;
+
+// `decodeImage` blocks this loader for the whole process, which test files share.
+sharp.unblock({ operation: ['VipsForeignLoadSvgBuffer'] });
 
 const SMALL_O = 'M8-14a6 7 0 0 0 0 14a6 7 0 0 0 0-14';
-const TREE = 'M2-16H26M14-23V2M14-15L2-1M14-15L26-1';
 
 /** Each character's advance width and SVG path, in pixels from its origin on the baseline. */
 const GLYPH_BY_CHARACTER = {
@@ -23,8 +22,9 @@ const GLYPH_BY_CHARACTER = {
   0: [15, 'M7-20a5 10 0 0 0 0 20a5 10 0 0 0 0-20'],
   1: [12, 'M2-16L8-20V0'],
   7: [16, 'M2-19H13L6 0'],
-  木: [28, TREE],
+  木: [28, 'M2-16H26M14-23V2M14-15L2-1M14-15L26-1'],
   禾: [28, 'M22-23L5-20M2-13H26M14-21V2M14-12L2 0M14-12L26 0'],
+  王: [28, 'M3-21H25M5-10H23M2 1H26M14-21V1'],
   门: [28, 'M5-23l3 4M4-17V2M12-21H24V1H19'],
   門: [28, 'M3 2V-22H12V-12H3M3-17H12M25-12H16V-22H25V1H20M16-17H25'],
   ɑ: [16, `${SMALL_O}M14-8V-1`],
@@ -33,45 +33,37 @@ const GLYPH_BY_CHARACTER = {
 };
 
 /** `ɑ` is an `a` that resembles `o`, and `ꓶ` a `1` that resembles `7`. */
-const CHARACTERS_WITHOUT_TEMPLATE = [' ', 'ɑ', 'ꓶ', '😊'];
+const CHARACTERS_WITHOUT_TEMPLATE = [' ', 'ɑ', 'ꓶ', '王', '😊'];
 
 export async function renderText(text, { strokeWidth = 2.4, letterSpacing = 0 } = {}) {
-  let x = ORIGIN_X;
+  let x = originX;
   let paths = '';
   for (const character of text) {
     const [advanceWidth, path] = GLYPH_BY_CHARACTER[character];
-    paths += `<path transform="translate(${x} ${METRICS.baselineY})" d="${path}"/>`;
+    paths += `<path transform="translate(${x} ${baselineY})" d="${path}"/>`;
     x += advanceWidth + letterSpacing;
   }
-  const width = x + 2 * ORIGIN_X;
-  const svg = `<svg width="${width}" height="${IMAGE_HEIGHT_PX}" fill="none" stroke="black"
+  const width = x + 2 * originX;
+  const svg = `<svg width="${width}" height="${cellSizePx}" fill="none" stroke="black"
     stroke-width="${strokeWidth}">${paths}</svg>`;
   const pixels = await sharp(Buffer.from(svg))
     .flatten({ background: 'white' })
     .grayscale()
     .raw()
     .toBuffer();
-  return { pixels, width, height: IMAGE_HEIGHT_PX };
+  return { pixels, width, height: cellSizePx };
 }
 
 /** Templates are thinner than the default of `renderText`, as if from another font. */
-async function createTemplate(character) {
+async function renderTemplate(character) {
   const image = await renderText(character, { strokeWidth: 2 });
-  const ink = mergeSegments(findSegments(image));
   const [advanceWidth] = GLYPH_BY_CHARACTER[character];
-  return {
-    character,
-    baseCharacter: character === '門' ? '门' : character,
-    shape: measureShape(image, ink, METRICS),
-    leftBearing: (ink.left - ORIGIN_X) / METRICS.emPx,
-    rightBearing: (ORIGIN_X + advanceWidth - ink.right) / METRICS.emPx,
-    rarity: 0,
-  };
+  return createTemplate({ character, image, advanceWidthEm: advanceWidth / emPx, rarity: 0 });
 }
 
 export async function createGlyphIndex() {
   const characters = Object.keys(GLYPH_BY_CHARACTER).filter(
     character => !CHARACTERS_WITHOUT_TEMPLATE.includes(character),
   );
-  return new GlyphIndex(await Promise.all(characters.map(createTemplate)));
+  return new GlyphIndex(await Promise.all(characters.map(renderTemplate)));
 }

@@ -41,6 +41,7 @@ describe('after a line that fills its column', () => {
     ['a meeting ID', '会议号 736 209', ' ', '481 记得准时'],
     ['a link', 'https://meeting.tencent.com/s/tB', '', '7qMx4EoHc1'],
     ['the digits of a link', 'https://zoom.us/j/842709', '', '15533'],
+    ['a title with a slash', 'for the role of Node.js/React', ' ', 'Engineer'],
     ['a job title', 'Dilmun Jets - Senior Operations', ' ', 'Manager - Panel Interview'],
     ['a name before a colon', 'Reminder from Calder Moor NHS', ' ', 'Trust: your interview'],
     ['a Meet code', 'https://meet.google.com/gyo-', '', 'pzcn-ebu'],
@@ -59,6 +60,7 @@ describe('after a line that fills its column', () => {
     ['an entry of a chat export', 'Is Thursday fine?', '23/03/2027, 5:10 pm - Wei'],
     ['a list item', 'Bring these', '- Passport'],
     ['prose that follows a link', 'https://zoom.us/j/81234567890', 'Please be on time'],
+    ['a sign-off that follows a link', 'https://zoom.us/j/81234567890', 'Thanks!'],
     ['a chat entry that follows a link', 'https://meet.google.com/hwe-kzyn-cdo', '16:30 Dana'],
     ['a message under its sender', '王丽 2027/04/15 15:02', '明天见'],
   ])('starts a line for %s', (_name, firstText, secondText) => {
@@ -127,6 +129,7 @@ describe('app chrome', () => {
   it.each([
     ['the status bar', [buildLine(0, '9:41'), buildLine(0, 'all 5G', RIGHT_ALIGNED)]],
     ['a navigation button', [buildLine(0, '< Inbox')]],
+    ['a button in Traditional Chinese', [buildLine(0, '轉發')]],
     ['an avatar initial', [buildLine(0, 'T')]],
     ['an icon', [buildLine(0, 'GB Q', { confidence: 30 })]],
     ['a chat time stamp', [buildLine(0, 'Mon 4:18 PM', GRAY)]],
@@ -147,6 +150,10 @@ describe('app chrome', () => {
       [buildLine(0, 'Starts'), buildLine(0, '14:00', { ...GRAY, ...RIGHT_ALIGNED })],
     ],
     [
+      'a gray value beside a Traditional label',
+      [buildLine(0, '開始'), buildLine(0, '14:00', { ...GRAY, ...RIGHT_ALIGNED })],
+    ],
+    [
       'a gray time under a gray date',
       [buildLine(0, 'May 26, 2027', GRAY), buildLine(1, '14:00', GRAY)],
     ],
@@ -164,6 +171,12 @@ describe('app chrome', () => {
     expect(text).not.toContain('11:26');
   });
 
+  it('keeps a gray name that starts like a weekday', () => {
+    expect(reconstructText(buildLine(0, 'Monzo', GRAY), buildLine(4, BODY_TEXT))).toContain(
+      'Monzo',
+    );
+  });
+
   it('keeps a line of a paragraph that reads like a button', () => {
     expect(reconstructText(buildLine(0, 'Dana Lee'), buildLine(1, 'Forward'))).toBe(
       'Dana Lee\nForward',
@@ -177,6 +190,7 @@ describe('misread characters', () => {
     ['meet.google.com/hrt-bcxo-Ifa', 'meet.google.com/hrt-bcxo-lfa'],
     ['meet.google.com/zuw-enka-Rgs', 'meet.google.com/zuw-enka-pgs'],
     ['teams.microsoft.com/I/meetup-join', 'teams.microsoft.com/l/meetup-join'],
+    ['https:/linkedin.com', 'https://linkedin.com'],
     ['bttps:/lmeeting.tencent.com/dm[r7Kp', 'https://meeting.tencent.com/dm/r7Kp'],
     ['https://c.feishu.cnyi/417926083', 'https://vc.feishu.cn/j/417926083'],
     ['zoom.us/j/81234567890?7pwd=a', 'zoom.us/j/81234567890?pwd=a'],
@@ -207,6 +221,8 @@ describe('misread characters', () => {
     'Acme | Engineer | Berlin',
     'Ask for Al at the desk',
     '周一14:00',
+    '第 一 轮',
+    '会议室3 9:30',
     'Round 2: 45 minutes',
     '会议号 457 309 821 664 0',
   ])('leaves %s as it is', text => {
