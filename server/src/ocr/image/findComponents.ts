@@ -9,6 +9,8 @@ export const MIN_CONTRAST = 45;
 /** A connected region of foreground pixels: a glyph, a few touching glyphs or a graphic. */
 export interface Component extends Box {
   pixelCount: number;
+  /** The largest difference from the background, in gray levels. */
+  contrast: number;
 }
 
 /** Marks the component in `levels` as visited. Returns `null` when it cannot be text. */
@@ -44,8 +46,13 @@ function traceComponent(
   }
 
   const isEdgeBetweenBackgrounds = maxLevel - minLevel > BACKGROUND_TOLERANCE;
-  const isFaint = indexes.every(index => Math.abs(image.pixels[index] - minLevel) < MIN_CONTRAST);
-  return isEdgeBetweenBackgrounds || isFaint ? null : { ...box, pixelCount: indexes.length };
+  const contrast = indexes.reduce(
+    (max, index) => Math.max(max, Math.abs(image.pixels[index] - minLevel)),
+    0,
+  );
+  return isEdgeBetweenBackgrounds || contrast < MIN_CONTRAST
+    ? null
+    : { ...box, pixelCount: indexes.length, contrast };
 }
 
 export function findComponents(image: GrayImage): Component[] {

@@ -1,13 +1,13 @@
 import { foldText } from '../../extraction/text/foldText';
 import { getHeight } from '../image/geometry';
 import type { RecognizedLine } from '../recognition/recognizeLines';
-import { isLeftAligned, isMuted, type PageMetrics } from './layout';
+import { isLeftAligned, isMuted, isSameRow, type PageMetrics } from './layout';
 
 /** `4:18 PM`, `下午4:18`. Small gray text is often misread, so the patterns are loose. */
 const CLOCK = String.raw`(?:凌晨|.[上午])? ?\d{1,2}[:;.]\d\d ?(?:[AP]M)?`;
 
-/** `Yesterday`, `Mon`, `周一`. A time stamp is never in the future. */
-const RECENT_DAY = String.raw`Today|Yesterday|(?:Mon|Tues?|Wed(?:nes)?|Thu(?:rs)?|Fri|Sat(?:ur)?|Sun)(?:day)?|[^明后]天|(?:周|星期).`;
+/** `Yesterday at`, `Mon`, `周一`. A time stamp is never in the future. */
+const RECENT_DAY = String.raw`(?:Today|Yesterday)(?: at)?|(?:Mon|Tues?|Wed(?:nes)?|Thu(?:rs)?|Fri|Sat(?:ur)?|Sun)(?:day)?|[^明后]天|(?:周|星期).`;
 
 /** `3月5日`, `2027/3/5`, `Mar 5, 2027`, `5 Mar` */
 const DATE = [
@@ -41,6 +41,7 @@ export function isTimestamp(
   const continuesContent =
     previousLine !== undefined &&
     (TIME_LABEL.test(foldText(previousLine.text)) ||
+      (previousLine.text.endsWith(':') && isSameRow(previousLine, line)) ||
       (isMuted(previousLine, page) &&
         !LINK_FRAGMENT.test(previousLine.text) &&
         isLeftAligned(previousLine, line)));

@@ -21,6 +21,9 @@ const LINK_FRAGMENT_OR_TIME = /[A-Za-z\d]{5}|\d[:.]\d\d/;
 /** `职位:`, when the sender padded it with spaces to the width of a longer label. */
 const TWO_CHARACTER_LABEL = /^\p{Script=Han}{2} ?:/u;
 
+/** `T  Dana Lee` */
+const AVATAR_PREFIX = /^\S +/;
+
 const MIN_TEXT_CONFIDENCE = 60;
 
 /** Spaces, and icons that were read as punctuation: `< Inbox` */
@@ -66,9 +69,20 @@ function isIcon(line: RecognizedLine): boolean {
   return line.text.replace(NON_ALPHANUMERIC, '').length < 2 || !isLegible;
 }
 
+/** Also drops the name beside a time stamp when it repeats the one before, as a feed does. */
+function removeTimestamps(lines: RecognizedLine[], page: PageMetrics): RecognizedLine[] {
+  const timestamps = lines.filter((line, index) => isTimestamp(line, lines[index - 1], page));
+  const senders = lines.filter(
+    (line, index) => timestamps.includes(lines[index + 1]) && isSameRow(line, lines[index + 1]),
+  );
+  const names = senders.map(({ text }) => text.replace(AVATAR_PREFIX, ''));
+  const repeatedSenders = senders.filter((_, index) => names[index] === names[index - 1]);
+  return lines.filter(line => !timestamps.includes(line) && !repeatedSenders.includes(line));
+}
+
 /** Keeps the lines of the message, without what the phone and the app drew around it. */
 export function removeChrome(lines: RecognizedLine[], page: PageMetrics): RecognizedLine[] {
-  return removeStatusBar(lines, page)
+  const textLines = removeStatusBar(lines, page)
     .filter(line => line.text !== '')
     .filter((line, index, allLines) => {
       const isChromeLabel = CHROME_LABEL_KEYS.has(
@@ -77,6 +91,6 @@ export function removeChrome(lines: RecognizedLine[], page: PageMetrics): Recogn
       return continuesParagraph(line, allLines[index - 1], page)
         ? !(isChromeLabel && isMuted(line, page))
         : startsPaddedLabel(line, allLines[index + 1]) || !(isChromeLabel || isIcon(line));
-    })
-    .filter((line, index, textLines) => !isTimestamp(line, textLines[index - 1], page));
+    });
+  return removeTimestamps(textLines, page);
 }

@@ -8,6 +8,8 @@ const LINK_REPAIRS: Repair[] = [
   ],
   // `/dm[r7Kp`, `/58203917[/interviewee`
   [/(?<=:\/\/[\w./-]{1,100})\[\/?(?=\w+(?![\w\]]))/g, '/'],
+  // `/dm/Qa8DhVéou`
+  [/(?<=:\/\/[!-~]{1,300})é/g, '6'],
   // `google.com/url?g=`
   [/(?<=google\.com\/url\?)g=/g, 'q='],
   // `[Join] (https://`: a Markdown link

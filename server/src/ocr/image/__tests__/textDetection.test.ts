@@ -38,6 +38,13 @@ describe('findTextBoxes', () => {
     expect(findTextBoxes(image)).toEqual(expectedBoxes);
   });
 
+  it('separates gray text at the end of a line', () => {
+    const image = createImage(255);
+    const expectedBoxes = [drawText(image, 20, 20, 0), drawText(image, 128, 20, 120)];
+
+    expect(findTextBoxes(image)).toEqual(expectedBoxes);
+  });
+
   it('ignores the outline of a card', () => {
     const image = createImage(255);
     fillRectangle(image, 10, 10, 300, 120, 0);

@@ -133,6 +133,7 @@ describe('app chrome', () => {
     ['an avatar initial', [buildLine(0, 'T')]],
     ['an icon', [buildLine(0, 'GB Q', { confidence: 30 })]],
     ['a chat time stamp', [buildLine(0, 'Mon 4:18 PM', GRAY)]],
+    ['a time stamp of today', [buildLine(0, 'Today at 10:12', GRAY)]],
     ['a dated chat time stamp', [buildLine(0, '3月5日 下午4:18', CENTERED_GRAY)]],
   ])('drops %s', (_name, lines) => {
     expect(reconstructText(...lines, buildLine(4, BODY_TEXT))).toBe(BODY_TEXT);
@@ -154,6 +155,10 @@ describe('app chrome', () => {
       [buildLine(0, '開始'), buildLine(0, '14:00', { ...GRAY, ...RIGHT_ALIGNED })],
     ],
     [
+      'a colored time after a colon',
+      [buildLine(0, '改到:'), buildLine(0, '14:00', { ...GRAY, left: 110, right: 180 })],
+    ],
+    [
       'a gray time under a gray date',
       [buildLine(0, 'May 26, 2027', GRAY), buildLine(1, '14:00', GRAY)],
     ],
@@ -169,6 +174,18 @@ describe('app chrome', () => {
     );
 
     expect(text).not.toContain('11:26');
+  });
+
+  it('keeps the name of a sender only above the first of their messages', () => {
+    const text = reconstructText(
+      ...[0, 3].flatMap(rowIndex => [
+        buildLine(rowIndex, 'Dana Lee'),
+        buildLine(rowIndex, '4:05 PM', { ...GRAY, left: 160, right: 240 }),
+        buildLine(rowIndex + 1, BODY_TEXT),
+      ]),
+    );
+
+    expect(text).toBe(`Dana Lee\n${BODY_TEXT}\n\n${BODY_TEXT}`);
   });
 
   it('keeps a gray name that starts like a weekday', () => {
@@ -191,6 +208,7 @@ describe('misread characters', () => {
     ['meet.google.com/zuw-enka-Rgs', 'meet.google.com/zuw-enka-pgs'],
     ['teams.microsoft.com/I/meetup-join', 'teams.microsoft.com/l/meetup-join'],
     ['https:/linkedin.com', 'https://linkedin.com'],
+    ['https://meeting.tencent.com/dm/DhVéou', 'https://meeting.tencent.com/dm/DhV6ou'],
     ['bttps:/lmeeting.tencent.com/dm[r7Kp', 'https://meeting.tencent.com/dm/r7Kp'],
     ['https://c.feishu.cnyi/417926083', 'https://vc.feishu.cn/j/417926083'],
     ['zoom.us/j/81234567890?7pwd=a', 'zoom.us/j/81234567890?pwd=a'],
