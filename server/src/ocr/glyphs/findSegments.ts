@@ -1,6 +1,6 @@
 import { MAX_INK_LEVEL } from '../image/cropText';
 import { visitNeighbors } from '../image/findBackground';
-import { getWidth, mergeBoxes, type Box, type GrayImage } from '../image/geometry';
+import { extendBox, getWidth, mergeBoxes, type Box, type GrayImage } from '../image/geometry';
 
 /** The share of the narrower component that lies above or below the other, as the dot of an `i`. */
 const MIN_STACKED_OVERLAP = 0.6;
@@ -25,12 +25,7 @@ function traceInk(image: GrayImage, isVisited: Uint8Array, startIndex: number): 
   visitPixel(startIndex);
   for (const index of pixelIndexes) {
     if (image.pixels[index] <= MAX_INK_LEVEL) {
-      const x = index % image.width;
-      const y = (index - x) / image.width;
-      segment.left = Math.min(segment.left, x);
-      segment.top = Math.min(segment.top, y);
-      segment.right = Math.max(segment.right, x + 1);
-      segment.bottom = Math.max(segment.bottom, y + 1);
+      extendBox(segment, image, index);
       visitNeighbors(image, index, visitPixel);
     }
   }

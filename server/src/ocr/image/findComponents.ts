@@ -1,5 +1,5 @@
 import { BACKGROUND_TOLERANCE, findBackground, FOREGROUND, visitNeighbors } from './findBackground';
-import type { Box, GrayImage } from './geometry';
+import { extendBox, type Box, type GrayImage } from './geometry';
 
 const VISITED = -2;
 
@@ -36,12 +36,7 @@ function traceComponent(
 
   levels[startIndex] = VISITED;
   for (const index of indexes) {
-    const x = index % image.width;
-    const y = (index - x) / image.width;
-    box.left = Math.min(box.left, x);
-    box.top = Math.min(box.top, y);
-    box.right = Math.max(box.right, x + 1);
-    box.bottom = Math.max(box.bottom, y + 1);
+    extendBox(box, image, index);
     visitNeighbors(image, index, visitPixel);
   }
 
