@@ -1,13 +1,12 @@
-import { Buffer } from 'node:buffer';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { serialize } from 'node:v8';
 import { create as createFont, type Font } from 'fontkit';
-import sharp from 'sharp';
 import { createTemplate, TEMPLATE_LAYOUT } from '../src/ocr/glyphs/createTemplate';
 import { TEMPLATE_FILE_NAME, type GlyphTemplate } from '../src/ocr/glyphs/GlyphIndex';
 import type { GrayImage } from '../src/ocr/image/geometry';
 import { getRarity } from './getRarity';
 import { CHARACTER_PATTERN_BY_FONT_FILE } from './referenceFonts';
+import { renderSvg } from './renderSvg';
 
 const OUTPUT_DIRECTORY = 'dist/ocr';
 
@@ -20,12 +19,7 @@ async function renderCharacters(font: Font, codePoints: number[]): Promise<GrayI
     const transform = `translate(${originX} ${index * cellSizePx + baselineY}) scale(${scale} ${-scale})`;
     return `<path transform="${transform}" d="${font.glyphForCodePoint(codePoint).path.toSVG()}"/>`;
   });
-  const svg = `<svg width="${cellSizePx}" height="${cellSizePx * paths.length}">${paths.join('')}</svg>`;
-  const pixels = await sharp(Buffer.from(svg))
-    .flatten({ background: 'white' })
-    .grayscale()
-    .raw()
-    .toBuffer();
+  const { pixels } = await renderSvg(paths.join(''), cellSizePx, cellSizePx * paths.length);
   const cellLength = cellSizePx * cellSizePx;
   return codePoints.map((_, index) => ({
     pixels: pixels.subarray(index * cellLength, (index + 1) * cellLength),

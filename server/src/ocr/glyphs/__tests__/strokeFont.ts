@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { renderSvg } from '../../../../scripts/renderSvg';
 import { createTemplate, TEMPLATE_LAYOUT } from '../createTemplate';
 import { GlyphIndex } from '../GlyphIndex';
 
@@ -35,7 +36,7 @@ const GLYPH_BY_CHARACTER = {
 /** `ɑ` is an `a` that resembles `o`, and `ꓶ` a `1` that resembles `7`. */
 const CHARACTERS_WITHOUT_TEMPLATE = [' ', 'ɑ', 'ꓶ', '王', '😊'];
 
-export async function renderText(text, { strokeWidth = 2.4, letterSpacing = 0 } = {}) {
+export function renderText(text, { strokeWidth = 2.4, letterSpacing = 0 } = {}) {
   let x = originX;
   let paths = '';
   for (const character of text) {
@@ -43,15 +44,8 @@ export async function renderText(text, { strokeWidth = 2.4, letterSpacing = 0 } 
     paths += `<path transform="translate(${x} ${baselineY})" d="${path}"/>`;
     x += advanceWidth + letterSpacing;
   }
-  const width = x + 2 * originX;
-  const svg = `<svg width="${width}" height="${cellSizePx}" fill="none" stroke="black"
-    stroke-width="${strokeWidth}">${paths}</svg>`;
-  const pixels = await sharp(Buffer.from(svg))
-    .flatten({ background: 'white' })
-    .grayscale()
-    .raw()
-    .toBuffer();
-  return { pixels, width, height: cellSizePx };
+  const group = `<g fill="none" stroke="black" stroke-width="${strokeWidth}">${paths}</g>`;
+  return renderSvg(group, x + 2 * originX, cellSizePx);
 }
 
 /** Templates are thinner than the default of `renderText`, as if from another font. */
