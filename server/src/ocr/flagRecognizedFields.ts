@@ -34,7 +34,8 @@ function splitTokens(text: string): string[] {
 function getFlagReason(
   result: ExtractionResult,
   field: ExtractedField,
-  { originalWidth, uncertainWords }: Recognition,
+  originalWidth: number,
+  uncertainTokens: string[],
 ): FlagReason | undefined {
   if (originalWidth < MIN_READABLE_IMAGE_WIDTH_PX) {
     return 'narrow_image';
@@ -48,7 +49,6 @@ function getFlagReason(
   }
   const span = result.sourceSpans[field];
   const fieldText = span ? result.sourceText.slice(span.startIndex, span.endIndex) : '';
-  const uncertainTokens = uncertainWords.flatMap(splitTokens);
   const hasUncertainWord = splitTokens(fieldText).some(token => uncertainTokens.includes(token));
   return VERBATIM_FIELDS.includes(field) && hasUncertainWord ? 'low_confidence' : undefined;
 }
@@ -56,12 +56,13 @@ function getFlagReason(
 /** Flags the found fields that OCR may have misread. A flag of the extractor keeps its reason. */
 export function flagRecognizedFields(
   result: ExtractionResult,
-  recognition: Recognition,
+  { originalWidth, uncertainWords }: Recognition,
 ): ExtractionResult {
+  const uncertainTokens = uncertainWords.flatMap(splitTokens);
   const confidence = { ...result.confidence };
   const flagReasons = { ...result.flagReasons };
   for (const field of EXTRACTED_FIELDS) {
-    const reason = getFlagReason(result, field, recognition);
+    const reason = getFlagReason(result, field, originalWidth, uncertainTokens);
     if (reason && confidence[field] !== undefined) {
       confidence[field] = Math.min(confidence[field], FLAGGED_CONFIDENCE);
       flagReasons[field] ??= reason;
